@@ -1,0 +1,9 @@
+export interface Incident {
+  kind: 'crash' | 'sync_failed';
+  projectId?: string;
+}
+
+export interface Monitor {
+  /** An error's message may quote a receipt, so an adapter passes on only its type, code and stack. */
+  report(error: unknown, incident: Incident): void;
+}

@@ -1,0 +1,9 @@
+/** Text that survives a restart. A write resolves once it is on disk, and rejects where the disk is full. */
+export interface Storage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export type OpenStorage = (name: string) => Storage;

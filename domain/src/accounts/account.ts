@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { Id, Language } from '../text';
+
+export const Password = z.string().min(8, 'password_too_short').max(200, 'too_long');
+
+export const User = z.object({
+  id: Id,
+  name: z.string(),
+  email: z.string(),
+  emailProved: z.boolean(),
+  language: Language,
+});
+export type User = z.infer<typeof User>;
+
+export const Session = z.object({
+  user: User,
+  /** A short-lived JWT for the Bearer header. */
+  sessionToken: z.string(),
+  /** Absent where the request asked for a cookie. */
+  refreshToken: z.string().optional(),
+});
+export type Session = z.infer<typeof Session>;

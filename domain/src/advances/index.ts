@@ -1,0 +1,3 @@
+export * from './holdings';
+export * from './opening';
+export * from './steps';

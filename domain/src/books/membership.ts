@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { Instant } from '../calendar';
+import { Id, requiredText } from '../text';
+
+export const Role = z.enum(['owner', 'member']);
+export type Role = z.infer<typeof Role>;
+
+export const PersonName = requiredText(80);
+
+/** A person's place in one project. Money points here, so it outlives their account and needs none. */
+export const Membership = z.object({
+  id: Id,
+  userId: Id.nullable(),
+  /** Null for crew added by name, and for every teammate in what a member is sent. */
+  email: z.string().nullable(),
+  name: PersonName,
+  role: Role,
+  status: z.enum(['invited', 'active', 'declined', 'removed']),
+  /** An owner enters for this person, who stays in the crew whatever becomes of an invitation. */
+  addedByName: z.boolean(),
+  invitedAt: Instant.nullable(),
+});
+export type Membership = z.infer<typeof Membership>;

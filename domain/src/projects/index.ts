@@ -1,0 +1,4 @@
+export * from './budget';
+export * from './lists';
+export * from './rules';
+export * from './totals';

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { User } from '../accounts';
+import { endpoint } from '../api';
+import { Changes, Refusal } from '../books';
+import { Instant } from '../calendar';
+import { Command, Intent } from '../commands';
+import { Notification } from '../notifications';
+import { Totals } from '../projects';
+import { Invitation } from '../team';
+import { Id } from '../text';
+
+export const MAX_COMMANDS = 500;
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Only the server reads it. It holds a place in the project's changes, that commit's stamp, and the role that saw it. */
+const Cursor = z.string().max(300);
+
+export const SyncRequest = z.object({
+  /** The device's clock now, from which the server corrects each command's `madeAt`. */
+  deviceTime: Instant,
+  /** An intent that does not parse arrives as null and is refused by itself, so that it never blocks the others. */
+  commands: z.array(Command.extend({ intent: Intent.nullable().catch(null) })).max(MAX_COMMANDS, 'too_many_commands'),
+  /** By project id. A project without one is sent from its start. */
+  cursors: z.record(Id, Cursor),
+  inboxCursor: Cursor.nullable(),
+});
+export type SyncRequest = z.infer<typeof SyncRequest>;
+
+export const CommandResult = z.object({ id: Id, refusal: Refusal.nullable() });
+export type CommandResult = z.infer<typeof CommandResult>;
+
+export const ProjectPage = z.object({
+  projectId: Id,
+  /** Why the device's cursor was set aside and this page starts from zero. */
+  restart: z.enum(['role_changed', 'server_restored']).nullable(),
+  /** A page from zero always holds the project and its whole crew, so that entry works while the rest arrives. */
+  changes: Changes,
+  totals: Totals,
+  cursor: Cursor,
+  /** Rows still to come after this page. */
+  remaining: z.int(),
+});
+export type ProjectPage = z.infer<typeof ProjectPage>;
+
+export const Account = z.object({
+  user: User,
+  credits: z.int(),
+  driveConnected: z.boolean(),
+  invitations: z.array(Invitation),
+});
+export type Account = z.infer<typeof Account>;
+
+export const SyncReply = z.object({
+  serverTime: Instant,
+  results: z.array(CommandResult),
+  /** Every project that the person is in now. */
+  projectIds: z.array(Id),
+  /** One for each project that has changed since its cursor. */
+  pages: z.array(ProjectPage),
+  account: Account,
+  /** The whole inbox, newest first, or null where it has not changed since its cursor. */
+  inbox: z.object({ cursor: Cursor, notifications: z.array(Notification) }).nullable(),
+});
+export type SyncReply = z.infer<typeof SyncReply>;
+
+export const sync = endpoint({
+  method: 'POST',
+  path: '/sync',
+  summary: 'Run commands, and fetch what changed since the cursors',
+  body: SyncRequest,
+  reply: SyncReply,
+});
+
+/** When a command was made, by the server's clock, however wrong the device's is. */
+export const correctedTime = (madeAt: Instant, deviceTime: Instant, now: Instant): Instant =>
+  Math.max(0, Math.min(now, madeAt + now - deviceTime));

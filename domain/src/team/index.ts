@@ -1,0 +1,2 @@
+export * from './crew';
+export * from './invitations';

@@ -1,0 +1,3 @@
+export * from './casing';
+export * from './language';
+export * from './schemas';
