@@ -1,0 +1,3 @@
+export * from './collecting-monitor';
+export * from './disk-file-store';
+export * from './mail-outbox';
