@@ -1,0 +1,5 @@
+export * from './file-type';
+export * from './pages';
+export * from './pixels';
+export * from './receipt-picture';
+export { UnreadableFile } from './unreadable-file';

@@ -1,0 +1,80 @@
+import { RECEIPT_LIMITS } from '@set-defteri/domain/scans';
+import sharp, { type Sharp } from 'sharp';
+import { receiptFileType } from './file-type';
+import { fromPixels, toPixels, type Pixels } from './pixels';
+import { decoding, UnreadableFile } from './unreadable-file';
+
+export interface Page {
+  /** What a PDF holds as text. Empty for a picture. */
+  text: string;
+  /** Upright RGB on white, at most `longSide` pixels each way. */
+  draw(longSide: number): Promise<Pixels>;
+}
+
+export type Pages = [Page, ...Page[]];
+
+const fitted = (image: Sharp, longSide: number) =>
+  toPixels(
+    image
+      .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb'),
+  );
+
+function checkPixelCount({ width, height }: { width: number; height: number }) {
+  if (width * height > RECEIPT_LIMITS.pixels) throw new UnreadableFile('too_many_pixels');
+}
+
+async function drawPhoto(bytes: Uint8Array, longSide: number): Promise<Pixels> {
+  // Some phones write JPEGs that draw a harmless warning from the decoder.
+  const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  checkPixelCount(await decoding(() => image.metadata()));
+  return decoding(() => fitted(image, longSide));
+}
+
+/** sharp's own builds leave the HEVC decoder out. */
+async function drawHeic(bytes: Uint8Array, longSide: number): Promise<Pixels> {
+  const { default: heic } = await import('heic-decode');
+  const images = await decoding(() => heic.all({ buffer: bytes }));
+  try {
+    const largest = images.reduce((a, b) => (b.width > a.width ? b : a));
+    checkPixelCount(largest);
+    return await decoding(async () => fitted(fromPixels({ ...(await largest.decode()), channels: 4 }), longSide));
+  } finally {
+    images.dispose();
+  }
+}
+
+async function openPdf(bytes: Uint8Array): Promise<Pages> {
+  const { PDFiumLibrary } = await import('@hyzyla/pdfium');
+  // Each file has an instance of its own: its memory goes with the pages, and a broken file spoils no other.
+  const library = await PDFiumLibrary.init();
+  const document = await decoding(() => library.loadDocument(bytes));
+  const length = document.getPageCount();
+  if (length > RECEIPT_LIMITS.pdfPages) throw new UnreadableFile('too_many_pages');
+
+  async function draw(index: number, longSide: number) {
+    const page = document.getPage(index);
+    const { originalWidth, originalHeight } = page.getOriginalSize();
+    const bitmap = await page.render({ scale: longSide / Math.max(originalWidth, originalHeight), render: 'bitmap' });
+    return fitted(fromPixels({ ...bitmap, channels: 4 }), longSide);
+  }
+
+  const pageAt = (index: number): Page => ({
+    text: document.getPage(index).getText(),
+    draw: (longSide) => decoding(() => draw(index, longSide)),
+  });
+  const [first, ...rest] = await decoding(() => Array.from({ length }, (_, index) => pageAt(index)));
+  if (!first) throw new UnreadableFile('file_damaged');
+  return [first, ...rest];
+}
+
+/** Opening, and drawing a page, throw `UnreadableFile` for a file that is damaged, of another type, or past a limit. */
+export async function openPages(bytes: Uint8Array): Promise<Pages> {
+  if (bytes.length > RECEIPT_LIMITS.bytes) throw new UnreadableFile('file_too_large');
+  const mediaType = receiptFileType(bytes)?.mediaType;
+  if (!mediaType) throw new UnreadableFile(bytes.length === 0 ? 'file_damaged' : 'file_type_unsupported');
+  if (mediaType === 'application/pdf') return openPdf(bytes);
+  const draw = mediaType === 'image/heic' ? drawHeic : drawPhoto;
+  return [{ text: '', draw: (longSide) => draw(bytes, longSide) }];
+}
