@@ -1,0 +1,28 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** Each feature adds its own tables, by declaration merging. */
+export interface Tables {}
+
+/** The database, or a transaction in it. */
+export type Database = Kysely<Tables>;
+
+const types = new pg.TypeOverrides();
+// A day has no time zone, and every amount, sum and instant fits a safe integer.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool({ types, connectionTimeoutMillis: 15_000, ...config });
+  // A cut connection fails its query and is replaced. Unheard, its error would end the process.
+  const noteLoss = (err: Error) => log.warn({ err }, 'A database connection was lost');
+  return pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
+}
+
+export const databaseOn = (pool: pg.Pool): Database =>
+  new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });

@@ -1,0 +1,61 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Services } from '../feature';
+import { failureOf } from './failures';
+import { serve, type Authenticate, type Route } from './route';
+
+/** Room for a full sync request of the longest expenses. */
+const JSON_LIMIT_BYTES = 4 * 1024 * 1024;
+
+export async function createHttp(
+  routes: Route[],
+  authenticate: Authenticate,
+  { log, monitor, settings }: Services,
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = log;
+  const http = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: JSON_LIMIT_BYTES,
+    trustProxy: settings.trustedProxies,
+  });
+  http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+
+  // The route's pattern, because an address may hold a token.
+  http.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode: status, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime) }, 'Answered');
+  });
+
+  http.setNotFoundHandler((_, reply) => reply.code(404).send({ code: 'not_found' }));
+  http.setErrorHandler((error: FastifyError, request, reply) => {
+    const known = failureOf(error);
+    if (!known) {
+      request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+      monitor.report(error, {
+        kind: 'request_failed',
+        projectId: (request.params as { projectId?: string }).projectId,
+      });
+    }
+    const { status, failure } = known ?? { status: 500, failure: { code: 'server_error' } };
+    return reply.code(status).type('application/json').send(failure);
+  });
+
+  await http.register(cookie);
+  // Request bodies stay as they came: a compressed one could unpack far past its limit.
+  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await http.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Set Defteri', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+  });
+
+  http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
+  for (const served of routes) void http.register(async (scope) => serve(scope, served, authenticate));
+  return http;
+}

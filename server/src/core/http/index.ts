@@ -1,0 +1,3 @@
+export * from './create-http';
+export { Refused } from './failures';
+export { route, type Authenticate, type Caller, type Route, type ServedFile } from './route';

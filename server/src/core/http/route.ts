@@ -1,0 +1,95 @@
+import type { Readable } from 'node:stream';
+import type { User } from '@set-defteri/domain/accounts';
+import { Failure, type Content, type Endpoint, type FileContent } from '@set-defteri/domain/api';
+import { create as attachmentNamed } from 'content-disposition';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import * as z from 'zod';
+import { Refused } from './failures';
+
+export interface Caller {
+  user: User;
+  sessionId: string;
+}
+
+/** Null where the token is forged or expired, or its session has ended. */
+export type Authenticate = (sessionToken: string) => Promise<Caller | null>;
+
+export interface ServedFile {
+  content: Readable | Uint8Array;
+  mediaType: string;
+  /** With a name, a browser saves the file instead of showing it. */
+  name?: string;
+}
+
+type Parsed<Schema, AsFile> = Schema extends z.ZodType ? z.output<Schema> : Schema extends FileContent ? AsFile : void;
+
+type Call<E extends Endpoint> = (E extends { public: true } ? unknown : Caller) & {
+  params: Parsed<E['params'], never>;
+  query: Parsed<E['query'], never>;
+  body: Parsed<E['body'], Buffer>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export interface Route {
+  endpoint: Endpoint;
+  answer(call: object): Promise<unknown>;
+}
+
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  answer: (call: Call<E>) => Promise<Parsed<E['reply'], ServedFile>>,
+): Route => ({ endpoint, answer });
+
+const isFile = (content: Content | undefined): content is FileContent => content !== undefined && 'file' in content;
+
+const Bytes = z.instanceof(Buffer, { error: 'required' }).meta({ type: 'string', format: 'binary' });
+const asBytes = { content: { 'application/octet-stream': { schema: Bytes } } };
+
+const schemaOf = ({ summary, params, query, body, reply, public: isPublic }: Endpoint): FastifySchema => ({
+  summary,
+  security: isPublic ? [] : [{ session: [] }],
+  ...(params && { params }),
+  ...(query && { querystring: query }),
+  ...(body && (isFile(body) ? { body: Bytes, consumes: ['application/octet-stream'] } : { body })),
+  response: { ...(reply ? { 200: isFile(reply) ? asBytes : reply } : { 204: z.undefined() }), '4xx': Failure },
+});
+
+function sendFile(reply: FastifyReply, { content, mediaType, name }: ServedFile): FastifyReply {
+  if (name) reply.header('content-disposition', attachmentNamed(name));
+  return reply.type(mediaType).send(content);
+}
+
+/** `scope` is the route's own, since a file's bytes are taken as they are, whatever type they claim. */
+export function serve(scope: FastifyInstance, served: Route, authenticate: Authenticate): void {
+  const { endpoint } = served;
+  if (isFile(endpoint.body)) {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+  }
+  const callers = new WeakMap<FastifyRequest, Caller>();
+
+  scope.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    schema: schemaOf(endpoint),
+    bodyLimit: isFile(endpoint.body) ? endpoint.body.maxBytes : undefined,
+
+    // Before the body is read, so that a stranger's upload takes no memory.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (endpoint.public) return;
+      const [, token] = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '') ?? [];
+      const caller = token && (await authenticate(token));
+      if (!caller) throw new Refused(401, 'session_expired');
+      callers.set(request, caller);
+    },
+
+    async handler(request, reply) {
+      const { params, query, body } = request;
+      const answer = await served.answer({ ...callers.get(request), params, query, body, request, reply });
+      if (!endpoint.reply) return reply.code(204).send();
+      return isFile(endpoint.reply) ? sendFile(reply, answer as ServedFile) : answer;
+    },
+  });
+}

@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import { pino } from 'pino';
+import { expect, onTestFinished, test } from 'vitest';
+import { createWorkers, defineJob } from '.';
+import { startTestServer } from '../../../test/test-server';
+
+const { db, monitor, settings } = await startTestServer();
+const log = pino({ level: 'silent' });
+
+function recorded(name, work = () => {}) {
+  const job = defineJob(name, { maxAttempts: 2 });
+  const runs = [];
+  const handler = job.handle(async (payload) => work(runs.push(payload)));
+  const workers = createWorkers(settings.databaseUrl, [handler], { log, monitor });
+  onTestFinished(() => workers.close());
+  return { job, runs, workers };
+}
+
+test('a job commits or rolls back with its transaction', async () => {
+  const { job, runs, workers } = recorded('atomic');
+  const abandoned = await db.startTransaction().execute();
+  await job.enqueue(abandoned, { n: 1 });
+  await abandoned.rollback().execute();
+  await db.transaction().execute((trx) => job.enqueue(trx, { n: 2 }));
+
+  await workers.drain();
+  expect(runs).toEqual([{ n: 2 }]);
+});
+
+test('waiting jobs with one key run once', async () => {
+  const { job, runs, workers } = recorded('keyed');
+  for (const key of ['a', 'a', 'b']) await job.enqueue(db, { key }, { key });
+
+  await workers.drain();
+  expect(runs).toEqual([{ key: 'a' }, { key: 'b' }]);
+});
+
+test('a failed job is reported', async () => {
+  const error = new Error('No luck');
+  const { job, workers } = recorded('failing', () => Promise.reject(error));
+  await job.enqueue(db, {});
+
+  await workers.drain();
+  expect(monitor.reports).toEqual([{ kind: 'job_failed', error }]);
+});
+
+test("a dead worker's job runs again, and a living one's is left alone", async () => {
+  let finish;
+  const finished = new Promise((resolve) => (finish = resolve));
+  const { job, runs, workers } = recorded('slow', () => finished);
+  onTestFinished(() => finish());
+  await workers.start();
+
+  await job.enqueue(db, { worker: 'living' });
+  await expect.poll(() => runs).toHaveLength(1);
+  await db.transaction().execute(async (trx) => {
+    await job.enqueue(trx, { worker: 'dead' });
+    await sql`update graphile_worker._private_jobs set locked_by = 'gone', locked_at = now()
+      where payload->>'worker' = 'dead'`.execute(trx);
+  });
+
+  await expect.poll(() => runs).toContainEqual({ worker: 'dead' });
+  expect(runs).toEqual([{ worker: 'living' }, { worker: 'dead' }]);
+});

@@ -1,0 +1,16 @@
+import type { Instant } from '@set-defteri/domain/calendar';
+import type { Logger } from 'pino';
+import type { FileStore } from './file-store';
+import type { MailSender } from './mail-sender';
+import type { Monitor } from './monitor';
+import type { ReceiptReader } from './receipt-reader';
+
+/** The outside world, as an entry point hands it in. */
+export interface Ports {
+  files: FileStore;
+  mail: MailSender;
+  reader: ReceiptReader;
+  monitor: Monitor;
+  log: Logger;
+  now: () => Instant;
+}

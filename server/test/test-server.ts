@@ -1,0 +1,57 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { afterAll, inject } from 'vitest';
+import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../dev/database';
+import { createCollectingMonitor, createDiskFileStore, createMailOutbox } from '../dev/stand-ins';
+import { createServer } from '../src/create-server';
+
+/**
+ * The real server on a database of its own, with stand-ins for every port not given.
+ * Call it at the top of a test file, or in a `describe`: it ends with the last test there.
+ */
+export async function startTestServer(givenPorts = {}) {
+  const settings = {
+    databaseUrl: scratchDatabaseUrl(),
+    publicUrl: 'http://set-defteri.test',
+    secret: crypto.randomUUID(),
+  };
+  await createDatabase(settings.databaseUrl, inject('templateUrl'));
+  const folder = await mkdtemp(join(tmpdir(), 'set-defteri-files-'));
+
+  let skippedMs = 0;
+  const ports = {
+    files: createDiskFileStore(folder),
+    mail: createMailOutbox(),
+    monitor: createCollectingMonitor(),
+    log: pino({ level: 'error' }),
+    now: () => Date.now() + skippedMs,
+    ...givenPorts,
+  };
+  const server = await createServer(settings, ports);
+
+  afterAll(async () => {
+    await server.close();
+    await Promise.all([dropDatabase(settings.databaseUrl), rm(folder, { recursive: true })]);
+  });
+
+  /** Answers with the status, the headers, and the body as JSON or as bytes. */
+  async function call({ method, path }, { params = {}, query, body, sessionToken, headers } = {}) {
+    const reply = await server.http.inject({
+      method,
+      url: path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name])),
+      query,
+      payload: body,
+      headers: {
+        ...(sessionToken && { authorization: `Bearer ${sessionToken}` }),
+        ...(Buffer.isBuffer(body) && { 'content-type': 'application/octet-stream' }),
+        ...headers,
+      },
+    });
+    const isJson = reply.headers['content-type']?.includes('json');
+    return { status: reply.statusCode, headers: reply.headers, body: isJson ? reply.json() : reply.rawPayload };
+  }
+
+  return { ...server, ...ports, settings, call, skip: (ms) => void (skippedMs += ms) };
+}
