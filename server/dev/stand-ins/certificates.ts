@@ -1,6 +1,11 @@
 import 'reflect-metadata';
 import { webcrypto } from 'node:crypto';
-import { BasicConstraintsExtension, X509CertificateGenerator, type Extension, type X509Certificate } from '@peculiar/x509';
+import {
+  BasicConstraintsExtension,
+  X509CertificateGenerator,
+  type Extension,
+  type X509Certificate,
+} from '@peculiar/x509';
 
 export { Extension, SubjectAlternativeNameExtension } from '@peculiar/x509';
 

@@ -6,7 +6,12 @@ const FLUSH_TIMEOUT_MS = 5000;
 
 /** A bare client: Sentry's integrations would add request bodies, addresses and console output to each event. */
 export function createSentryMonitor(dsn: string): Monitor & { close(): Promise<void> } {
-  const client = new NodeClient({ dsn, integrations: [], transport: makeNodeTransport, stackParser: defaultStackParser });
+  const client = new NodeClient({
+    dsn,
+    integrations: [],
+    transport: makeNodeTransport,
+    stackParser: defaultStackParser,
+  });
 
   return {
     report(error, incident) {

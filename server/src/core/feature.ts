@@ -11,6 +11,7 @@ export interface ServerSettings {
   secret: string;
   /** The addresses of the proxies whose word on a caller's address is taken. */
   trustedProxies?: string[];
+  browserSentryDsn?: string;
 }
 
 /** What a feature may ask for. It takes only what it needs. */

@@ -1,8 +1,14 @@
 import type { Feature, Services } from '../core/feature';
 import type { Authenticate } from '../core/http';
+import { credits } from './credits';
 import { health } from './health';
+import { purchases } from './purchases';
+import { optionalServices } from './services';
 
 /** Every feature, and what each hands to another. */
 export function createFeatures(services: Services): { features: Feature[]; authenticate: Authenticate } {
-  return { features: [health(services)], authenticate: async () => null };
+  return {
+    features: [health(services), optionalServices(services), credits(services), purchases(services)],
+    authenticate: async () => null,
+  };
 }

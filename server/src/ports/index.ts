@@ -1,8 +1,11 @@
 import type { Instant } from '@set-defteri/domain/calendar';
 import type { Logger } from 'pino';
+import type { Drive } from './drive';
 import type { FileStore } from './file-store';
 import type { MailSender } from './mail-sender';
 import type { Monitor } from './monitor';
+import type { Notifiers } from './notifier';
+import type { Stores } from './purchase-verifier';
 import type { ReceiptReader } from './receipt-reader';
 
 /** The outside world, as an entry point hands it in. */
@@ -13,4 +16,7 @@ export interface Ports {
   monitor: Monitor;
   log: Logger;
   now: () => Instant;
+  drive?: Drive;
+  stores?: Stores;
+  notifiers?: Notifiers;
 }

@@ -19,7 +19,10 @@ export async function createTestStore() {
     authority: true,
     extensions: appleMark('1.2.840.113635.100.6.2.1'),
   });
-  const leaf = await certify('Test Store', { issuer: intermediate, extensions: appleMark('1.2.840.113635.100.6.11.1') });
+  const leaf = await certify('Test Store', {
+    issuer: intermediate,
+    extensions: appleMark('1.2.840.113635.100.6.11.1'),
+  });
   const x5c = [leaf, intermediate, root].map(({ certificate }) => certificate.toString('base64'));
 
   let signedDate = 0;

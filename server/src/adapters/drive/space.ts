@@ -60,7 +60,8 @@ export function openSpace(auth: OAuth2Client): DriveSpace {
       }
     },
 
-    createFolder: (id, name) => create(() => files.create({ requestBody: { id, name, mimeType: FOLDER }, fields: 'id' })),
+    createFolder: (id, name) =>
+      create(() => files.create({ requestBody: { id, name, mimeType: FOLDER }, fields: 'id' })),
 
     upload: (file) => create(() => send(file)),
   };

@@ -15,7 +15,10 @@ const BAD_TOKEN: unknown[] = [
   'purchaseTokenDoesNotMatchPackageName',
 ];
 
-export function createGoogleVerifier({ packageName, serviceAccount }: PlaySettings, send: typeof fetch): GoogleVerifier {
+export function createGoogleVerifier(
+  { packageName, serviceAccount }: PlaySettings,
+  send: typeof fetch,
+): GoogleVerifier {
   const auth = serviceAccountClient(serviceAccount, 'androidpublisher', send);
   const { purchases } = androidpublisher({ version: 'v3', auth });
 

@@ -1,0 +1,22 @@
+import type { Instant } from '@set-defteri/domain/calendar';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database';
+
+/** Testers pay nothing and accounts are free, so the whole server has a limit too. */
+const CREDIT_LIMITS = { account: 100, server: 1000 };
+const PERIOD_MS = 30 * 86_400_000;
+
+/** Holds other test purchases back until the transaction ends. */
+export async function fitsSandboxLimits(trx: Database, userId: string, worth: number, now: Instant): Promise<boolean> {
+  await sql`select pg_advisory_xact_lock(hashtextextended('sandbox purchases', 0))`.execute(trx);
+  const granted = await trx
+    .selectFrom('purchases')
+    .select(['userId', 'worth'])
+    .where('sandbox', '=', true)
+    .where('createdAt', '>', now - PERIOD_MS)
+    .where('worth', '>', 0)
+    .execute();
+  const total = (purchases: typeof granted) => purchases.reduce((sum, purchase) => sum + purchase.worth, worth);
+  const own = granted.filter((purchase) => purchase.userId === userId);
+  return total(own) <= CREDIT_LIMITS.account && total(granted) <= CREDIT_LIMITS.server;
+}
