@@ -9,7 +9,7 @@ export function createFcmNotifier(account: ServiceAccount, send: typeof fetch): 
 
   return {
     async push(token, { id, title, body, data }) {
-      const android = { priority: 'HIGH', notification: { tag: id } };
+      const android = { priority: 'HIGH', notification: { tag: id, channel_id: 'activity' } };
       try {
         await auth.request({
           method: 'POST',

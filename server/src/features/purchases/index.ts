@@ -73,7 +73,9 @@ export function purchases({ db, stores = {}, monitor, log, now }: Services): Fea
     ],
 
     jobs: [
-      recheckPurchase.handle(async (claim) => void (await pursue(claim))),
+      recheckPurchase.handle(async (claim) => {
+        await pursue(claim);
+      }),
       consumePurchase.handle(async ({ storeId }) => stores.google?.consume(storeId)),
       collectPlayRefunds.handle(async () => {
         for await (const { id, refund } of stores.google?.listRefunds() ?? [])
