@@ -13,7 +13,7 @@ export interface DatePickerProps {
 }
 
 /**
- * The platform's calendar. It opens as it mounts, beside its parent in a browser. A browser does not say when its
+ * The platform's calendar. It opens as it mounts, beside its parent in a browser. Not every browser says when its
  * calendar is dismissed, so give it a new `key` for each opening.
  */
 export type DatePicker = ComponentType<DatePickerProps>;

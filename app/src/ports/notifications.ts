@@ -1,28 +1,20 @@
+import type { PushAddress, PushMessage } from '@set-defteri/domain/push';
+
 export type NotificationPermission = 'granted' | 'denied' | 'unasked';
 
-/** What a notification carries to its tap. A remote push carries the same, and FCM allows only text. */
-export type NotificationData = Record<string, string>;
-
-export interface LocalNotification {
-  /** Showing the same id again replaces the first, in any tab. */
-  id: string;
-  title: string;
-  body: string;
-  data: NotificationData;
-}
-
-export interface PushAddress {
-  service: 'apns' | 'fcm';
-  token: string;
-}
+/** What a notification carries to its tap, whether it was local or a remote push. */
+export type NotificationData = PushMessage['data'];
 
 export interface Notifications {
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Does nothing without permission. */
-  show(notification: LocalNotification): Promise<void>;
-  /** Also calls back with the tap that started the app. */
+  /**
+   * Shows each id once, even where it also comes by remote push while the app is open, and nothing without
+   * permission. A push that came while the app was away was shown by the system, so the caller leaves those out.
+   */
+  show(message: PushMessage): Promise<void>;
+  /** Also calls back with a tap that came before anyone watched, such as the one that started the app. */
   watchTaps(listener: (data: NotificationData) => void): () => void;
-  /** Calls back with this device's address for remote push, and again when it changes. A browser has none. */
+  /** Once there is permission, calls back with this device's address and each new one. A browser has none. */
   watchPushAddress(listener: (address: PushAddress) => void): () => void;
 }

@@ -1,0 +1,28 @@
+import { errorCodes, isErrorWithCode } from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
+import type { LocalFile } from '../../ports/local-file';
+
+export const { fs } = BlobUtil;
+
+export const uriOfPath = (path: string): string => `file://${encodeURI(path)}`;
+
+/** The compressor writes `file:/` on Android, and everything else `file:///`. */
+export const pathOfUri = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/+/, '/'));
+
+export async function localFileAt(path: string, name: string, mediaType: string): Promise<LocalFile> {
+  return { uri: uriOfPath(path), name, mediaType, bytes: (await fs.stat(path)).size };
+}
+
+export async function makeFolder(path: string): Promise<void> {
+  try {
+    await fs.mkdir(path);
+  } catch (error) {
+    if (!(await fs.isDir(path))) throw error;
+  }
+}
+
+/** The system's document dialogs reject when a person closes them. */
+export function nullIfCancelled(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+  throw error;
+}

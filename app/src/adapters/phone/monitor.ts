@@ -1,0 +1,19 @@
+import { captureException, init } from '@sentry/react-native';
+import type { Monitor } from '../../ports/monitor';
+import { privacyOptions, tagsOf } from '../sentry-privacy';
+
+/** With no DSN, nothing leaves the phone. */
+export function createMonitor(dsn: string): Monitor {
+  if (!dsn) return { report() {} };
+  init({
+    dsn,
+    ...privacyOptions,
+    // A native crash passes by `beforeSend`, so the native side must collect nothing to begin with.
+    sendDefaultPii: false,
+    attachScreenshot: false,
+    attachViewHierarchy: false,
+    enableAutoBreadcrumbTracking: false,
+    enableNetworkBreadcrumbs: false,
+  });
+  return { report: (error, incident) => void captureException(error, tagsOf(incident)) };
+}
