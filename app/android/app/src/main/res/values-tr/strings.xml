@@ -1,0 +1,3 @@
+<resources>
+    <string name="notification_channel">Avanslar, davetler ve raporlar</string>
+</resources>
