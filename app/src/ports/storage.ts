@@ -2,6 +2,7 @@
 export interface Storage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** One transaction: a crash or a full disk leaves all of the entries written, or none. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

@@ -1,0 +1,37 @@
+import type { Refusal } from '@set-defteri/domain/books';
+import { subjectOf, type Command } from '@set-defteri/domain/commands';
+
+/** Why an entry needs attention. */
+export type Problem = Refusal | 'server_restored' | 'photo_refused';
+
+export type Stage =
+  /** The server has not answered it. */
+  | { stage: 'queued' }
+  /** The server took it, and its row is in a page still to come. */
+  | { stage: 'accepted' }
+  /** Its row is confirmed, and its photo is not up yet. */
+  | { stage: 'uploading' }
+  | { stage: 'refused'; problem: Problem };
+
+/** A command in the outbox. `order` is a count, because the clock may be set back between two saves. */
+export type Entry = { command: Command; order: number } & Stage;
+export type RefusedEntry = Extract<Entry, { stage: 'refused' }>;
+
+export const OUTBOX = 'outbox/';
+
+export const inOrder = (a: Entry, b: Entry): number => a.order - b.order;
+
+export const orderAfter = (outbox: Entry[]): number => (outbox.at(-1)?.order ?? 0) + 1;
+
+export const isRefused = (entry: Entry): entry is RefusedEntry => entry.stage === 'refused';
+
+/** Whether screens still owe its effect to the device alone. */
+export const isUnconfirmed = ({ stage }: Entry): boolean => stage === 'queued' || stage === 'accepted';
+
+export const movedTo = ({ command, order }: Entry, stage: Stage): Entry => ({ command, order, ...stage });
+
+/** The expense or advance that an entry is about. */
+export const rowIdOf = ({ command }: Entry): string => subjectOf(command.intent) ?? command.projectId;
+
+export const photoOf = ({ command: { intent } }: Entry): string | undefined =>
+  intent.type === 'expense.save' ? intent.fields.receipt?.hash : undefined;

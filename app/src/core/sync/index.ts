@@ -1,0 +1,4 @@
+export type { Outcome } from './commands';
+export * from './engine';
+export * from './fault';
+export type { Workspace } from './workspace';
