@@ -1,11 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import * as accounts from '@set-defteri/domain/accounts';
 import { pino } from 'pino';
 import { afterAll, inject } from 'vitest';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../dev/database';
 import { createCollectingMonitor, createDiskFileStore, createMailOutbox } from '../dev/stand-ins';
 import { createServer } from '../src/create-server';
+import { createInvitationProof } from '../src/features/accounts';
 
 /**
  * The real server on a database of its own, with stand-ins for every port not given.
@@ -53,5 +55,28 @@ export async function startTestServer(givenPorts = {}) {
     return { status: reply.statusCode, headers: reply.headers, body: isJson ? reply.json() : reply.rawPayload };
   }
 
-  return { ...server, ...ports, settings, call, skip: (ms) => void (skippedMs += ms) };
+  /** A new person, signed in and with a proved address. Their `call` carries their session, however far the clock skips. */
+  async function signUp({
+    name = 'Deniz Aksoy',
+    email = `${crypto.randomUUID()}@example.com`,
+    proved = true,
+    ...rest
+  } = {}) {
+    const link = new URL(await createInvitationProof({ settings, now: ports.now }).linkFor(email));
+    const invitationToken = proved ? link.searchParams.get('invitation') : undefined;
+    const body = { name, email, password: 'motor-kayit-7', invitationToken, ...rest };
+    let session = (await call(accounts.signUp, { body })).body;
+
+    async function callAsPerson(endpoint, request) {
+      const reply = await call(endpoint, { ...request, sessionToken: session.sessionToken });
+      if (reply.status !== 401) return reply;
+      const renewal = await call(accounts.refreshSession, { body: { refreshToken: session.refreshToken } });
+      if (renewal.status !== 200) return reply;
+      session = renewal.body;
+      return call(endpoint, { ...request, sessionToken: session.sessionToken });
+    }
+    return { ...session, password: body.password, call: callAsPerson };
+  }
+
+  return { ...server, ...ports, settings, call, signUp, skip: (ms) => void (skippedMs += ms) };
 }

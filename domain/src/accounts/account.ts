@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { Id, Language } from '../text';
 
-export const Password = z.string().min(8, 'password_too_short').max(200, 'too_long');
+export const MIN_PASSWORD_LENGTH = 8;
+export const EMAIL_CODE_LENGTH = 6;
+
+export const Password = z.string().min(MIN_PASSWORD_LENGTH, 'password_too_short').max(200, 'too_long');
 
 export const User = z.object({
   id: Id,

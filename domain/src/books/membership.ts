@@ -7,6 +7,10 @@ export type Role = z.infer<typeof Role>;
 
 export const PersonName = requiredText(80);
 
+/** What to call someone who has given no name. */
+export const nameFromAddress = (email: string): string =>
+  email.slice(0, Math.min(email.indexOf('@'), PersonName.maxLength ?? Infinity));
+
 /** A person's place in one project. Money points here, so it outlives their account and needs none. */
 export const Membership = z.object({
   id: Id,

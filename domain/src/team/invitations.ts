@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {
   accept,
   activeMembershipOf,
-  PersonName,
+  nameFromAddress,
   refuse,
   type Actor,
   type Books,
@@ -44,7 +44,7 @@ const stranger = (id: string, email: string): Membership => ({
   userId: null,
   email,
   // Teammates see names and never addresses.
-  name: email.slice(0, Math.min(email.indexOf('@'), PersonName.maxLength ?? Infinity)),
+  name: nameFromAddress(email),
   role: 'member',
   status: 'invited',
   addedByName: false,

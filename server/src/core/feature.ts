@@ -2,6 +2,8 @@ import type { Ports } from '../ports';
 import type { Database } from './database';
 import type { Route } from './http/route';
 import type { JobHandler } from './jobs';
+import type { Mailer } from './mail';
+import type { RateLimit } from './rate-limit';
 
 export interface ServerSettings {
   databaseUrl: string;
@@ -17,6 +19,8 @@ export interface ServerSettings {
 /** What a feature may ask for. It takes only what it needs. */
 export interface Services extends Ports {
   db: Database;
+  mailer: Mailer;
+  rateLimit: RateLimit;
   settings: ServerSettings;
 }
 
