@@ -1,7 +1,7 @@
 import { applyChanges, emptyBooks } from '../src/books';
 import { dayOf } from '../src/calendar';
 import { closablePart, remainderAfter, statementOf } from '../src/closings';
-import { Command, decide } from '../src/commands';
+import { Command, decide, subjectOf } from '../src/commands';
 import { plainExpense } from '../src/expenses';
 import { lira } from '../src/money';
 
@@ -36,6 +36,53 @@ export const newExpense = (membershipId, fields = {}) => ({
   asDraft: false,
 });
 
+export const handOver = (fromMembershipId, toMembershipId, amount, sourceAdvanceId = null) => ({
+  type: 'advance.handOver',
+  advanceId: newId(),
+  fromMembershipId,
+  toMembershipId,
+  sourceAdvanceId,
+  amount,
+  reason: '',
+});
+
+export function rowAbout({ closings, expenses, advances, memberships }, intent) {
+  const id = subjectOf(intent);
+  return closings.get(id) ?? expenses.get(id) ?? advances.get(id) ?? memberships.get(id);
+}
+
+/** What a person commonly does, in memory or on a server: `does` runs an intent, and `books` gives what they see. */
+export function deeds(id, does, books) {
+  function closing(member, cash = {}) {
+    const intent = {
+      type: 'closing.close',
+      closingId: newId(),
+      membershipId: member.id,
+      cashReturned: 0,
+      cashPaidOut: 0,
+      ...cash,
+    };
+    return { ...intent, remainder: remainderAfter(closablePart(statementOf(books(), member.id)), intent) };
+  }
+
+  const verdict = (type) => (expense) =>
+    does({ type, expenseId: expense.id, revision: expense.revision, reason: 'Fiş okunmuyor' });
+
+  return {
+    closing,
+    statement: () => statementOf(books(), id),
+    spends: (amount, fields = {}) => does(newExpense(id, { amount, ...fields })),
+    requests: (amount) => does({ type: 'advance.request', advanceId: newId(), amount, reason: 'Dekor boyası' }),
+    gives: (member, amount) =>
+      does({ type: 'advance.give', advanceId: newId(), toMembershipId: member.id, amount, reason: '' }),
+    handsOver: (member, amount, source) => does(handOver(id, member.id, amount, source?.id)),
+    approves: verdict('expense.approve'),
+    rejects: verdict('expense.reject'),
+    reopens: verdict('expense.reopen'),
+    closes: (member, cash) => does(closing(member, cash)),
+  };
+}
+
 /** A project's books in memory, changed only through `decide`, with its owner and a way to add members. */
 export function production(overrides = {}) {
   const projectId = newId();
@@ -58,35 +105,7 @@ export function production(overrides = {}) {
       return (closings ?? expenses ?? advances ?? memberships)?.[0];
     }
 
-    function closing(member, cash = {}) {
-      const intent = {
-        type: 'closing.close',
-        closingId: newId(),
-        membershipId: member.id,
-        cashReturned: 0,
-        cashPaidOut: 0,
-        ...cash,
-      };
-      return { ...intent, remainder: remainderAfter(closablePart(member.statement()), intent) };
-    }
-
-    const verdict = (type) => (expense) =>
-      does({ type, expenseId: expense.id, revision: expense.revision, reason: 'Fiş okunmuyor' });
-
-    return {
-      id,
-      actor,
-      tries,
-      does,
-      closing,
-      statement: () => statementOf(books, id),
-      spends: (amount, fields = {}) => does(newExpense(id, { amount, ...fields })),
-      gives: (member, amount) =>
-        does({ type: 'advance.give', advanceId: newId(), toMembershipId: member.id, amount, reason: '' }),
-      approves: verdict('expense.approve'),
-      rejects: verdict('expense.reject'),
-      closes: (member, cash) => does(closing(member, cash)),
-    };
+    return { id, actor, tries, does, ...deeds(id, does, () => books) };
   }
 
   const owner = person('Selin');

@@ -16,6 +16,7 @@ export const Refusal = z.enum([
   'list_too_long',
   'already_invited',
   'already_a_member',
+  'rate_limited',
   'email_unproved',
   'last_owner',
   'not_in_crew',

@@ -1,1 +1,3 @@
+export * from './doors';
+export * from './last-sync';
 export * from './protocol';

@@ -1,2 +1,3 @@
 export * from './crew';
 export * from './invitations';
+export * from './leaving';

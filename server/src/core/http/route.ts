@@ -5,6 +5,7 @@ import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import { Refused } from './failures';
+import type { JsonText } from './json-text';
 
 export interface Caller {
   user: User;
@@ -38,7 +39,7 @@ export interface Route {
 
 export const route = <E extends Endpoint>(
   endpoint: E,
-  answer: (call: Call<E>) => Promise<Parsed<E['reply'], ServedFile>>,
+  answer: (call: Call<E>) => Promise<Parsed<E['reply'], ServedFile> | JsonText<Parsed<E['reply'], never>>>,
 ): Route => ({ endpoint, answer });
 
 const isFile = (content: Content | undefined): content is FileContent => content !== undefined && 'file' in content;
@@ -89,6 +90,8 @@ export function serve(scope: FastifyInstance, served: Route, authenticate: Authe
       const { params, query, body } = request;
       const answer = await served.answer({ ...callers.get(request), params, query, body, request, reply });
       if (!endpoint.reply) return reply.code(204).send();
+      // Fastify sends a string that has a type as it is.
+      if (typeof answer === 'string') reply.type('application/json');
       return isFile(endpoint.reply) ? sendFile(reply, answer as ServedFile) : answer;
     },
   });

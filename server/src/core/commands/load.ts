@@ -1,0 +1,96 @@
+import { applyChanges, emptyBooks, type Books, type Needs, type Project } from '@set-defteri/domain/books';
+import { NO_TOTALS, type Totals } from '@set-defteri/domain/projects';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database';
+import { projectWhere, ROW_TABLES, rowsWhere, type RowOf, type RowTable } from './rows';
+import type { CommandRecord } from './tables';
+
+/** Besides what a rule can need: a person's membership, a command that may have run before, or all the rows. */
+export interface Wanted extends Needs {
+  userId?: string;
+  commandId?: string;
+  everything?: boolean;
+}
+
+export interface Loaded {
+  /** Null where there is no such project. */
+  books: Books | null;
+  counter: number;
+  totals: Totals;
+  earlier: Pick<CommandRecord, 'id' | 'userId' | 'refusal'>[];
+}
+
+type Ids = (string | undefined)[];
+type Condition = RawBuilder<unknown> | false;
+
+function among(ids: Ids, condition: (anyOfThem: RawBuilder<unknown>) => RawBuilder<unknown>): Condition {
+  const named = [...new Set(ids)].filter(Boolean);
+  return named.length > 0 && condition(sql`any(${named}::uuid[])`);
+}
+
+function conditionsFor(projectId: string, wanted: Wanted[]): Record<RowTable, Condition[]> {
+  const ids = (key: Exclude<keyof Wanted, 'wholeCrew' | 'everything'>): Ids => wanted.flatMap((one) => one[key]);
+  const everything = wanted.some((one) => one.everything) && sql`true`;
+  const [statementOf, drawnOn, expenseIds] = [ids('statementOf'), ids('drawnOn'), ids('expenseId')];
+  const inStatement = among(statementOf, (any) => sql`membership_id = ${any}`);
+  return {
+    memberships: [
+      everything,
+      wanted.some((one) => one.wholeCrew) && sql`true`,
+      among([...ids('membershipId'), ...statementOf], (any) => sql`id = ${any}`),
+      among(ids('userId'), (any) => sql`user_id = ${any}`),
+    ],
+    closings: [everything, inStatement, among(ids('closingId'), (any) => sql`id = ${any}`)],
+    advances: [
+      everything,
+      among(ids('advanceIds'), (any) => sql`id = ${any}`),
+      among(
+        expenseIds,
+        (any) => sql`id = any(array(select advance_id from expenses where project_id = ${projectId} and id = ${any}))`,
+      ),
+      among(drawnOn, (any) => sql`source_advance_id = ${any}`),
+      among(statementOf, (any) => sql`to_membership_id = ${any} or kind = 'handover' and from_membership_id = ${any}`),
+    ],
+    expenses: [
+      everything,
+      inStatement,
+      among(expenseIds, (any) => sql`id = ${any}`),
+      among(drawnOn, (any) => sql`advance_id = ${any}`),
+    ],
+  };
+}
+
+type Found = { [T in RowTable]?: RowOf<T>[] | null } & {
+  project: Project | null;
+  counter: number | null;
+  totals: Totals | null;
+  earlier: Loaded['earlier'] | null;
+};
+
+/** One statement, and so one moment of the books. */
+export async function load(db: Database, projectId: string, wanted: Wanted[]): Promise<Loaded> {
+  const tables = Object.entries(conditionsFor(projectId, wanted)).flatMap(([table, conditions]) => {
+    const any = conditions.filter((condition) => condition !== false);
+    const matching = sql`project_id = ${projectId} and (${sql.join(any, sql` or `)})`;
+    return any.length > 0 ? [sql`${rowsWhere(table as RowTable, matching)} as ${sql.raw(table)}`] : [];
+  });
+  const commandIds = wanted.flatMap(({ commandId }) => commandId ?? []);
+  const earlier = sql`(select json_agg(found) from (
+    select id, user_id as "userId", refusal from commands where project_id = ${projectId} and id = any(${commandIds})
+  ) found) as earlier`;
+
+  const { rows } = await sql<Found>`
+    select counter, totals, ${projectWhere(sql`id = ${projectId}`)} as project, ${sql.join([earlier, ...tables])}
+    from (select) always left join projects on id = ${projectId}`.execute(db);
+  const [found] = rows;
+
+  const books = found?.project ? emptyBooks(found.project) : null;
+  if (books) for (const table of ROW_TABLES) applyChanges(books, { [table]: found?.[table] ?? [] });
+  return { books, counter: found?.counter ?? 0, totals: found?.totals ?? NO_TOTALS, earlier: found?.earlier ?? [] };
+}
+
+/** Null where there is no such project. It checks nobody's access: see `requireMember`. */
+export async function loadBooks(db: Database, projectId: string, needs: Needs | 'everything'): Promise<Books | null> {
+  const { books } = await load(db, projectId, [needs === 'everything' ? { everything: true } : needs]);
+  return books;
+}

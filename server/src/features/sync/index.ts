@@ -1,0 +1,43 @@
+import type { Notification } from '@set-defteri/domain/notifications';
+import { correctedTime, sync as syncEndpoint, type SyncReply } from '@set-defteri/domain/sync';
+import type { Bookkeeper } from '../../core/commands';
+import type { Database } from '../../core/database';
+import type { Feature, Services } from '../../core/feature';
+import { jsonArray, jsonObject, jsonOf, route } from '../../core/http';
+import { doors } from './doors';
+import { lastSyncRoute, noteSync } from './last-sync';
+import { overviewOf, type AccountFacts } from './overview';
+import { pagesSince } from './pages';
+
+interface FromOthers extends AccountFacts {
+  inboxOf: (db: Database, userId: string) => Promise<Notification[]>;
+}
+
+export function sync({ db, now }: Services, books: Bookkeeper, others: FromOthers): Feature {
+  const syncRoute = route(syncEndpoint, async ({ user, body }) => {
+    const serverTime = now();
+    const commands = body.commands.map((command) => ({
+      ...command,
+      madeAt: correctedTime(command.madeAt, body.deviceTime, serverTime),
+    }));
+    const results = await books.run(user, commands);
+
+    const { seats, inboxCursor, syncedAt, ...account } = await overviewOf(db, user, others);
+    const projectIds = seats.map((seat) => seat.projectId).sort();
+    const pages = await pagesSince(db, seats, body.cursors);
+    const notifications = inboxCursor === body.inboxCursor ? null : await others.inboxOf(db, user.id);
+    await noteSync(db, user.id, syncedAt, serverTime);
+    await books.synced({ user, projectIds });
+
+    return jsonObject<SyncReply>({
+      serverTime: jsonOf(serverTime),
+      results: jsonOf(results),
+      projectIds: jsonOf(projectIds),
+      account: jsonOf({ user, ...account }),
+      inbox: jsonOf(notifications && { cursor: inboxCursor, notifications }),
+      pages: jsonArray(pages),
+    });
+  });
+
+  return { routes: [syncRoute, lastSyncRoute(db), ...doors({ db, now }, books)] };
+}
