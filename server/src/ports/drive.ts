@@ -1,3 +1,6 @@
+/** Where the consent page comes back to. Google must know this address exactly. */
+export const DRIVE_CALLBACK_PATH = '/drive/callback';
+
 /** Something that only the Drive's holder, or a new folder, can put right. Any other error is worth another try. */
 export class DriveTrouble extends Error {
   constructor(readonly code: 'revoked' | 'full' | 'folder_lost') {

@@ -22,8 +22,8 @@ interface Claim {
 }
 type Outcome = Omit<PurchaseResult, 'balance'>;
 
-const recheckPurchase = defineJob<Claim>('recheck_purchase');
-const collectPlayRefunds = defineJob('collect_play_refunds', { cron: '17 */6 * * *', maxAttempts: 8 });
+const recheckPurchase = defineJob<Claim>('recheck-purchase');
+const collectPlayRefunds = defineJob('collect-play-refunds', { cron: '17 */6 * * *', maxAttempts: 8 });
 
 const RECHECK_MS = { first: 60_000, longest: 3_600_000, giveUp: 30 * 86_400_000 };
 

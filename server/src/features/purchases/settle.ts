@@ -13,7 +13,7 @@ import type { Purchase } from './tables';
 // A store's word on a purchase may come from the app, a notification or a poll, in any order and any number of times.
 // Each is folded into the purchase's row, and the ledger then gets the difference.
 
-export const consumePurchase = defineJob<{ storeId: string }>('consume_purchase');
+export const consumePurchase = defineJob<{ storeId: string }>('consume-purchase');
 
 /** Makes the row if this is the first word of the purchase. Setting a column to itself locks an existing one. */
 const lockPurchase = (trx: Database, store: Store, storeId: string, now: Instant): Promise<Purchase> =>

@@ -1,0 +1,5 @@
+import { mailSenderContract } from '../../test/contracts/mail-sender';
+import { createMailOutbox } from './mail-outbox';
+
+const outbox = createMailOutbox();
+mailSenderContract(outbox, outbox.mails);
