@@ -1,10 +1,12 @@
+import type { Store } from '@set-defteri/domain/purchases';
+
 /** A paid purchase that the store will keep offering until it is finished. */
 export interface StorePurchase {
-  store: 'apple' | 'google';
+  store: Store;
   productId: string;
   /** What the server verifies: Apple's signed transaction, or Google's purchase token. */
   proof: string;
-  /** Call only after the server has granted the credits. */
+  /** Call only once the server's answer allows it: see `mayFinish`. */
   finish(): Promise<void>;
 }
 

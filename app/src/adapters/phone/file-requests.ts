@@ -2,7 +2,7 @@ import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-na
 import { v4 as uuid } from 'uuid';
 import type { FileReply, FileRequest } from '../../ports/photo-store';
 import { watchForStall } from '../stall';
-import { fs } from './files';
+import { fs, putInPlace, remove } from './files';
 
 /** The library sets no limit at all on a download on Android. */
 function unlessStalled(task: StatefulPromise<FetchBlobResponse>): Promise<FetchBlobResponse> {
@@ -11,6 +11,8 @@ function unlessStalled(task: StatefulPromise<FetchBlobResponse>): Promise<FetchB
 }
 
 export async function uploadFile(path: string, { method, url, headers }: FileRequest): Promise<FileReply> {
+  // Android would make an empty file and send that.
+  if (!(await fs.exists(path))) throw new Error('The file is not on this device');
   const typed = { 'content-type': 'application/octet-stream', ...headers };
   const response = await unlessStalled(BlobUtil.fetch(method, url, typed, BlobUtil.wrap(path)));
   return { status: response.info().status, body: await response.text() };
@@ -23,9 +25,9 @@ export async function downloadFile(path: string, { method, url, headers }: FileR
     const response = await unlessStalled(BlobUtil.config({ path: partial }).fetch(method, url, headers));
     const { status } = response.info();
     if (status !== 200) return { status, body: await fs.readFile(partial, 'utf8') };
-    if (!(await fs.exists(path))) await fs.mv(partial, path);
+    await putInPlace(partial, path);
     return { status, body: '' };
   } finally {
-    if (await fs.exists(partial)) await fs.unlink(partial);
+    await remove(partial);
   }
 }

@@ -21,6 +21,16 @@ export async function makeFolder(path: string): Promise<void> {
   }
 }
 
+export async function remove(path: string): Promise<void> {
+  if (await fs.exists(path)) await fs.unlink(path);
+}
+
+/** Renames a finished file, so that nobody sees half of it. A file already there has the same bytes. */
+export async function putInPlace(finished: string, path: string): Promise<void> {
+  if (await fs.exists(path)) await remove(finished);
+  else await fs.mv(finished, path);
+}
+
 /** The system's document dialogs reject when a person closes them. */
 export function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

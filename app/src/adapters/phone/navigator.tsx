@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import { Navigation, type NavigationProps } from 'react-native-navigation';
 import { createStore, useStore } from 'zustand';
-import { screenKeyOf, type Route } from '../../core/routes';
+import type { Route } from '../../core/routes';
 import type { Navigator, ScreenRoot } from '../../ports/navigator';
 import { followAppearance, UNANIMATED } from './screen-options';
 
@@ -45,10 +45,12 @@ export function createNavigator() {
   }
 
   function showAlone(route: Route) {
-    const [root, ...above] = slots();
-    if (!root) return mount([route]);
+    const [root] = slots();
+    const leaving = top();
+    if (!root || !leaving) return mount([route]);
     stack.setState({ slots: [{ ...root, route }] });
-    if (above.length > 0) command((stackId) => Navigation.popToRoot(stackId, UNANIMATED));
+    // On iOS the options stick to whatever the command names, so it names a screen that is leaving.
+    if (leaving !== root) command(() => Navigation.popToRoot(leaving.id, UNANIMATED));
   }
 
   const navigator: Navigator = {
@@ -96,7 +98,7 @@ export function createNavigator() {
       // A closed screen keeps its last route while it slides away.
       const [shown, setShown] = useState(route);
       if (route && route !== shown) setShown(route);
-      return shown && <app.ScreenRoot key={screenKeyOf(shown)} route={shown} active={active} />;
+      return shown && <app.ScreenRoot route={shown} active={active} />;
     }
 
     Navigation.registerComponent(SCREEN, () => Screen);

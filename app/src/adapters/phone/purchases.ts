@@ -28,12 +28,14 @@ function outcomeOfError(error: unknown): PurchaseOutcome {
 
 export function createPurchases(): Purchases {
   const beingBought = new Set<string>();
-  let connection: Promise<unknown> | undefined;
-  const connect = () =>
-    (connection ??= Iap.initConnection().catch((error: unknown) => {
-      connection = undefined;
-      throw error;
-    }));
+  let connection: Promise<boolean> | undefined;
+
+  async function connect() {
+    connection ??= Iap.initConnection().catch(() => false);
+    if (await connection) return;
+    connection = undefined;
+    throw new Error('The store cannot be reached');
+  }
 
   return {
     async prices(skus) {

@@ -5,7 +5,7 @@ import type { FileRequest } from '../../ports/photo-store';
 import type { Download, Transfers } from '../../ports/transfers';
 import { safeFileName } from '../safe-file-name';
 import { downloadFile, uploadFile } from './file-requests';
-import { fs, makeFolder, nullIfCancelled, pathOfUri, uriOfPath } from './files';
+import { fs, makeFolder, nullIfCancelled, pathOfUri, remove, uriOfPath } from './files';
 
 /** Android's share sheet is allowed to read only the cache. */
 const FETCHED = `${fs.dirs.CacheDir}/fetched`;
@@ -41,7 +41,5 @@ export const transfers: Transfers = {
 
   share: downloadThen(({ uri, mediaType }) => Share.open({ url: uri, type: mediaType, failOnCancel: false })),
 
-  async clear() {
-    if (await fs.exists(FETCHED)) await fs.unlink(FETCHED);
-  },
+  clear: () => remove(FETCHED),
 };
