@@ -1,0 +1,26 @@
+import { formatDay, formatInstant, formatShortDay, type Day, type Instant } from '@set-defteri/domain/calendar';
+import { formatMoney, type Currency, type Kurus } from '@set-defteri/domain/money';
+import type { Language } from '@set-defteri/domain/text';
+import { createContext, use, useMemo } from 'react';
+import { useLanguage } from './instance';
+
+/** The open project's currency. */
+export const CurrencyContext = createContext<Currency>('TRY');
+
+const formatIn = (language: Language, currency: Currency) => ({
+  language,
+  currency,
+  money: (amount: Kurus) => formatMoney(amount, language, currency),
+  day: (day: Day) => formatDay(day, language),
+  shortDay: (day: Day) => formatShortDay(day, language),
+  instant: (instant: Instant) => formatInstant(instant, language),
+  percent: (value: number) => (language === 'tr' ? `%${String(value).replace('.', ',')}` : `${value}%`),
+});
+
+export type Format = ReturnType<typeof formatIn>;
+
+export function useFormat(): Format {
+  const language = useLanguage();
+  const currency = use(CurrencyContext);
+  return useMemo(() => formatIn(language, currency), [language, currency]);
+}

@@ -1,0 +1,79 @@
+import type { TextStyle } from 'react-native';
+
+const dark = {
+  ground: '#0B0E11',
+  surface: '#13181D',
+  pressed: '#1D252C',
+  line: '#28323B',
+  outline: '#66757F',
+  text: '#EAF0F3',
+  muted: '#9AA8B2',
+  accent: '#3FD2F0',
+  accentPressed: '#86E4F7',
+  onAccent: '#04161B',
+  wash: '#0E2A32',
+  good: '#5BD68C',
+  warning: '#F5B942',
+  danger: '#FF7A70',
+  scrim: '#000000B3',
+};
+
+export type Colors = typeof dark;
+
+const light: Colors = {
+  ground: '#F4F6F7',
+  surface: '#FFFFFF',
+  pressed: '#E6EBEE',
+  line: '#D5DCE1',
+  outline: '#7C8992',
+  text: '#0E1519',
+  muted: '#505E68',
+  accent: '#006A85',
+  accentPressed: '#00536A',
+  onAccent: '#FFFFFF',
+  wash: '#DDF1F6',
+  good: '#136C39',
+  warning: '#855300',
+  danger: '#B3261E',
+  scrim: '#0E151980',
+};
+
+export const COLORS = { dark, light };
+export type Scheme = keyof typeof COLORS;
+
+/** The colours that text and icons may take. */
+export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'good' | 'warning' | 'danger';
+
+const regular = { fontFamily: 'Barlow', fontWeight: '400' } as const;
+const semibold = { fontFamily: 'Barlow', fontWeight: '600' } as const;
+const timecode = { fontFamily: 'IBM Plex Mono', fontWeight: '500' } as const;
+
+export const TYPE = {
+  hero: { ...timecode, fontSize: 32, lineHeight: 38, letterSpacing: -1 },
+  figure: { ...timecode, fontSize: 17, lineHeight: 22, letterSpacing: -0.4 },
+  digits: { ...timecode, fontSize: 14, lineHeight: 18, letterSpacing: -0.2 },
+  count: { ...timecode, fontSize: 12, lineHeight: 16 },
+  title: { ...semibold, fontSize: 22, lineHeight: 28 },
+  body: { ...regular, fontSize: 16, lineHeight: 22 },
+  strong: { ...semibold, fontSize: 16, lineHeight: 22 },
+  caption: { ...regular, fontSize: 14, lineHeight: 18 },
+  small: { ...semibold, fontSize: 12, lineHeight: 16 },
+  label: { ...semibold, fontSize: 12, lineHeight: 16, letterSpacing: 0.8 },
+} satisfies Record<string, TextStyle>;
+
+export type Space = 0 | 2 | 4 | 8 | 12 | 16 | 20 | 24 | 32 | 48;
+
+export const SIZE = {
+  gutter: 16,
+  wideGutter: 32,
+  radius: 4,
+  sheetRadius: 8,
+  target: 44,
+  control: 48,
+  row: 56,
+  sidebar: 232,
+  form: 560,
+  page: 1120,
+  /** From this width on: a sidebar, and panes side by side. */
+  wide: 900,
+} as const;
