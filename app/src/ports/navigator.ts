@@ -1,3 +1,4 @@
+import type { Language } from '@set-defteri/domain/text';
 import type { ComponentType } from 'react';
 import type { Route } from '../core/routes';
 
@@ -16,8 +17,8 @@ export interface Navigator {
   back(fallback: Route): void;
   /** Until released, the system's own ways back (button, swipe, the browser's arrow) stay put and call `onAttempt`. */
   holdBack(onAttempt: () => void): () => void;
-  /** Names the browser's tab. */
-  setTitle?(title: string): void;
+  /** Names the browser's page, and tells it the page's language. */
+  setTitle?(title: string, language: Language): void;
 }
 
 /** What a navigator mounts for each screen. Of those in a stack, only the top one is `active`. */

@@ -1,7 +1,16 @@
 import { useRef, useState } from 'react';
+import * as z from 'zod';
 import { useFeedback } from './host';
 
-/** What a control does. While a promise that it returns is pending the control is busy, and a failure is shown. */
+const Refused = z.object({ ok: z.literal(false), code: z.string() });
+
+/** Throws an outcome of `{ ok: false, code }`, so that the lines after it run only on success. */
+export function orThrow(outcome: unknown): void {
+  const refused = Refused.safeParse(outcome).data;
+  if (refused) throw Object.assign(new Error(refused.code), refused);
+}
+
+/** What a control does. It is busy until the action settles, and shows a failure that is thrown or returned. */
 export type Action = () => unknown;
 
 export function useAction(action: Action): [run: () => void, busy: boolean] {
@@ -17,7 +26,7 @@ export function useAction(action: Action): [run: () => void, busy: boolean] {
       const result = action();
       if (!(result instanceof Promise)) return;
       setBusy(true);
-      await result;
+      orThrow(await result);
     } catch (error) {
       showFailure(error);
     } finally {

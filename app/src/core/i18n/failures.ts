@@ -5,7 +5,7 @@ import type { ReceiptFailure } from '@set-defteri/domain/receipts';
 import type { Unreadable } from '@set-defteri/domain/scans';
 import type { Codes } from './wording';
 
-type DeviceFailure = 'offline' | 'storage_full' | 'unexpected';
+type DeviceFailure = 'offline' | 'storage_full' | 'app_outdated' | 'server_restored' | 'photo_refused' | 'unexpected';
 
 type SchemaCode =
   | 'invalid'
@@ -47,6 +47,18 @@ export const FAILURES: Codes<Code> = {
   storage_full: {
     tr: 'Cihazda yer kalmadığı için kaydedilemedi. Yer açıp yeniden kaydedin.',
     en: 'This device is out of space, so nothing was saved. Free some up and save again.',
+  },
+  app_outdated: {
+    tr: 'Bu cihazdaki kayıtlar daha yeni bir sürüme ait. Uygulamayı güncelleyin ya da sayfayı yenileyin.',
+    en: 'A newer version wrote the entries on this device. Update the app or reload the page.',
+  },
+  server_restored: {
+    tr: 'Sunucu yedekten geri yüklendi ve bu kayıt yedekte yoktu. Yeniden gönderin.',
+    en: 'The server was restored from a backup that lacks this entry. Send it again.',
+  },
+  photo_refused: {
+    tr: 'Harcama kaydedildi ama fotoğrafı yüklenemedi. Fotoğrafı yeniden ekleyin.',
+    en: 'The expense is saved, but its photo was not accepted. Attach the photo again.',
   },
   unexpected: {
     tr: 'Beklenmeyen bir sorun çıktı. Yeniden deneyin.',

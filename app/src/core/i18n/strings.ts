@@ -41,5 +41,6 @@ function register<Turkish extends Texts>(i18n: I18n, strings: Strings<Turkish>):
 }
 
 export function useStrings<Turkish extends Texts>(strings: Strings<Turkish>): Translate<Turkish> {
-  return useTranslation(register(use(I18nContext).i18n, strings)).t as Translate<Turkish>;
+  const t: unknown = useTranslation(register(use(I18nContext).i18n, strings)).t;
+  return t as Translate<Turkish>;
 }

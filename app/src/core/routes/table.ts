@@ -32,6 +32,8 @@ export const ROUTES = {
   projects: screen('user', '/projects', { invitation: text }),
   newProject: screen('user', '/projects/new', {}),
   inbox: screen('user', '/inbox', {}),
+  /** Across projects, since an entry outlasts its author's place in one. */
+  attention: screen('user', '/attention', {}),
   credits: screen('user', '/credits', {}),
   settings: screen('user', '/settings', { drive: text }),
 
@@ -55,7 +57,6 @@ export const ROUTES = {
   newExpense: inProject('member', '/expenses/new', { membershipId: maybe(Id), advanceId: maybe(Id) }),
   expense: inProject('member', '/expenses/:expenseId', { expenseId: Id }),
   editExpense: inProject('member', '/expenses/:expenseId/edit', { expenseId: Id }),
-  attention: inProject('member', '/attention', {}),
   correctEntry: inProject('member', '/attention/:commandId', { commandId: Id }),
   review: inProject('owner', '/review', { expenseId: maybe(Id) }),
 

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type Glyph } from '../icon';
 import { Text } from '../text';
 import { makeStyles, useWide } from '../theme';
 import { SIZE } from '../tokens';
 import { Touchable, type TouchableProps } from '../touchable';
-import { Field, type Controlled, type FieldNotes, type Option } from './field';
+import { Field, useFocusTarget, type Controlled, type FieldNotes, type Option } from './field';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -67,8 +67,7 @@ export function ChoiceChips<Value extends string | number>({
   ref,
   ...notes
 }: ChoiceProps<Value>) {
-  const first = useRef<View>(null);
-  useImperativeHandle(ref, () => ({ focus: () => first.current?.focus() }), []);
+  const first = useFocusTarget<View>(ref);
   return (
     <Field {...notes}>
       <View role="radiogroup" aria-label={notes.label} style={useStyles().wrapping}>

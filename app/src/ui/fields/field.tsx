@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useStrings, useWording } from '../../core/i18n';
 import { Icon, type Glyph } from '../icon';
 import { Row, Stack } from '../layout';
@@ -21,6 +21,13 @@ export interface FieldNotes {
 
 export interface Focusable {
   focus(): void;
+}
+
+/** The part of an input that a form focuses when the input is refused. */
+export function useFocusTarget<Target extends Focusable>(ref: Ref<Focusable> | undefined) {
+  const target = useRef<Target>(null);
+  useImperativeHandle(ref, () => ({ focus: () => target.current?.focus() }), []);
+  return target;
 }
 
 /** What every input takes, and so what a form can bind. */

@@ -1,8 +1,8 @@
-import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useColors, useScheme } from '../theme';
 import { SIZE, TYPE } from '../tokens';
-import { useFieldStyles, type Controlled } from './field';
+import { useFieldStyles, useFocusTarget, type Controlled } from './field';
 
 export interface InputProps
   extends Controlled<string>, Omit<TextInputProps, 'value' | 'onChange' | 'onBlur' | 'style'> {
@@ -33,8 +33,7 @@ export function Input(props: InputProps) {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const input = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  const input = useFocusTarget<TextInput>(ref);
 
   return (
     <View style={[field.box, focused && field.focused, state && field[state], disabled && field.disabled]}>

@@ -5,7 +5,7 @@ import { makeStyles, useWide } from '../theme';
 import { SIZE } from '../tokens';
 import { Touchable } from '../touchable';
 import type { ChoiceProps } from './chips';
-import { Field, type Option } from './field';
+import { Field, useFocusTarget, type Option } from './field';
 
 /** One of two to five short choices, on one line. */
 export function Segmented<Value extends string | number>({
@@ -13,18 +13,20 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   disabled,
-  ref: _,
+  ref,
   ...notes
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const first = useFocusTarget<View>(ref);
   return (
     <Field {...notes}>
       <View role="radiogroup" aria-label={notes.label} style={styles.track}>
-        {options.map((option) => {
+        {options.map((option, index) => {
           const chosen = option.value === value;
           return (
             <Touchable
               key={option.value}
+              ref={index === 0 ? first : undefined}
               role="radio"
               aria-checked={chosen}
               disabled={disabled}

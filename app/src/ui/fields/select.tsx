@@ -1,7 +1,7 @@
 import { fold } from '@set-defteri/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../core/i18n';
 import { Icon } from '../icon';
@@ -12,7 +12,7 @@ import { Text } from '../text';
 import { SIZE } from '../tokens';
 import { Touchable } from '../touchable';
 import { Chip, type ChoiceProps } from './chips';
-import { Field, useFieldStyles, type Option } from './field';
+import { Field, useFieldStyles, useFocusTarget, type Option } from './field';
 import { SearchField } from './text-field';
 
 const SEARCH_FROM = 13;
@@ -75,8 +75,7 @@ export function Select<Value extends string | number>({
   const t = useStrings(strings);
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
-  const box = useRef<View>(null);
-  useImperativeHandle(ref, () => ({ focus: () => box.current?.focus() }), []);
+  const box = useFocusTarget<View>(ref);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('choose');
   return (

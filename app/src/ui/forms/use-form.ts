@@ -10,12 +10,13 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { useFeedback } from '../host';
+import { orThrow } from '../use-action';
 
 interface FormOptions<Values extends FieldValues, Parsed> {
   /** Its messages are codes. */
   schema: z.ZodType<Parsed, Values>;
   defaults: NoInfer<DefaultValues<Values>>;
-  /** What it throws is shown, and nothing typed is lost. */
+  /** A failure that it throws or returns is shown, and nothing typed is lost. */
   onSubmit: (parsed: NoInfer<Parsed>) => unknown;
   /** The field at which a refusal or failure belongs. Any other shows above the submit button. */
   fieldOf?: NoInfer<Record<string, FieldPath<Values>>>;
@@ -48,7 +49,7 @@ export function useForm<Values extends FieldValues, Parsed>(
     if (submitting.current) return;
     submitting.current = true;
     try {
-      await form.handleSubmit((parsed) => onSubmit(parsed))();
+      await form.handleSubmit(async (parsed) => orThrow(await onSubmit(parsed)))();
     } catch (error) {
       show(error);
     } finally {

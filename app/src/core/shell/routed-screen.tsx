@@ -1,0 +1,57 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect, type ComponentType } from 'react';
+import { ErrorState, LoadingState, Screen } from '../../ui';
+import { projectIdOf, ROUTE_NAMES, ROUTES, type Route, type RouteName } from '../routes';
+import { useUser } from '../services';
+import { useApp } from './app-context';
+import type { Feature } from './feature';
+import { ProjectGate } from './project-gate';
+import { APP_NAME } from './strings';
+
+/** Long enough for the first screen to have been painted. */
+const PRELOAD_AFTER_MS = 100;
+
+// Not `React.lazy`, which holds its fallback for 300 ms even where the code is already here.
+const screenQuery = (features: Feature[], name: RouteName) =>
+  queryOptions({
+    queryKey: ['screen', name],
+    async queryFn() {
+      const load = features.map(({ screens }) => screens?.[name]).find(Boolean);
+      if (!load) throw new Error(`No feature draws ${name}`);
+      return { Component: (await load()).default as ComponentType<Route> };
+    },
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+
+/** Loads and draws a route's screen. Once it is up the other screens follow, so that they open offline too. */
+export function RoutedScreen({ route }: { route: Route }) {
+  const { features, services } = useApp();
+  const { data, isError, refetch } = useQuery(screenQuery(features, route.name));
+  const settled = useUser() !== null && data !== undefined;
+
+  useEffect(() => {
+    if (!settled) return;
+    const timer = setTimeout(() => {
+      for (const name of ROUTE_NAMES) void services.queries.prefetchQuery(screenQuery(features, name));
+    }, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [settled, features, services]);
+
+  if (!data) {
+    return (
+      <Screen title={APP_NAME} bare={!isError}>
+        {isError ? <ErrorState error="offline" onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+
+  const projectId = projectIdOf(route);
+  const screen = <data.Component {...route} />;
+  if (!projectId) return screen;
+  return (
+    <ProjectGate projectId={projectId} ownersOnly={ROUTES[route.name].access === 'owner'}>
+      {screen}
+    </ProjectGate>
+  );
+}
