@@ -2,6 +2,7 @@
 const UNCOMPILED = [
   '@react-native[^/]*',
   'react-native[^/]*',
+  '@sentry',
   '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',

@@ -16,7 +16,7 @@ export function createApp(ports: Ports, runtime?: Runtime, features = FEATURES) 
   const services = createServices(ports, runtime);
   const navigation = createNavigation(ports.navigator, services);
   const feedback = createFeedback((error) => ports.monitor.report(error, { kind: 'crash' }));
-  const codes = features.flatMap((feature) => feature.codes ?? []);
+  const codes = features.map((feature) => feature.codes ?? {});
   const i18n = createI18n(languageOf(ports.device.locale), codes);
   const app: App = { ports, services, navigation, feedback, i18n, features };
 
@@ -25,6 +25,7 @@ export function createApp(ports: Ports, runtime?: Runtime, features = FEATURES) 
     // An open question or an Undo was meant for the person who has left.
     if (before && user?.id !== before.id) feedback.clear();
   });
+  services.whileSignedIn(() => () => void ports.transfers.clear());
   ports.links.watchIncoming((path) => {
     const route = routeOf(BASE_PATH + path);
     if (route) navigation.open(route);

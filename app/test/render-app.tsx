@@ -1,0 +1,63 @@
+import { act, render } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { createApp } from '../src/create-app';
+import { settle } from './memory-clock';
+import { memoryDevice } from './memory-device';
+import { memoryNavigator } from './memory-navigator';
+
+const nothingHappens = () => () => {};
+
+/** Enough for any screen to open. A test hands in the ports that it is about. */
+const idlePorts = {
+  links: { watchIncoming: nothingHappens },
+  notifications: {
+    permission: async () => 'denied',
+    show: async () => {},
+    watchTaps: nothingHappens,
+    watchPushAddress: nothingHappens,
+  },
+  transfers: { clear: async () => {} },
+  purchases: null,
+  shortcuts: null,
+  DatePicker: () => null,
+};
+
+const opened = [];
+
+afterEach(() => {
+  for (const { services } of opened.splice(0)) {
+    services.close();
+    services.queries.clear();
+  }
+});
+
+/** Does something outside the screens, and waits for all that follows from it. */
+export const happen = (deed) =>
+  act(async () => {
+    await deed?.();
+    await settle();
+  });
+
+/** The whole app on a phone in memory, in Turkish, as someone from `memoryProduction` and at a route. */
+export async function renderApp({ server }, { as, at, device = memoryDevice(server), ports, features } = {}) {
+  const navigator = memoryNavigator();
+  const platform = device.platform();
+  const app = createApp({ ...idlePorts, ...platform.ports, navigator, ...ports }, platform.runtime, features);
+  opened.push(app);
+
+  await app.services.ready;
+  if (as) await app.services.session.signIn({ email: as.user.email, password: 'any password' });
+  await settle();
+  if (at) app.navigation.open(at);
+  await app.launch();
+
+  const TopScreen = () => <app.ScreenRoot route={useStore(navigator.stack).routes.at(-1)} active />;
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <TopScreen />
+    </SafeAreaInsetsContext>,
+  );
+  await happen();
+  return { ...app, device, navigator };
+}
