@@ -1,3 +1,4 @@
 import type { Feature } from '../core/shell';
+import { projects } from './projects';
 
-export const FEATURES: Feature[] = [];
+export const FEATURES: Feature[] = [projects];

@@ -11,6 +11,8 @@ import { SIZE } from '../tokens';
 
 export interface FieldNotes {
   label: string;
+  /** Only spoken, where the title above a list already says what its rows are. */
+  labelHidden?: boolean;
   optional?: boolean;
   hint?: string;
   /** A sentence that highlights the field without refusing it: an unsure reading, an odd VAT rate. */
@@ -53,25 +55,37 @@ interface FieldProps extends FieldNotes {
 }
 
 /** A label above an input, and its error, warning or hint below. */
-export function Field({ label, optional, hint, warning, error, understood, noteId, children }: FieldProps) {
+export function Field({
+  label,
+  labelHidden,
+  optional,
+  hint,
+  warning,
+  error,
+  understood,
+  noteId,
+  children,
+}: FieldProps) {
   const t = useStrings(strings);
   const word = useWording();
   const problem = error ? word(error, 'invalid') : warning;
   const tone = error ? 'danger' : 'warning';
   return (
     <Stack style={useFieldStyles().field}>
-      <Row gap={8} justify="between">
-        <Text variant="caption" tone="text">
-          {label}
-        </Text>
-        {understood ? (
-          <Text variant="digits" tone="accent" lines={1}>
-            {understood}
+      {!labelHidden && (
+        <Row gap={8} justify="between">
+          <Text variant="caption" tone="text">
+            {label}
           </Text>
-        ) : (
-          optional && <Text variant="caption">{t('optional')}</Text>
-        )}
-      </Row>
+          {understood ? (
+            <Text variant="digits" tone="accent" lines={1}>
+              {understood}
+            </Text>
+          ) : (
+            optional && <Text variant="caption">{t('optional')}</Text>
+          )}
+        </Row>
+      )}
       {children}
       {problem ? (
         <Row id={noteId} role={error ? 'alert' : undefined} aria-live="polite" gap={4} align="start">

@@ -30,7 +30,16 @@ export interface TextFieldProps extends FieldNotes, Omit<InputProps, 'state'> {
   understood?: string;
 }
 
-export function TextField({ kind = 'text', optional, hint, warning, error, understood, ...input }: TextFieldProps) {
+export function TextField({
+  kind = 'text',
+  labelHidden,
+  optional,
+  hint,
+  warning,
+  error,
+  understood,
+  ...input
+}: TextFieldProps) {
   const t = useStrings(strings);
   const noteId = useId();
   const [revealed, setRevealed] = useState(false);
@@ -44,7 +53,7 @@ export function TextField({ kind = 'text', optional, hint, warning, error, under
     />
   );
   return (
-    <Field label={input.label} {...{ optional, hint, warning, error, understood, noteId }}>
+    <Field label={input.label} {...{ labelHidden, optional, hint, warning, error, understood, noteId }}>
       <Input
         state={error ? 'refused' : warning ? 'warned' : undefined}
         aria-describedby={error || warning || hint ? noteId : undefined}

@@ -1,0 +1,34 @@
+import { categoryLabel } from '@set-defteri/domain/projects';
+import { useLanguage, useStrings } from '../../../core/i18n';
+import { useNavigation, useOpenProject } from '../../../core/shell';
+import { categoryIcon, Group, ListRow, Money, Section } from '../../../ui';
+import { strings } from './strings';
+
+const SHOWN = 5;
+
+export function TopCategories() {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const { project, totals } = useOpenProject();
+  const { push } = useNavigation();
+  const top = Object.entries(totals.byCategory)
+    .sort(([, a], [, b]) => b - a)
+    .slice(0, SHOWN);
+  if (top.length === 0) return null;
+
+  return (
+    <Section title={t('topCategories')}>
+      <Group>
+        {top.map(([category, spent]) => (
+          <ListRow
+            key={category}
+            icon={categoryIcon(category)}
+            title={categoryLabel(project, category, language)}
+            trailing={<Money amount={spent} />}
+            onPress={() => push({ name: 'expenses', projectId: project.id, category })}
+          />
+        ))}
+      </Group>
+    </Section>
+  );
+}
