@@ -32,10 +32,6 @@ export const FAILURES: Codes<Code> = {
     tr: 'Oturumunuz sona erdi. Yeniden giriş yapın; kayıtlarınız duruyor.',
     en: 'Your session has ended. Sign in again; your entries are safe.',
   },
-  rate_limited: {
-    tr: 'Çok fazla deneme yapıldı. Birkaç dakika sonra yeniden deneyin.',
-    en: 'Too many attempts. Try again in a few minutes.',
-  },
   server_error: {
     tr: 'Sunucuda bir sorun çıktı. Biraz sonra yeniden deneyin.',
     en: 'The server had a problem. Try again in a moment.',

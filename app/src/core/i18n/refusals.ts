@@ -127,4 +127,8 @@ export const REFUSALS: Codes<Refusal> = {
     tr: 'Yalnızca son kapama geri alınabilir. Önce daha yeni olanı geri alın.',
     en: 'Only the latest closing can be undone. Undo the newer one first.',
   },
+  rate_limited: {
+    tr: 'Çok fazla deneme yapıldı. Bir süre sonra yeniden deneyin.',
+    en: 'Too many attempts. Wait a while and try again.',
+  },
 };

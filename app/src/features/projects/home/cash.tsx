@@ -1,5 +1,5 @@
 import { statementOf } from '@set-defteri/domain/closings';
-import { kurus } from '@set-defteri/domain/money';
+import { kurus, negate } from '@set-defteri/domain/money';
 import { useStrings } from '../../../core/i18n';
 import { useBooks, type ProjectView } from '../../../core/services';
 import { useNavigation, useOpenProject } from '../../../core/shell';
@@ -12,7 +12,7 @@ const UNKNOWN = '…';
 function cashOf({ books, me, complete }: ProjectView) {
   if (!complete) return null;
   const { advanceBalance, toSettle } = statementOf(books, me.id);
-  return { held: kurus(Math.max(0, advanceBalance)), owed: kurus(Math.max(0, -toSettle)) };
+  return { held: kurus(Math.max(0, advanceBalance)), owed: kurus(Math.max(0, negate(toSettle))) };
 }
 
 export function CashFrame() {
