@@ -1,14 +1,16 @@
 import * as z from 'zod';
 import { endpoint } from '../api';
 import { Receipt } from '../books';
-import { RECEIPT_LIMITS } from '../scans';
+import { RECEIPT_LIMITS, type Unreadable } from '../scans';
 import { Id } from '../text';
 
 export type ReceiptFailure =
   /** The expense names another file by now, so this one is no longer wanted. */
   | 'receipt_replaced'
   /** The bytes do not have the hash that the expense names. */
-  | 'receipt_mismatch';
+  | 'receipt_mismatch'
+  /** An upload is of no type that we take, or no picture can be drawn of a stored file. */
+  | Unreadable;
 
 const path = '/projects/:projectId/expenses/:expenseId/receipts/:hash';
 const params = z.object({ projectId: Id, expenseId: Id, hash: Receipt.shape.hash });

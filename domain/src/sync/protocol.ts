@@ -55,6 +55,8 @@ export const SyncReply = z.object({
   results: z.array(CommandResult),
   /** Every project that the person is in now. */
   projectIds: z.array(Id),
+  /** Projects among the cursors that the person is out of because a restored backup lost them, or their place in them. */
+  forgottenProjectIds: z.array(Id),
   /** One for each project that has changed since its cursor. */
   pages: z.array(ProjectPage),
   account: Account,

@@ -13,6 +13,8 @@ export interface ServerSettings {
   secret: string;
   /** The addresses of the proxies whose word on a caller's address is taken. */
   trustedProxies?: string[];
+  /** How many expenses, advances and closings one sync reply holds. */
+  rowsPerReply?: number;
   browserSentryDsn?: string;
 }
 

@@ -5,8 +5,10 @@ import type { Authenticate } from '../core/http';
 import { accounts } from './accounts';
 import { credits } from './credits';
 import { health } from './health';
+import { history } from './history';
 import { inboxCursorOf, inboxOf, notifications } from './notifications';
 import { purchases } from './purchases';
+import { receipts } from './receipts';
 import { optionalServices } from './services';
 import { sync } from './sync';
 
@@ -24,6 +26,8 @@ export function createFeatures(services: Services): { features: Feature[]; authe
       account,
       sync(services, books, { creditsOf, driveConnected: () => sql`false`, inboxCursorOf, inboxOf }),
       inbox,
+      receipts(services, books),
+      history(services),
       credits(services),
       purchases(services),
     ],

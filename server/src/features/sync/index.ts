@@ -5,15 +5,19 @@ import type { Database } from '../../core/database';
 import type { Feature, Services } from '../../core/feature';
 import { jsonArray, jsonObject, jsonOf, route } from '../../core/http';
 import { doors } from './doors';
+import { forgottenProjectIds } from './forgotten';
 import { lastSyncRoute, noteSync } from './last-sync';
 import { overviewOf, type AccountFacts } from './overview';
 import { pagesSince } from './pages';
+
+/** About 250 kB on the wire, which a weak signal carries well within a request's 15 seconds. */
+const ROWS_PER_REPLY = 2000;
 
 interface FromOthers extends AccountFacts {
   inboxOf: (db: Database, userId: string) => Promise<Notification[]>;
 }
 
-export function sync({ db, now }: Services, books: Bookkeeper, others: FromOthers): Feature {
+export function sync({ db, now, settings }: Services, books: Bookkeeper, others: FromOthers): Feature {
   const syncRoute = route(syncEndpoint, async ({ user, body }) => {
     const serverTime = now();
     const commands = body.commands.map((command) => ({
@@ -24,7 +28,7 @@ export function sync({ db, now }: Services, books: Bookkeeper, others: FromOther
 
     const { seats, inboxCursor, syncedAt, ...account } = await overviewOf(db, user, others);
     const projectIds = seats.map((seat) => seat.projectId).sort();
-    const pages = await pagesSince(db, seats, body.cursors);
+    const pages = await pagesSince(db, seats, body.cursors, settings.rowsPerReply ?? ROWS_PER_REPLY);
     const notifications = inboxCursor === body.inboxCursor ? null : await others.inboxOf(db, user.id);
     await noteSync(db, user.id, syncedAt, serverTime);
     await books.synced({ user, projectIds });
@@ -33,6 +37,7 @@ export function sync({ db, now }: Services, books: Bookkeeper, others: FromOther
       serverTime: jsonOf(serverTime),
       results: jsonOf(results),
       projectIds: jsonOf(projectIds),
+      forgottenProjectIds: jsonOf(await forgottenProjectIds(db, body.cursors, projectIds)),
       account: jsonOf({ user, ...account }),
       inbox: jsonOf(notifications && { cursor: inboxCursor, notifications }),
       pages: jsonArray(pages),

@@ -7,9 +7,6 @@ import type { Database } from '../../core/database';
 import { jsonObject, jsonOf, type JsonText } from '../../core/http';
 import { readCursor, writeCursor, type Cursor } from './cursor';
 
-/** About 250 kB on the wire, which a weak signal carries well within a request's 15 seconds. */
-export const ROWS_PER_REPLY = 2000;
-
 const PAGED_TABLES = ['closings', 'advances', 'expenses'] as const;
 type PagedTable = (typeof PAGED_TABLES)[number];
 
@@ -102,9 +99,9 @@ async function pageOf(db: Database, pull: Pull, seen: Commit | null): Promise<Js
 }
 
 /** A page for each project that has changed since its cursor. An idle sync reads nothing here. */
-export async function pagesSince(db: Database, seats: Seat[], cursors: Record<string, string>) {
+export async function pagesSince(db: Database, seats: Seat[], cursors: Record<string, string>, rowsInAll: number) {
   const behind = seats.filter((seat) => cursors[seat.projectId] !== writeCursor({ ...seat, place: seat.counter }));
-  const maxRows = Math.ceil(ROWS_PER_REPLY / behind.length);
+  const maxRows = Math.ceil(rowsInAll / behind.length);
   const pages: JsonText<ProjectPage>[] = [];
   for (const seat of behind) {
     const sent = cursors[seat.projectId];
