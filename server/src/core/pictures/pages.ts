@@ -4,42 +4,49 @@ import { receiptFileType } from './file-type';
 import { fromPixels, toPixels, type Pixels } from './pixels';
 import { decoding, UnreadableFile } from './unreadable-file';
 
+export interface Rendering {
+  /** The most pixels each way. */
+  longSide: number;
+  /** One channel instead of three. */
+  grey?: boolean;
+}
+
 export interface Page {
   /** What a PDF holds as text. Empty for a picture. */
   text: string;
-  /** Upright RGB on white, at most `longSide` pixels each way. */
-  draw(longSide: number): Promise<Pixels>;
+  /** Turned as its metadata says, on white. */
+  draw(rendering: Rendering): Promise<Pixels>;
 }
 
 export type Pages = [Page, ...Page[]];
 
-const fitted = (image: Sharp, longSide: number) =>
+const fitted = (image: Sharp, { longSide, grey }: Rendering) =>
   toPixels(
     image
       .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .toColourspace('srgb'),
+      .toColourspace(grey ? 'b-w' : 'srgb'),
   );
 
 function checkPixelCount({ width, height }: { width: number; height: number }) {
   if (width * height > RECEIPT_LIMITS.pixels) throw new UnreadableFile('too_many_pixels');
 }
 
-async function drawPhoto(bytes: Uint8Array, longSide: number): Promise<Pixels> {
+async function drawPhoto(bytes: Uint8Array, rendering: Rendering): Promise<Pixels> {
   // Some phones write JPEGs that draw a harmless warning from the decoder.
   const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   checkPixelCount(await decoding(() => image.metadata()));
-  return decoding(() => fitted(image, longSide));
+  return decoding(() => fitted(image, rendering));
 }
 
 /** sharp's own builds leave the HEVC decoder out. */
-async function drawHeic(bytes: Uint8Array, longSide: number): Promise<Pixels> {
+async function drawHeic(bytes: Uint8Array, rendering: Rendering): Promise<Pixels> {
   const { default: heic } = await import('heic-decode');
   const images = await decoding(() => heic.all({ buffer: bytes }));
   try {
     const largest = images.reduce((a, b) => (b.width > a.width ? b : a));
     checkPixelCount(largest);
-    return await decoding(async () => fitted(fromPixels({ ...(await largest.decode()), channels: 4 }), longSide));
+    return await decoding(async () => fitted(fromPixels({ ...(await largest.decode()), channels: 4 }), rendering));
   } finally {
     images.dispose();
   }
@@ -53,16 +60,17 @@ async function openPdf(bytes: Uint8Array): Promise<Pages> {
   const length = document.getPageCount();
   if (length > RECEIPT_LIMITS.pdfPages) throw new UnreadableFile('too_many_pages');
 
-  async function draw(index: number, longSide: number) {
+  async function draw(index: number, rendering: Rendering) {
     const page = document.getPage(index);
     const { originalWidth, originalHeight } = page.getOriginalSize();
-    const bitmap = await page.render({ scale: longSide / Math.max(originalWidth, originalHeight), render: 'bitmap' });
-    return fitted(fromPixels({ ...bitmap, channels: 4 }), longSide);
+    const scale = rendering.longSide / Math.max(originalWidth, originalHeight);
+    const bitmap = await page.render({ scale, render: 'bitmap' });
+    return fitted(fromPixels({ ...bitmap, channels: 4 }), rendering);
   }
 
   const pageAt = (index: number): Page => ({
     text: document.getPage(index).getText(),
-    draw: (longSide) => decoding(() => draw(index, longSide)),
+    draw: (rendering) => decoding(() => draw(index, rendering)),
   });
   const [first, ...rest] = await decoding(() => Array.from({ length }, (_, index) => pageAt(index)));
   if (!first) throw new UnreadableFile('file_damaged');
@@ -76,5 +84,5 @@ export async function openPages(bytes: Uint8Array): Promise<Pages> {
   if (!mediaType) throw new UnreadableFile(bytes.length === 0 ? 'file_damaged' : 'file_type_unsupported');
   if (mediaType === 'application/pdf') return openPdf(bytes);
   const draw = mediaType === 'image/heic' ? drawHeic : drawPhoto;
-  return [{ text: '', draw: (longSide) => draw(bytes, longSide) }];
+  return [{ text: '', draw: (rendering) => draw(bytes, rendering) }];
 }

@@ -1,0 +1,87 @@
+import { addDays, makeDay, type Day } from '@set-defteri/domain/calendar';
+import { CONFIDENCE, NOT_FOUND, type Finding } from './finding';
+import { clarity, lettersOf, withDigitsMended, type Row, type Transcript } from './transcript';
+
+const MONTHS = 'OCA|JAN SUB|FEB MAR NIS|APR MAY HAZ|JUN TEM|JUL AGU|AUG EYL|SEP EKI|OCT KAS|NOV ARA|DEC'.split(' ');
+const MONTH = `(?<month>${MONTHS.join('|')})[A-Z]{0,6}`;
+const MARK = String.raw`\s?[./-]\s?`;
+/** A worn mark is read as any other, as a gap, or as a stroke of a digit. */
+const WORN_MARK = String.raw`(?:[\s.,:;/'-]{0,3}|[17])`;
+/** The time may follow with no gap. */
+const END = String.raw`(?=$|\D|\d\d:\d\d)`;
+
+/** Each way of writing a date, and how far a match can be trusted to be one. */
+const SPELLINGS: readonly [RegExp, number][] = (
+  [
+    [String.raw`(?<!\d)(?<day>\d\d?)${MARK}(?<month>\d\d?)${MARK}(?<year>20\d\d)${END}`, 1],
+    [String.raw`(?<![\d./-])(?<year>20\d\d)${MARK}(?<month>\d\d)${MARK}(?<day>\d\d)${END}`, 1],
+    [
+      String.raw`(?<![\d./-])(?<day>\d\d)(?<mark>[./-]) ?(?<month>\d\d)\k<mark> ?(?<year>\d\d)(?![./-]\d+[./-])${END}`,
+      1,
+    ],
+    [String.raw`(?<!\d)(?<day>\d\d?)[\s./-]*${MONTH}[\s.,/-]*(?<year>20\d\d)${END}`, 1],
+    [String.raw`\b${MONTH}\.? (?<day>\d\d?), ?(?<year>20\d\d)`, 1],
+    [String.raw`(?<!\d)(?<day>\d ?\d)${WORN_MARK}(?<month>\d ?\d)${WORN_MARK}(?<year>2 ?[08] ?\d ?\d)${END}`, 0.7],
+    [String.raw`(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}(?<year>20\d\d)`, 0.7],
+    [String.raw`(?<![\d./-])(?<day>\d\d)[.,/-](?<month>\d\d)[.,/-](?<year>\d\d)(?=\s+\d\d:\d\d)`, 0.7],
+  ] as const
+).map(([source, trust]) => [new RegExp(source, 'g'), trust]);
+
+const OWN_DATE = /(FATURA|DUZENLE[NM]+E|BELGE|FIS|ISLEM)TARIH/;
+const OTHER_DATE =
+  /SONODEME|VADE|GIRIS|GELIS|SIPARIS|IRSALIYE|SEVK|GECERLI|KADAR|TESLIM|DONEM|SONRAKI|SKT|SEFER|KALKIS|CHECKIN|ARRIVAL|DUE/;
+const EARLIEST = '2010';
+
+export interface DateMention {
+  day: Day;
+  clarity: number;
+  /** How strongly its label says that this is the document's own date. */
+  standing: number;
+}
+
+/** A slashed zero is read as 8, 6 or 9. No day or month begins with those. */
+const withZero = (digits: string) => Number(digits.replace(' ', '').replace(/^[689](?=\d)/, '0'));
+
+function dayFrom({ day = '', month = '', year = '' }: Record<string, string>): Day | null {
+  const monthNumber = MONTHS.findIndex((names) => names.includes(month)) + 1 || withZero(month);
+  return makeDay(2000 + Number(year.replaceAll(' ', '').slice(-2)), monthNumber, withZero(day));
+}
+
+export function datesIn(row: Row): DateMention[] {
+  const mentions: DateMention[] = [];
+  // A lone digit before a date's first digit belongs to the day.
+  let text = withDigitsMended(row.text).replace(/(?<=^|[\s:])([0-3]) (\d[./-]\d\d[./-])/, ' $1$2');
+  for (const [spelling, trust] of SPELLINGS) {
+    for (const { 0: written, index, groups = {} } of text.matchAll(spelling)) {
+      const day = dayFrom(groups);
+      if (!day || day < EARLIEST || (/^\d+$/.test(written) && !text.includes('TARI'))) continue;
+      const label = lettersOf(row.text.slice(Math.max(0, index - 28), index));
+      const isOther = OTHER_DATE.test(label) || /KADAR|GECERLI/.test(row.text);
+      const standing = isOther ? 0.15 : OWN_DATE.test(label) ? 3 : /CIKIS|AYRILIS|ODEME/.test(label) ? 0.5 : 1;
+      mentions.push({ day, clarity: trust * clarity(row, index, written.length), standing });
+      text = text.slice(0, index) + '_'.repeat(written.length) + text.slice(index + written.length);
+    }
+  }
+  return mentions;
+}
+
+/** Every printing and every reading of a date votes for it. A day still to come is hardly ever right. */
+export function findDate(looks: Transcript[], today: Day): Finding<Day> {
+  const mentions = [...new Set(looks.flat())].flatMap(datesIn);
+  const isPast = (day: Day) => day <= addDays(today, 1);
+  const [best, rival] = [...new Set(mentions.map(({ day }) => day))]
+    .map((day) => {
+      const own = mentions.filter((mention) => mention.day === day);
+      const votes = own.reduce((sum, mention) => sum + mention.standing * (0.2 + mention.clarity), 0);
+      return { day, own, votes: isPast(day) ? votes : votes / 10 };
+    })
+    .toSorted((a, b) => b.votes - a.votes);
+  if (!best) return NOT_FOUND;
+
+  const readings = best.own.filter(({ standing }) => standing >= 0.5).map((mention) => mention.clarity);
+  const isUnrivalled = isPast(best.day) && best.votes >= 2.5 * (rival?.votes ?? 0);
+  if (!isUnrivalled) return { value: best.day, confidence: CONFIDENCE.guessed };
+  if (readings.reduce((sum, next) => sum + next, 0) >= 1.6)
+    return { value: best.day, confidence: CONFIDENCE.confirmed };
+  return { value: best.day, confidence: Math.max(...readings) >= 0.98 ? CONFIDENCE.clear : CONFIDENCE.likely };
+}

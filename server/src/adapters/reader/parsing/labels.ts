@@ -1,0 +1,72 @@
+import { distance } from 'fastest-levenshtein';
+import { lettersOf, type Row } from './transcript';
+
+/** What a row's words say that its figure is. */
+export type Label =
+  | 'payable'
+  | 'total'
+  | 'subtotal'
+  | 'net'
+  | 'vat'
+  | 'other_tax'
+  | 'discount'
+  | 'cash'
+  | 'card'
+  | 'change'
+  | 'charge'
+  | 'irrelevant';
+
+/** What tills print, matched even with a letter or two misread. */
+const WORDINGS: readonly [string, Label][] = [
+  ['TOPLAM', 'total'],
+  ['TOPKDV', 'vat'],
+  ['TOPLAMKDV', 'vat'],
+  ['KDVTOPLAMI', 'vat'],
+  ['KDVLITOPLAM', 'total'],
+  ['KDVSIZTOPLAM', 'net'],
+  ['ARATOPLAM', 'subtotal'],
+  ['GENELTOPLAM', 'payable'],
+  ['ODENECEKTUTAR', 'payable'],
+  ['TOPLAMTUTAR', 'total'],
+  ['HESAPLANANKDV', 'vat'],
+  ['MALHIZMETTOPLAMTUTARI', 'net'],
+  ['VERGILERDAHILTOPLAMTUTAR', 'total'],
+  ['KREDIKARTI', 'card'],
+  ['KREDI', 'card'],
+  ['NAKIT', 'cash'],
+  ['PARAUSTU', 'change'],
+  ['TUTAR', 'charge'],
+];
+
+/** For any other wording. The first match holds. */
+const PATTERNS: readonly [RegExp, Label][] = [
+  [
+    /PUAN|BONUS|BAKIYE|CHIPPARA|PARAFPARA|KARTLIRA|KAZAN[CDI]|LIMIT|KALAN|TASARRUF|TEVKIFAT|DOVIZKURU|ONCEKI/,
+    'irrelevant',
+  ],
+  [/TOPLAM(ADET|MIKTAR|URUN|LITRE|KM|SURE|MESAFE)|BIRIMFIYAT|TAKSITTUTAR/, 'irrelevant'],
+  [/PARAUST|^CHANGE/, 'change'],
+  [/ODENECEK|GENELTOP|FATURA(TUTARI|TOPLAMI)|GRANDTOTAL|(AMOUNT|TOTAL|BALANCE)DUE/, 'payable'],
+  [/(KDV|VERGI|VERGILER)DAHIL|KDVLI/, 'total'],
+  [/MATRAH|HARIC|KDVSIZ|VERGISIZ|(MAL|HIZMET)TOPLAM|NETTUTAR/, 'net'],
+  [/ARATOP|SUBTOTAL|BRUT/, 'subtotal'],
+  [/NDIRIM|ISKONTO|PROMOSYON|DISCOUNT/, 'discount'],
+  [/KONAKLAMAVER|ILETISIMVER|^(HESAPLANAN)?(OIV|OTV)|TELSIZ|DAMGAVER|VERGILERTOP|TOPLAMVERGI/, 'other_tax'],
+  [/KDV|KATMADEGER|^(TOP(LAM)?)?K[DO][VUY]$|^(TOTAL|SALES)?(VAT|TAX)$|MWST/, 'vat'],
+  [/TOPLAM|^T[OC][PF]$|^TOTAL(AMOUNT|EUR|USD|GBP)?$|^SUMME|^GESAMT/, 'total'],
+  [/NAKIT|^CASH|^ALINAN/, 'cash'],
+  [/KREDI|KARTI?$|POS$|BANK|^VISA|MASTERCARD|^GARANTI|MULTINET|SODEXO|PLUXEE|EDENRED|^TICKET|CARD$|METROPOL/, 'card'],
+  [/TUTAR|UCRETI?$|BEDELI?$|ODENEN|TAHSIL|^FIYAT|^AMOUNT/, 'charge'],
+];
+
+function closestWording(letters: string): Label | undefined {
+  const near = WORDINGS.map(([wording, label]) => ({ label, faults: distance(letters, wording) / wording.length }));
+  return near.filter(({ faults }) => faults <= 0.2).toSorted((a, b) => a.faults - b.faults)[0]?.label;
+}
+
+const labelFor = (letters: string) =>
+  closestWording(letters) ?? PATTERNS.find(([pattern]) => pattern.test(letters))?.[1];
+
+/** Tries the whole row, and then each cell, since print that shows through the paper adds stray cells. */
+export const labelOf = (row: Row): Label | null =>
+  [row, ...row.cells].map(({ text }) => labelFor(lettersOf(text))).find(Boolean) ?? null;

@@ -1,0 +1,31 @@
+import { fromPixels, toPixels, type Pixels } from '../../../core/pictures';
+import type { Frame } from './frame';
+import { withFullContrast, type Photo } from './photo';
+
+/** One way to show a line to an engine. A misreading seldom survives a change of lens. */
+export interface Lens {
+  /** Widens or narrows the letters. */
+  stretch: number;
+  /** Takes in more or less of the paper above and below. */
+  reach: number;
+  /** Blurs the dots of worn print back into strokes. */
+  blur?: number;
+}
+
+export const LENSES = {
+  quick: { stretch: 0.9, reach: 1 },
+  wide: { stretch: 1.25, reach: 0.9 },
+  soft: { stretch: 1, reach: 1.1, blur: 1.3 },
+  plain: { stretch: 1, reach: 1 },
+} satisfies Record<string, Lens>;
+
+const LINE_HEIGHT = 48;
+const WIDEST_LINE = 2400;
+
+/** A line cut out straight, at the height that the engines read. */
+export async function lineThrough({ stretch, reach, blur }: Lens, photo: Photo, frame: Frame): Promise<Pixels> {
+  const height = frame.height * reach;
+  const columns = 8 * Math.max(2, Math.round((stretch * LINE_HEIGHT * frame.width) / height / 8));
+  const line = photo.cut({ ...frame, height }, Math.min(columns, WIDEST_LINE), LINE_HEIGHT);
+  return withFullContrast(blur ? await toPixels(fromPixels(line).blur(blur).toColourspace('b-w')) : line);
+}
