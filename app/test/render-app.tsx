@@ -39,9 +39,16 @@ export const happen = (deed) =>
     await settle();
   });
 
-/** The whole app on a phone in memory, in Turkish, as someone from `memoryProduction` and at a route. */
-export async function renderApp({ server }, { as, at, device = memoryDevice(server), ports, features } = {}) {
-  const navigator = memoryNavigator();
+export const NoInsets = ({ children }) => (
+  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>{children}</SafeAreaInsetsContext>
+);
+
+/** The whole app on a phone in memory, in Turkish, as someone from `memoryProduction` and about to open a route. */
+export async function prepareApp(
+  navigator,
+  { server },
+  { as, at, device = memoryDevice(server), ports, features } = {},
+) {
   const platform = device.platform();
   const app = createApp({ ...idlePorts, ...platform.ports, navigator, ...ports }, platform.runtime, features);
   opened.push(app);
@@ -50,14 +57,17 @@ export async function renderApp({ server }, { as, at, device = memoryDevice(serv
   if (as) await app.services.session.signIn({ email: as.user.email, password: 'any password' });
   await settle();
   if (at) app.navigation.open(at);
+  return { ...app, device, navigator };
+}
+
+/** Launches that app and draws its top screen. */
+export async function renderApp(production, options) {
+  const navigator = memoryNavigator();
+  const app = await prepareApp(navigator, production, options);
   await app.launch();
 
   const TopScreen = () => <app.ScreenRoot route={useStore(navigator.stack).routes.at(-1)} active />;
-  render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <TopScreen />
-    </SafeAreaInsetsContext>,
-  );
+  render(<TopScreen />, { wrapper: NoInsets });
   await happen();
-  return { ...app, device, navigator };
+  return app;
 }

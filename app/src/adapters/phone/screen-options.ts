@@ -1,9 +1,10 @@
 import { Appearance } from 'react-native';
 import { Navigation, type Options } from 'react-native-navigation';
+import { COLORS } from '../../ui/tokens';
 
 export const UNANIMATED: Options = { animations: { pop: { enabled: false } } };
 
-const GROUND = { light: '#F4F6F7', dark: '#0B0E11' };
+const GROUND = { light: COLORS.light.ground, dark: COLORS.dark.ground };
 
 const statusBar = (): Options['statusBar'] => ({
   drawBehind: true,
