@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../api';
-import { Id } from '../text';
+import { Id, requiredText } from '../text';
 
 export type DriveFailure =
   | 'drive_off'
@@ -21,7 +21,7 @@ export const finishDriveConnection = endpoint({
   method: 'PUT',
   path: '/drive/connection',
   summary: 'Redeem the one-time handle that the consent page came back with',
-  body: z.object({ handle: z.string().min(1, 'required').max(200, 'too_long') }),
+  body: z.object({ handle: requiredText(200) }),
 });
 
 export const disconnectDrive = endpoint({

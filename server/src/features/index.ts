@@ -1,13 +1,14 @@
-import { sql } from 'kysely';
 import { createBookkeeper } from '../core/commands';
 import type { Feature, Services } from '../core/feature';
 import type { Authenticate } from '../core/http';
 import { accounts } from './accounts';
-import { credits } from './credits';
+import { credits, creditsOf } from './credits';
+import { driveBackup, driveConnected, endDriveConnection } from './drive';
 import { health } from './health';
 import { history } from './history';
 import { inboxCursorOf, inboxOf, notifications } from './notifications';
 import { purchases } from './purchases';
+import { remotePush } from './push';
 import { receipts } from './receipts';
 import { optionalServices } from './services';
 import { sync } from './sync';
@@ -15,18 +16,25 @@ import { sync } from './sync';
 /** Every feature, and what each hands to another. */
 export function createFeatures(services: Services): { features: Feature[]; authenticate: Authenticate } {
   const books = createBookkeeper(services);
-  const account = accounts(services, books);
-  const inbox = notifications(services, books, async () => {});
-  const creditsOf = (userId: string) =>
-    sql<number>`(select coalesce(sum(change), 0) from credit_entries where user_id = ${userId})`;
+  const account = accounts(services, {
+    renameAccount: books.renameAccount,
+    async closeAccount(tx, user) {
+      await endDriveConnection(tx, user.id);
+      return books.closeAccount(tx, user);
+    },
+  });
+  const devices = remotePush(services);
+  const inbox = notifications(services, books, devices.push);
   return {
     features: [
       health(services),
       optionalServices(services),
       account,
-      sync(services, books, { creditsOf, driveConnected: () => sql`false`, inboxCursorOf, inboxOf }),
+      sync(services, books, { creditsOf, driveConnected, inboxCursorOf, inboxOf }),
       inbox,
+      devices,
       receipts(services, books),
+      driveBackup(services, books, inbox.notify),
       history(services),
       credits(services),
       purchases(services),

@@ -89,6 +89,7 @@ export function serve(scope: FastifyInstance, served: Route, authenticate: Authe
     async handler(request, reply) {
       const { params, query, body } = request;
       const answer = await served.answer({ ...callers.get(request), params, query, body, request, reply });
+      if (reply.sent) return reply;
       if (!endpoint.reply) return reply.code(204).send();
       // Fastify sends a string that has a type as it is.
       if (typeof answer === 'string') reply.type('application/json');

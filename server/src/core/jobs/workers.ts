@@ -21,15 +21,19 @@ export function createWorkers(
   const poolIds: string[] = [];
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
+  let started = 0;
+  events.on('job:start', () => started++);
   events.on('job:error', ({ job, error }) => {
     log.error({ err: error, job: job.task_identifier, attempt: job.attempts }, 'A job failed');
-    monitor.report(error, { kind: 'job_failed' });
+    monitor.report(error, { kind: 'job_failed', projectId: (job.payload as { projectId?: string }).projectId });
   });
 
   const pgPool = openPool({ connectionString: databaseUrl }, log);
   const lifeline = openPool({ connectionString: databaseUrl, max: 1, idleTimeoutMillis: 0 }, log);
+  // Only in batches does a stopping pool wait for its jobs' outcomes to be written.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
   // The library's own log lines quote error messages, which may quote a receipt.
-  const options = { pgPool, events, logger: new Logger(() => () => {}), noHandleSignals: true };
+  const options = { pgPool, events, preset, logger: new Logger(() => () => {}), noHandleSignals: true };
 
   function startLane([lane, concurrency]: [string, number]): Promise<Runner> {
     const ofLane = handlers.filter((handler) => handler.lane === lane);
@@ -49,7 +53,14 @@ export function createWorkers(
     },
 
     /** Runs the jobs that are due, one by one, and returns. */
-    drain: (): Promise<void> => runOnce({ ...options, taskList: taskListOf(handlers) }),
+    async drain(): Promise<void> {
+      // A pass does not wait for a job's key to be freed, and so can miss the next job with that key.
+      let startedBefore: number;
+      do {
+        startedBefore = started;
+        await runOnce({ ...options, taskList: taskListOf(handlers) });
+      } while (started > startedBefore);
+    },
 
     /** Waits for the jobs in hand. */
     async close(): Promise<void> {

@@ -3,14 +3,12 @@ import { sql, type Transaction } from 'kysely';
 import type { Database, Tables } from '../../core/database';
 import type { LedgerEntry } from './tables';
 
-export async function creditBalance(db: Database, userId: string): Promise<number> {
-  const { sum } = await db
-    .selectFrom('creditEntries')
-    .select(({ fn }) => fn.sum<number | null>('change').as('sum'))
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return sum ?? 0;
-}
+/** The balance, as part of a query. */
+export const creditsOf = (userId: string) =>
+  sql<number>`(select coalesce(sum(change), 0) from credit_entries where user_id = ${userId})`;
+
+export const creditBalance = async (db: Database, userId: string): Promise<number> =>
+  (await db.selectNoFrom(creditsOf(userId).as('balance')).executeTakeFirstOrThrow()).balance;
 
 /** Grants credits, or with a negative change takes them back, even below zero. */
 export async function addCredits(db: Database, entry: LedgerEntry): Promise<void> {
