@@ -11,6 +11,7 @@ export type AccountFailure =
   | 'refresh_refused'
   | 'link_expired'
   | 'code_wrong'
+  | 'too_many_wrong_codes'
   | 'hand_over_first';
 
 const Secret = z.string().min(1, 'required').max(1000, 'too_long');

@@ -45,5 +45,5 @@ test('after ten wrong codes even the right one has to wait', async () => {
   const person = await server.signUp({ proved: false });
   const code = await mailedCode(person);
   for (let guess = 0; guess < 10; guess++) expect(await prove(person, { code: '1' })).toEqual({ code: 'code_wrong' });
-  expect(await prove(person, { code })).toEqual({ code: 'rate_limited' });
+  expect(await prove(person, { code })).toEqual({ code: 'too_many_wrong_codes' });
 });

@@ -19,7 +19,7 @@ export function emailProofRoutes(services: Services): Route[] {
     String(createHmac('sha256', key).update(seed).digest().readBigUInt64BE()).slice(-EMAIL_CODE_LENGTH);
 
   async function checkCode(user: User, typed: string): Promise<void> {
-    await guesses.spend(user.email);
+    if (!(await guesses.allows(user.email))) throw refusal('too_many_wrong_codes');
     const sent = await db
       .selectFrom('emailCodes')
       .select('seed')

@@ -27,7 +27,8 @@ export function passwordResetRoutes({ db, mailer, rateLimit, settings, now }: Se
       if (!account) return;
       const expiresAt = now() + RESET_LINK_MINUTES * 60_000;
       const token = await links.seal({ userId: account.id, stamp: passwordStampOf(account) }, expiresAt);
-      await mailer.send(db, resetLetter(account, `${settings.publicUrl}/app/reset-password?token=${token}`));
+      const query = new URLSearchParams({ email, token }).toString();
+      await mailer.send(db, resetLetter(account, `${settings.publicUrl}/app/reset-password?${query}`));
     }),
 
     route(resetPassword, async (call) => {

@@ -17,7 +17,9 @@ const statusWith = async ({ sessionToken }) => (await server.call(updateAccount,
 async function mailedToken({ email }) {
   await server.call(requestPasswordReset, { body: { email } });
   await server.workers.drain();
-  return /^http:\/\/set-defteri\.test\/app\/reset-password\?token=(.+)$/m.exec(server.mail.lastTo(email).text)[1];
+  return /^http:\/\/set-defteri\.test\/app\/reset-password\?email=.+&token=(.+)$/m.exec(
+    server.mail.lastTo(email).text,
+  )[1];
 }
 
 test('a mailed link sets a password, proves the address and ends every earlier session', async () => {

@@ -9,6 +9,7 @@ const STATUS: Record<AccountFailure, number> = {
   email_taken: 409,
   hand_over_first: 409,
   link_expired: 410,
+  too_many_wrong_codes: 429,
 };
 
 export const refusal = (code: AccountFailure) => new Refused<AccountFailure>(STATUS[code], code);
