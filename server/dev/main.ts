@@ -1,0 +1,40 @@
+import { fileURLToPath } from 'node:url';
+import { freeAddress } from './address';
+import { liveApp } from './browser-app';
+import { apiAt } from './client';
+import { databaseUrl, ensureDatabase } from './database';
+import { CAST, createClock, PASSWORD, seedDemo } from './demo';
+import { createDevServer } from './dev-server';
+import { giveUp, stopOnSignal } from './stop';
+
+const wantedPort = process.env.PORT || '3000';
+const { host, port, url } =
+  (await freeAddress(Number(wantedPort))) ??
+  giveUp(`Port ${wantedPort} is not free. Stop what is using it, or choose another: PORT=3100 npm run dev`);
+await ensureDatabase(databaseUrl()).catch(giveUp);
+
+const clock = createClock();
+const server = await createDevServer({
+  databaseUrl: databaseUrl(),
+  publicUrl: url,
+  folder: fileURLToPath(new URL(`../../.data${new URL(databaseUrl()).pathname}`, import.meta.url)),
+  now: clock.now,
+}).catch(giveUp);
+
+await server.http.register(liveApp);
+await Promise.all([server.http.listen({ host, port }), server.workers.start()]);
+await seedDemo(server.db, apiAt(url), clock).catch(giveUp);
+stopOnSignal(() => server.close());
+
+console.log(`
+  Set Defteri   ${url}/app/
+  Mail outbox   ${url}/dev/mail
+  Free credits  ${url}/dev/credits
+
+  Demo sign-ins, all with the password ${PASSWORD}
+${Object.values(CAST)
+  .map(({ email, job }) => `    ${email.padEnd(20)}${job}`)
+  .join('\n')}
+
+  Receipts to scan are in samples/receipts. Ctrl-C stops everything.
+`);
