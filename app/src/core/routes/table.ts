@@ -27,7 +27,7 @@ export const ROUTES = {
   signIn: screen('guest', '/sign-in', invited),
   signUp: screen('guest', '/sign-up', invited),
   forgotPassword: screen('guest', '/forgot-password', { email: text }),
-  resetPassword: screen('anyone', '/reset-password', { token: text }),
+  resetPassword: screen('anyone', '/reset-password', { token: text, email: text }),
 
   projects: screen('user', '/projects', { invitation: text }),
   newProject: screen('user', '/projects/new', {}),
