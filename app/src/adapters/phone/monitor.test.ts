@@ -17,12 +17,14 @@ function collectEnvelopes() {
   return envelopes;
 }
 
+// As it loads, the SDK looks for its native side and starts timers that never end.
+jest.useFakeTimers({ advanceTimers: true });
+const envelopes = collectEnvelopes();
+const Sentry = require('@sentry/react-native');
+const { createMonitor } = require('./monitor');
+
 test('a report names the project and the fault, and holds no receipt text, password or token', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
-  const envelopes = collectEnvelopes();
-  // The SDK looks for its native side as it loads.
-  const Sentry = require('@sentry/react-native');
-  const monitor = require('./monitor').createMonitor('http://key@127.0.0.1/1');
+  const monitor = createMonitor('http://key@127.0.0.1/1');
 
   Sentry.addBreadcrumb({ category: 'touch', message: PLANTED.amount });
   Sentry.setExtra('form', PLANTED);
