@@ -12,7 +12,7 @@ export interface FieldProblem {
 }
 
 const vatLinesAddUp = ({ vatLines, amount, vatAmount }: ExpenseFields) =>
-  vatLines.every((line) => line.vat >= 0 && line.vat <= line.amount) &&
+  vatLines.every((line) => line.vat >= 0 && line.vat <= line.amount && line.amount <= amount) &&
   sumOf(vatLines, (line) => line.amount) === amount &&
   sumOf(vatLines, (line) => line.vat) === vatAmount;
 

@@ -16,7 +16,7 @@ export const HistoryEntry = z.object({
   /** When they did it, by the server's clock. Earlier than `receivedAt` for work done offline. */
   madeAt: Instant,
   receivedAt: Instant,
-  /** Null for an invitation to an account that has since been deleted, because it held the address. */
+  /** Null where it held the address or a draft of an account that has since been deleted. */
   intent: Intent.nullable(),
   /** Set where the edit lost, and so changed nothing. */
   conflict: Conflict.nullable(),

@@ -1,4 +1,6 @@
 import { activeMembershipOf, type Books, type Changes, type Membership } from '../books';
+import { plainExpense } from '../expenses';
+import { kurus } from '../money';
 import { isLastOwner } from './crew';
 
 /** What becomes of a project when this person deletes their account. Only someone with an account can take it over. */
@@ -14,5 +16,6 @@ export const withoutAccount = ({ expenses }: Books, membership: Membership, revi
   memberships: [{ ...membership, userId: null, email: null, role: 'member', status: 'removed' }],
   expenses: [...expenses.values()]
     .filter(({ membershipId, status }) => membershipId === membership.id && status === 'draft')
-    .map((draft) => ({ ...draft, deleted: true, revision })),
+    // Devices need a tombstone, which keeps nothing that was typed.
+    .map((draft) => ({ ...draft, ...plainExpense(kurus(1), 0, 'other', draft.date), deleted: true, revision })),
 });

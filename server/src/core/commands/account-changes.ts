@@ -9,6 +9,13 @@ import { Refused } from '../http';
 export type Amendment = (books: Books, tx: Database) => Changes | Promise<Changes>;
 type AmendIn = (tx: Database, projectId: string, needs: Needs, amendment: Amendment) => Promise<void>;
 
+async function eraseFromHistory(tx: Database, projectId: string, email: string, { expenses: drafts = [] }: Changes) {
+  await sql`update commands set intent = null where project_id = ${projectId} and (
+    type = 'invitation.send' and intent->>'email' = ${email}
+    or type = 'expense.save' and subject_id = any(${drafts.map(({ id }) => id)})
+  )`.execute(tx);
+}
+
 /** What a change to an account does to the books, in the transaction that changes the account. */
 export function accountChanges(amendIn: AmendIn) {
   async function amendEach(tx: Database, userId: string, amend: (own: Membership, books: Books) => Promise<Changes>) {
@@ -39,11 +46,9 @@ export function accountChanges(amendIn: AmendIn) {
           deletedIds.push(projectId);
           return {};
         }
-        await sql`update commands set intent = null
-          where project_id = ${projectId} and type = 'invitation.send' and intent->>'email' = ${user.email}`.execute(
-          tx,
-        );
-        return withoutAccount(books, own, randomUUID());
+        const changes = withoutAccount(books, own, randomUUID());
+        await eraseFromHistory(tx, projectId, user.email, changes);
+        return changes;
       });
       await tx.deleteFrom('commands').where('userId', '=', user.id).where('membershipId', 'is', null).execute();
       return deletedIds;

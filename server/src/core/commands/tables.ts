@@ -28,7 +28,7 @@ export interface CommandRecord {
   receivedAt: Instant;
   /** Null where the intent did not parse. */
   type: Intent['type'] | null;
-  /** Also null where it held the address of an account that was deleted. */
+  /** Also null where it held the address or a draft of an account that was deleted. */
   intent: Intent | null;
   refusal: Refusal | null;
 }
