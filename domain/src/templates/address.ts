@@ -31,10 +31,12 @@ export const positionOf = (address: string): Position => ({
   column: columnNumber(address),
 });
 
-export const areaAt = ({ row, column }: Position): Area => ({ top: row, left: column, bottom: row, right: column });
-
 export const contains = ({ top, left, bottom, right }: Area, { row, column }: Position): boolean =>
   row >= top && row <= bottom && column >= left && column <= right;
+
+/** The merged area that a cell is in, or the cell alone. */
+export const mergeAt = (merges: Area[], { row, column }: Position): Area =>
+  merges.find((merge) => contains(merge, { row, column })) ?? { top: row, left: column, bottom: row, right: column };
 
 export const overlap = (a: Area, b: Area): boolean =>
   a.top <= b.bottom && b.top <= a.bottom && a.left <= b.right && b.left <= a.right;

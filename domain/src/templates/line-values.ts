@@ -17,7 +17,7 @@ const DOCUMENT_WORDS: Record<DocumentType, Record<Language, string>> = {
   none: { tr: 'Belgesiz', en: 'No document' },
 };
 
-const PAID_FROM_WORDS: Record<PaidFrom, Record<Language, string>> = {
+export const PAID_FROM_WORDS: Record<PaidFrom, Record<Language, string>> = {
   advance: { tr: 'Avanstan', en: 'Advance' },
   pocket: { tr: 'Cepten', en: 'Own pocket' },
   company: { tr: 'Şirket ödedi', en: 'Company' },

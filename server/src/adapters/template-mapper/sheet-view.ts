@@ -1,0 +1,59 @@
+import {
+  contains,
+  mergeAt,
+  span,
+  type Area,
+  type DumpCell,
+  type Position,
+  type SheetDump,
+} from '@set-defteri/domain/templates';
+import { senseOf, type Sense } from './meanings';
+
+/** A sheet's dump, arranged for looking things up. */
+export class SheetView {
+  readonly dump: SheetDump;
+  readonly #rows = new Map<number, DumpCell[]>();
+  readonly #senses = new Map<string, Sense>();
+
+  constructor(dump: SheetDump) {
+    this.dump = dump;
+    for (const cell of dump.cells) this.#rows.set(cell.row, [...(this.#rows.get(cell.row) ?? []), cell]);
+  }
+
+  at = (row: number, column: number): DumpCell | undefined =>
+    this.#rows.get(row)?.find((cell) => cell.column === column);
+
+  /** A row's cells, or those between two columns. */
+  row(row: number, { left, right } = { left: 1, right: Infinity }): DumpCell[] {
+    return this.#rows.get(row)?.filter(({ column }) => column >= left && column <= right) ?? [];
+  }
+
+  /** The numbers of the rows that the dump has, from this one down. */
+  rowsFrom(first: number): number[] {
+    const { rowCount, skippedRows } = this.dump;
+    return skippedRows
+      ? [...span(first, skippedRows.first - 1), ...span(Math.max(first, skippedRows.last + 1), rowCount)]
+      : span(first, rowCount);
+  }
+
+  /** The merged area that a cell is in, or the cell alone. */
+  box = (at: Position): Area => mergeAt(this.dump.merges, at);
+
+  sense(text: string): Sense {
+    const sense = this.#senses.get(text) ?? senseOf(text);
+    this.#senses.set(text, sense);
+    return sense;
+  }
+}
+
+export const holdsWords = (cell: DumpCell | undefined): boolean =>
+  cell !== undefined && cell.number === undefined && /[\p{L}%#₺$€£№]/u.test(cell.text) && !holdsFigure(cell);
+
+/** A number or a date, even one that was typed as text. */
+export const holdsFigure = (cell: DumpCell | undefined): boolean =>
+  cell?.number === undefined ? /^[\s₺$€£-]*\d[\d\s.,/-]*(?:TL|₺|€)?$/i.test(cell?.text ?? '') : cell.number !== 0;
+
+export const looksLike = (a: DumpCell, b: DumpCell): boolean => a.bold === b.bold && a.shaded === b.shaded;
+
+export const readsColumn = (cell: DumpCell | undefined, column: number): boolean =>
+  cell?.reads?.some((area) => contains(area, { row: cell.row, column })) ?? false;

@@ -1,0 +1,151 @@
+import type { Language } from '@set-defteri/domain/text';
+
+/**
+ * The words of expense forms, by what they mean. A title is understood from the meanings of its words, so their order,
+ * case, accents and endings do not matter. A hyphen joins the words of a phrase, which counts before its parts.
+ */
+export const VOCABULARY = {
+  date: { tr: 'tarih tar trh', en: 'date dated dt' },
+  day: { tr: 'gün günü zaman', en: 'day when' },
+  period: { tr: 'dönem hafta ay ayı aralık aralığı periyot', en: 'period week month range dates' },
+  start: { tr: 'başlangıç başlama başı ilk gidiş', en: 'start starting begin beginning from first commencing' },
+  end: { tr: 'bitiş son sonu dönüş', en: 'end ending ended until through last' },
+  number: { tr: 'no nosu nu numara seri referans', en: '# nr num number id ref reference' },
+  code: { tr: 'kod kodu', en: 'code coding' },
+  sequence: { tr: 'sıra s sn satır', en: 'line ln row sr sl serial seq entry' },
+  receipt: { tr: 'fiş fişi fişin makbuz dekont', en: 'receipt rcpt voucher slip ticket docket' },
+  document: { tr: 'belge evrak evrağın fatura ft fat ftr vesika', en: 'document doc invoice inv bill' },
+  taxId: { tr: 'vkn tckn vn tc kimlik', en: 'tin ein abn reg registration' },
+
+  amount: { tr: 'tutar bedel meblağ ücret maliyet değer para', en: 'amount amt cost value sum fee charge how-much' },
+  price: { tr: 'fiyat fiat', en: 'price' },
+  total: { tr: 'toplam top yekün', en: 'total tot' },
+  gross: {
+    tr: 'dahil kdvli vergili brüt',
+    en: 'gross inc incl including included inclusive with-vat with-tax after-tax',
+  },
+  net: {
+    tr: 'hariç kdvsiz vergisiz matrah öncesi',
+    en: 'net nett ex exc excl excluding excluded exclusive before pre pretax without taxable base',
+  },
+  subtotal: { tr: 'ara-toplam aratoplam', en: 'subtotal sub-total' },
+  vat: { tr: 'kdv kdvsi vergi katma-değer', en: 'vat tax taxes gst hst' },
+  rate: { tr: 'oran yüzde', en: '% rate percent percentage pct' },
+  paid: {
+    tr: 'ödenen ödenecek harcanan talep',
+    en: 'paid spent spend claimed claim payable requested reimbursable reimbursement',
+  },
+  payment: { tr: 'ödeme', en: 'payment pay pmt paid-by paid-with paid-from paid-via how-paid tender' },
+  lira: { tr: 'tl try ₺ lira', en: '' },
+  sign: { tr: 'dolar', en: '$ € £ usd eur euro gbp cad aud dollar' },
+  currency: { tr: 'para-birim para-cinsi döviz-cinsi döviz-türü pb', en: 'currency curr cur ccy' },
+  foreign: { tr: 'döviz yabancı', en: 'foreign original local' },
+  exchange: { tr: 'kur kuru', en: 'exchange exch fx conversion' },
+  quantity: { tr: 'adet adedi', en: 'quantity qty units' },
+  measure: { tr: 'miktar', en: '' },
+  unit: { tr: 'birim br', en: 'unit each per' },
+  debit: { tr: 'borç çıkan çıkış tediye', en: 'debit dr out outflow outgoing withdrawal disbursement disbursed' },
+  income: {
+    tr: 'alacak giren giriş gelen gelir tahsilat',
+    en: 'credit cr income inflow deposit received money-in cash-in paid-in amount-in top-up',
+  },
+  cash: { tr: 'nakit nakden peşin cepten', en: 'cash out-of-pocket' },
+  card: { tr: 'kart kk havale eft', en: 'card credit-card debit-card cc company-paid' },
+  advance: { tr: 'avans', en: 'advance advanced float imprest' },
+  balance: { tr: 'kalan bakiye fark kümülatif', en: 'balance remaining left on-hand running cumulative difference' },
+  owed: { tr: 'iade vade', en: 'due owed owing returned refund' },
+  opening: { tr: 'devir devreden açılış nakli-yekün', en: 'opening brought-forward carried-forward bf' },
+
+  expense: {
+    tr: 'masraf harcama gider sarf alım alış işlem',
+    en: 'expense exp expenditure purchase transaction txn trans',
+  },
+  merchant: {
+    tr: `firma satıcı satan işyeri iş-yeri işletme mağaza dükkan tedarikçi ünvan cari kurum kuruluş müessese esnaf kimden
+      kime nereden nereye alındığı alınan-yer alacaklı lehtar karşı-taraf muhatap kesen`,
+    en: `merchant vendor supplier payee seller store shop retailer provider establishment outlet trader counterparty firm
+      party paid-to payable-to to-whom bought-from purchased-from business-name`,
+  },
+  company: { tr: 'şirket', en: 'company' },
+  place: { tr: 'yer yeri nerede', en: 'where place' },
+  description: {
+    tr: 'açıklama izahat izah detay ayrıntı konu içerik içeriği mahiyet tanım',
+    en: 'description desc descr detail detailed particulars explanation narrative narration',
+  },
+  purpose: {
+    tr: 'amaç amacı neden sebep sebebi gerekçe niçin ne-için ne-alındı',
+    en: 'purpose reason what why justification',
+  },
+  goods: { tr: 'ürün malzeme mal malın hizmet yapılan-iş', en: 'item goods product service article' },
+  remark: { tr: 'not notu notlar düşünce yorum', en: 'note remark comment memo' },
+  category: {
+    tr: 'kategori kalem grup grubu sınıf başlık başlığı fasıl',
+    en: 'category categories cat class classification head heading group',
+  },
+  kind: { tr: 'tür türü türleri tip tipi cins çeşit çeşidi nevi nitelik niteliği', en: 'type kind nature' },
+  method: { tr: 'şekil şekli yöntem biçim kaynak kaynağı', en: 'method mode source' },
+  account: { tr: 'hesap hesabı bütçe muhasebe', en: 'account acct acc gl nominal ledger budget' },
+
+  person: {
+    tr: 'personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen ekip-üyesi',
+    en: `employee staff claimant member person crew who requestor requester traveler traveller purchaser buyer custodian
+      cardholder holder spender surname spent-by submitted-by requested-by claimed-by purchased-by incurred-by`,
+  },
+  author: { tr: 'hazırlayan düzenleyen dolduran teslim-eden', en: 'prepared completed' },
+  name: { tr: 'ad adı isim ismi', en: 'name' },
+  department: {
+    tr: 'departman dep ekip ekibi masraf-merkezi',
+    en: 'department dept division team cost-centre cost-center',
+  },
+  episode: { tr: 'bölüm böl blm', en: 'episode ep epi eps' },
+  project: {
+    tr: 'proje yapım film dizi prodüksiyon işin',
+    en: 'project production show job picture series charge-these',
+  },
+  approval: {
+    tr: 'onay onaylayan onaylanan yönetici amir müdür',
+    en: 'approved approver approval authorized authorised manager supervisor',
+  },
+  signature: { tr: 'imza paraf kaşe teslim kontrol', en: 'signature signed sign initials checked' },
+  heading: {
+    tr: 'form liste rapor cetvel çizelge tablo beyan döküm bordro icmal kapama',
+    en: 'report sheet log statement summary envelope',
+  },
+  /** Things that forms ask for and that the books do not hold. */
+  unrelated: {
+    tr: `km kilometre litre plaka saat daire vd durum adres telefon tel iban banka sicil görev stopaj tevkifat iskonto
+      indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa sayısı kuruş krş`,
+    en: `mile mileage distance odometer hours time status address phone email bank position discount withholding planned
+      estimated budgeted variance client customer city country page attached billable points count required yn`,
+  },
+  /** Words that change nothing. */
+  filler: {
+    tr: 've veya ile ait ilgili yapılan yapıldığı edilen alınan verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e',
+    en: `of the and or for to in by on at a this full your grand less business overall actual incurred purchased bought
+      title covered submitted submission sales petty dd mm yy`,
+  },
+
+  meals: {
+    tr: 'yemek yemeği yeme yiyecek içecek gıda iaşe ikram kahvaltı kumanya mutfak restoran',
+    en: 'meal food catering breakfast lunch dinner subsistence refreshment dining craft',
+  },
+  transport: { tr: 'ulaşım yol seyahat taşıma', en: 'transport transportation travel transit' },
+  vehicle: {
+    tr: 'yakıt akaryakıt benzin mazot araç otopark nakliye köprü otoyol',
+    en: 'fuel gas petrol car auto vehicle parking toll',
+  },
+  fare: { tr: 'uçak otobüs bilet tren', en: 'airfare air flight rail train bus fare' },
+  taxi: { tr: 'taksi', en: 'taxi cab cabs uber rideshare' },
+  communication: {
+    tr: 'iletişim haberleşme internet gsm posta kargo',
+    en: 'communication comms telephone telecom mobile postage',
+  },
+  office: { tr: 'ofis kırtasiye büro fotokopi', en: 'office stationery supplies printing' },
+  accommodation: { tr: 'konaklama otel', en: 'accommodation accom lodging hotel room' },
+  venue: { tr: 'mekan kira plato lokasyon', en: 'venue location site studio' },
+  art_equipment: { tr: 'sanat ekipman dekor aksesuar teknik hırdavat', en: 'art equipment prop dressing' },
+  costume: { tr: 'kostüm giyim kıyafet', en: 'costume wardrobe clothing' },
+  other: { tr: 'diğer muhtelif çeşitli sair', en: 'other misc miscellaneous sundry sundries incidental' },
+} satisfies Record<string, Record<Language, string>>;
+
+export type Meaning = keyof typeof VOCABULARY;

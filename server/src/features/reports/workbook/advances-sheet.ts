@@ -1,0 +1,75 @@
+import { statementsOf } from '@set-defteri/domain/closings';
+import { span } from '@set-defteri/domain/templates';
+import type { SheetPlan } from '../../../core/workbook';
+import {
+  columnSum,
+  computed,
+  FIRST_ROW,
+  header,
+  HEADER_ROW,
+  HEIGHTS,
+  money,
+  note,
+  STYLES,
+  text,
+  titleBlock,
+  totalsRow,
+  type Report,
+} from './layout';
+
+const TITLES = [
+  'person',
+  'carriedForward',
+  'received',
+  'handedOn',
+  'fromAdvance',
+  'advanceBalance',
+  'fromPocket',
+  'toReturn',
+  'owed',
+] as const;
+
+/** Each person's open statement, as the Team panel shows it. */
+export function advancesSheet(report: Report): SheetPlan {
+  const { books, language, words } = report;
+  const statementOf = statementsOf(books);
+  const people = [...books.memberships.values()]
+    .map(({ id, name }) => ({ name, ...statementOf(id) }))
+    .filter(
+      ({ carriedForward, received, handedOn, spent }) =>
+        carriedForward || received || handedOn || spent.advance || spent.pocket,
+    )
+    .sort((a, b) => a.name.localeCompare(b.name, language));
+
+  const rows = people.map(({ name, carriedForward, received, handedOn, spent }, index) => {
+    const row = FIRST_ROW + index;
+    return [
+      text(name),
+      ...[carriedForward, received, handedOn, spent.advance].map(money),
+      computed(`ROUND(B${row}+C${row}-D${row}-E${row},2)`),
+      money(spent.pocket),
+      computed(`MAX(F${row}-G${row},0)`),
+      computed(`MAX(G${row}-F${row},0)`),
+    ];
+  });
+  if (rows.length === 0) rows.push(TITLES.map(() => ({ style: STYLES.text })));
+
+  return {
+    name: words.advances,
+    widths: TITLES.map((title) => (title === 'person' ? 28 : 14)),
+    rows: [
+      ...titleBlock(report, words.advancesTitle),
+      header(TITLES.map((title) => words[title])),
+      ...rows,
+      totalsRow([
+        text(words.total),
+        ...span(2, TITLES.length).map((column) => columnSum(column, HEADER_ROW + rows.length)),
+      ]),
+      [],
+      note(words.advancesNote),
+    ],
+    heights: HEIGHTS,
+    headerRow: HEADER_ROW,
+    landscape: true,
+  };
+}

@@ -1,0 +1,24 @@
+import type { Books, Expense } from '@set-defteri/domain/books';
+import type { Day } from '@set-defteri/domain/calendar';
+import { cellValues, reportLines } from '@set-defteri/domain/templates';
+import type { Language } from '@set-defteri/domain/text';
+import { fillCompanyForm, type CompanyForm } from './company-form';
+import { defaultWorkbook } from './default-workbook';
+
+export interface ReportOrder {
+  /** All of the project's rows, since a balance needs those outside the report too. */
+  books: Books;
+  /** Those that do not count as spent are left out. */
+  expenses: Iterable<Expense>;
+  /** Of the default workbook. A company's form is filled in its own language. */
+  language: Language;
+  today: Day;
+  template?: CompanyForm;
+}
+
+/** Keeps its thread busy, so it is run off the event loop. Throws a `WorkbookRefusal` rather than give a wrong total. */
+export function writeReport({ books, expenses, language, today, template }: ReportOrder): Uint8Array {
+  if (!template) return defaultWorkbook(books, reportLines(books, expenses, language), language, today);
+  const lines = reportLines(books, expenses, template.mapping.language);
+  return fillCompanyForm(template, lines, cellValues(books, lines, template.mapping.language, today), today);
+}
