@@ -10,6 +10,13 @@ import { useColors } from './theme';
 import { SIZE } from './tokens';
 
 const ICONS = { muted: Info, accent: Info, good: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+const WASHES = {
+  muted: 'surface',
+  accent: 'wash',
+  good: 'goodWash',
+  warning: 'warningWash',
+  danger: 'dangerWash',
+} as const;
 
 interface BannerProps {
   message: string;
@@ -23,12 +30,12 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'accent', icon = ICONS[tone], action, children }: BannerProps) {
-  const color = useColors()[tone];
+  const colors = useColors();
   const tinted = {
     borderWidth: 1,
     borderRadius: SIZE.radius,
-    borderColor: `${color}66`,
-    backgroundColor: `${color}0F`,
+    borderColor: `${colors[tone]}66`,
+    backgroundColor: colors[WASHES[tone]],
   };
   return (
     <Stack gap={12} pad={12} style={tinted}>

@@ -85,27 +85,19 @@ export function IconButton({ label, onPress, icon, tone = 'text', count = 0, bus
   );
 }
 
-/** An icon over a word, for a `Row` of three or four shortcuts. */
-export function TileButton({
-  label,
-  icon,
-  primary,
-  onPress,
-}: {
-  label: string;
+interface TileButtonProps extends Pick<Pressing, 'label' | 'onPress'> {
   icon: Glyph;
   primary?: boolean;
-  onPress: () => void;
-}) {
+}
+
+/** An icon over a word, for a `Group across` of three or four shortcuts. */
+export function TileButton({ label, icon, primary, onPress }: TileButtonProps) {
   const styles = useStyles();
+  const [run] = useAction(onPress);
   return (
-    <Touchable
-      onPress={onPress}
-      style={[styles.tile, primary && styles.primary]}
-      pressedStyle={primary && styles.primaryPressed}
-    >
-      <Icon icon={icon} size={22} tone={primary ? 'onAccent' : 'accent'} />
-      <Text variant="small" tone={primary ? 'onAccent' : 'text'} align="center" maxFontSizeMultiplier={1.4}>
+    <Touchable onPress={run} style={[styles.tile, primary && styles.washed]}>
+      <Icon icon={icon} size={22} tone="accent" />
+      <Text variant="small" tone={primary ? 'accent' : 'text'} align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Touchable>
@@ -125,20 +117,9 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 4,
     borderRadius: SIZE.radius,
   },
-  tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 6,
-    minWidth: 68,
-    paddingHorizontal: 4,
-    paddingVertical: 12,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: SIZE.radius,
-    backgroundColor: colors.surface,
-  },
-  primary: { backgroundColor: colors.accent, borderColor: colors.accent, outlineOffset: 2 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: 14 },
+  washed: { backgroundColor: colors.wash },
+  primary: { backgroundColor: colors.accent, outlineOffset: 2 },
   primaryPressed: { backgroundColor: colors.accentPressed },
   secondary: { borderWidth: 1, borderColor: colors.outline },
   danger: { borderWidth: 1, borderColor: colors.danger },

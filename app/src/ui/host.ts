@@ -13,6 +13,8 @@ export interface Host {
   setTitle: (title: string) => void;
   /** Has the shell ask before leaving, until the returned function is called. */
   guardLeaving: () => () => void;
+  /** How far its lists were scrolled. A browser unmounts a screen under another, and Back returns to the same place. */
+  scrolls: Map<string, number>;
   feedback: Feedback;
   DatePicker: DatePicker;
 }

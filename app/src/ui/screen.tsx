@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StatusBar, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../core/i18n';
 import { IconButton } from './button';
@@ -65,6 +65,31 @@ function Header({ title, subtitle, actions }: HeaderProps) {
   );
 }
 
+/** A hairline parts the content from the header once it slides under it. */
+function Scroller(props: ScrollViewProps) {
+  const styles = useStyles();
+  const { scrolls } = useHost();
+  const [scrolled, setScrolled] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ y: scrolls.get('page') ?? 0, animated: false });
+  }, [scrolls]);
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        scrolls.set('page', contentOffset.y);
+        setScrolled(contentOffset.y > 8);
+      }}
+      style={[styles.scroller, scrolled && styles.scrolled]}
+      {...props}
+    />
+  );
+}
+
 /** The root of every screen. */
 export function Screen({ layout = 'page', bare, toolbar, footer, unsaved, children, ...header }: ScreenProps) {
   const styles = useStyles();
@@ -101,14 +126,7 @@ export function Screen({ layout = 'page', bare, toolbar, footer, unsaved, childr
         </View>
         <Stack grow>
           {layout === 'page' || layout === 'form' ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={[column, styles.content, bare && styles.middle]}
-            >
-              {children}
-            </ScrollView>
+            <Scroller contentContainerStyle={[column, styles.content, bare && styles.middle]}>{children}</Scroller>
           ) : (
             <Stack grow style={layout === 'list' && wide && column}>
               {children}
@@ -137,7 +155,8 @@ const useStyles = makeStyles((colors) => ({
   back: { marginLeft: -12 },
   actions: { marginRight: -8 },
   toolbar: { gap: 8, paddingBottom: 12 },
-  scroller: { outlineColor: colors.accent, outlineOffset: -2 },
+  scroller: { borderTopWidth: 1, borderColor: 'transparent', outlineColor: colors.accent, outlineOffset: -2 },
+  scrolled: { borderColor: colors.line },
   content: { flexGrow: 1, gap: 24, paddingTop: 8, paddingBottom: 32 },
   middle: { justifyContent: 'center', paddingTop: 32 },
   footer: { paddingVertical: 12, borderTopWidth: 1, borderColor: colors.line },

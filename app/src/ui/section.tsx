@@ -46,7 +46,7 @@ export function Group({ across, children }: { across?: boolean; children: ReactN
 
 const useStyles = makeStyles((colors) => ({
   // The button keeps its full target without making the title's line any taller.
-  action: { marginTop: -16, marginBottom: -12, marginRight: -8 },
+  action: { marginVertical: -14, marginRight: -8 },
   outline: {
     borderWidth: 1,
     borderColor: colors.line,

@@ -15,6 +15,9 @@ const dark = {
   good: '#5BD68C',
   warning: '#F5B942',
   danger: '#FF7A70',
+  goodWash: '#10241A',
+  warningWash: '#28210F',
+  dangerWash: '#2B1716',
   scrim: '#000000B3',
 };
 
@@ -35,6 +38,9 @@ const light: Colors = {
   good: '#136C39',
   warning: '#855300',
   danger: '#B3261E',
+  goodWash: '#E3F5E9',
+  warningWash: '#FFF3D1',
+  dangerWash: '#FDEAE8',
   scrim: '#0E151980',
 };
 

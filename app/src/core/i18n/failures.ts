@@ -9,6 +9,7 @@ type DeviceFailure = 'offline' | 'storage_full' | 'app_outdated' | 'server_resto
 
 type SchemaCode =
   | 'invalid'
+  | 'choose_one'
   | 'too_long'
   | 'email_invalid'
   | 'password_too_short'
@@ -62,6 +63,7 @@ export const FAILURES: Codes<Code> = {
   },
   invalid: { tr: 'Bu değer geçersiz. Kontrol edin.', en: 'This is not valid. Check it.' },
   required: { tr: 'Bu alanı doldurun.', en: 'Fill in this field.' },
+  choose_one: { tr: 'Birini seçin.', en: 'Choose one.' },
   too_long: { tr: 'Bu çok uzun. Biraz kısaltın.', en: 'This is too long. Shorten it.' },
   email_invalid: { tr: 'Adresi ad@ornek.com biçiminde yazın.', en: 'Write the address like name@example.com.' },
   password_too_short: { tr: 'En az 8 karakter kullanın.', en: 'Use at least 8 characters.' },

@@ -37,7 +37,9 @@ function useProjectAround(route: Route): ProjectView | undefined {
   return useProject(projectId);
 }
 
-function useHostFor(active: boolean, aboveTabs: boolean, hasBack: boolean): Host {
+type Standing = Pick<Host, 'active' | 'aboveTabs' | 'scrolls'> & { hasBack: boolean };
+
+function useHostFor({ active, aboveTabs, scrolls, hasBack }: Standing): Host {
   const { ports, navigation, feedback } = useApp();
   const language = useLanguage();
   const discard = useDiscardQuestion();
@@ -49,13 +51,14 @@ function useHostFor(active: boolean, aboveTabs: boolean, hasBack: boolean): Host
     () => ({
       active,
       aboveTabs,
+      scrolls,
       feedback,
       guardLeaving,
       DatePicker: ports.DatePicker,
       goBack: hasBack ? () => navigation.leave(navigation.back) : null,
       setTitle: (title) => ports.navigator.setTitle?.([...new Set([title, APP_NAME])].join(' · '), language),
     }),
-    [active, aboveTabs, hasBack, guardLeaving, language, ports, navigation, feedback],
+    [active, aboveTabs, scrolls, hasBack, guardLeaving, language, ports, navigation, feedback],
   );
 }
 
@@ -70,8 +73,13 @@ export function Chrome({ route, active }: { route: Route; active: boolean }) {
   const sections = Object.values(useSections(view)).flat();
 
   const hasTabs = !wide && view !== undefined && TAB_SCREENS.includes(route.name);
-  const isSection = hasTabs || (wide && sections.some((section) => section.route.name === route.name));
-  const host = useHostFor(active, hasTabs, isSection ? navigation.wasPushed(route) : parentOf(route) !== null);
+  // A phone's Home is a tab, and still leads back to Projects.
+  const isSection = wide
+    ? sections.some((section) => section.route.name === route.name)
+    : hasTabs && route.name !== 'home';
+  const { pushed, scrolls } = navigation.visitTo(route);
+  const hasBack = isSection ? pushed : parentOf(route) !== null;
+  const host = useHostFor({ active, aboveTabs: hasTabs, scrolls, hasBack });
 
   useEffect(() => {
     if (active && !allowed) navigation.enforceAccess();

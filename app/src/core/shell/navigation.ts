@@ -3,12 +3,18 @@ import { pathOf, projectIdOf, screenKeyOf, type Route } from '../routes';
 import type { Services } from '../services';
 import { firstScreen, isOpenTo, parentOf } from './places';
 
+/** What is kept about a screen for as long as it is in the stack. */
+export interface Visit {
+  pushed: boolean;
+  scrolls: Map<string, number>;
+}
+
 export type Navigation = ReturnType<typeof createNavigation>;
 
 /** Moves between screens, and keeps the screen in step with the session. */
 export function createNavigation(navigator: Navigator, { state, ready }: Pick<Services, 'state' | 'ready'>) {
   const signedIn = () => state.getState().user !== null;
-  const pushed = new Set<string>();
+  const visits = new Map<string, Visit>();
   let launched = false;
   /** A screen that waits for the launch or for a sign-in. With a `userId`, only for that person's. */
   let waiting: { route: Route; userId?: string } | null = null;
@@ -19,21 +25,28 @@ export function createNavigation(navigator: Navigator, { state, ready }: Pick<Se
     return top !== null && pathOf(top) === pathOf(route);
   }
 
+  function beginVisit(route: Route, pushed: boolean): Visit {
+    const visit = { pushed, scrolls: new Map() };
+    visits.set(screenKeyOf(route), visit);
+    return visit;
+  }
+
   function startAt(wanted: Route | null) {
     const first = firstScreen(wanted, signedIn());
     waiting = wanted && first !== wanted && !signedIn() ? { route: wanted } : null;
-    pushed.clear();
+    visits.clear();
     navigator.reset(first);
   }
 
   function switchTo(route: Route) {
-    pushed.clear();
-    if (!isOnTop(route)) navigator.switchTo(route);
+    if (isOnTop(route)) return;
+    visits.clear();
+    navigator.switchTo(route);
   }
 
   function back() {
     const top = navigator.current();
-    if (top) pushed.delete(screenKeyOf(top));
+    if (top) visits.delete(screenKeyOf(top));
     navigator.back(firstScreen(top && parentOf(top), signedIn()));
   }
 
@@ -58,7 +71,7 @@ export function createNavigation(navigator: Navigator, { state, ready }: Pick<Se
     /** A double tap opens one screen. */
     push: (route: Route) => {
       if (isOnTop(route)) return;
-      pushed.add(screenKeyOf(route));
+      beginVisit(route, true);
       navigator.push(route);
     },
     /** With only the query changed the screen stays mounted, so a filter can live in the address. */
@@ -85,7 +98,7 @@ export function createNavigation(navigator: Navigator, { state, ready }: Pick<Se
       if (top && !isOpenTo(signedIn(), top)) startAt(top);
     },
 
-    wasPushed: (route: Route) => pushed.has(screenKeyOf(route)),
+    visitTo: (route: Route) => visits.get(screenKeyOf(route)) ?? beginVisit(route, false),
 
     /** Makes a move that the open screen did not ask for, once its guard has agreed. */
     leave,

@@ -1,12 +1,19 @@
 import { kurus, type Kurus } from '@set-defteri/domain/money';
 import { percentSpent, totalSpent } from '@set-defteri/domain/projects';
+import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../core/i18n';
 import type { ProjectView } from '../../core/services';
 import { Meter, Money, Row, Stack, Text } from '../../ui';
 import { strings } from './strings';
 
+interface BudgetGaugeProps {
+  view: ProjectView;
+  large?: boolean;
+  tag?: ReactNode;
+}
+
 /** What a project has spent, on a meter between its budget and what is left. */
-export function BudgetGauge({ view: { project, totals }, large }: { view: ProjectView; large?: boolean }) {
+export function BudgetGauge({ view: { project, totals }, large, tag }: BudgetGaugeProps) {
   const t = useStrings(strings);
   const format = useFormat();
   const { totalBudget: budget, currency } = project;
@@ -23,14 +30,15 @@ export function BudgetGauge({ view: { project, totals }, large }: { view: Projec
 
   return (
     <Stack gap={8}>
-      <Row align="baseline" justify="between" wrap>
-        <Money testID="project-spent" variant={large ? 'hero' : 'figure'} amount={spent} currency={currency} />
-        {percent !== null && (
-          <Text variant="digits" tone="muted">
-            {format.percent(percent)}
+      <Stack gap={large ? 4 : 0}>
+        <Row justify="between" wrap>
+          <Text variant={large ? 'label' : 'caption'}>
+            {percent === null ? t('spent') : t('spentShare', { percent: format.percent(percent) })}
           </Text>
-        )}
-      </Row>
+          {tag}
+        </Row>
+        <Money testID="project-spent" variant={large ? 'hero' : 'figure'} amount={spent} currency={currency} />
+      </Stack>
       {percent !== null && (
         <>
           <Meter label={t('budgetUsed')} spent={spent} budget={budget} tickHeight={large ? 18 : 10} />

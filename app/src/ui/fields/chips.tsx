@@ -17,13 +17,13 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   selected?: boolean;
 }
 
-export function Chip({ label, icon, endIcon, selected, ...rest }: ChipProps) {
+export function Chip({ label, icon, endIcon, selected, style, ...rest }: ChipProps) {
   const styles = useStyles();
   const tone = selected ? 'accent' : 'muted';
   return (
     <Touchable
       aria-label={label}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
       pressedStyle={selected && styles.selected}
       {...rest}
     >
@@ -58,6 +58,10 @@ export interface ChoiceProps<Value> extends FieldNotes, Controlled<Value | null 
   options: Option<NonNullable<Value>>[];
 }
 
+/** Whatever a schema holds against no choice at all, the remedy is the same. */
+export const choiceError = (error: string | undefined, value: unknown) =>
+  error && (value ?? '') === '' ? 'choose_one' : error;
+
 /** One of a dozen or so, all in sight and one tap away. */
 export function ChoiceChips<Value extends string | number>({
   options,
@@ -67,15 +71,17 @@ export function ChoiceChips<Value extends string | number>({
   ref,
   ...notes
 }: ChoiceProps<Value>) {
+  const styles = useStyles();
   const first = useFocusTarget<View>(ref);
   return (
-    <Field {...notes}>
-      <View role="radiogroup" aria-label={notes.label} style={useStyles().wrapping}>
+    <Field {...notes} error={choiceError(notes.error, value)}>
+      <View role="radiogroup" aria-label={notes.label} style={styles.wrapping}>
         {options.map((option, index) => (
           <Chip
             key={option.value}
             ref={index === 0 ? first : undefined}
             role="radio"
+            style={styles.justified}
             aria-checked={option.value === value}
             selected={option.value === value}
             disabled={disabled}
@@ -105,6 +111,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.wash },
+  justified: { flexGrow: 1, paddingHorizontal: 6 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   bleed: { flexGrow: 0, marginHorizontal: -SIZE.gutter },
   line: { gap: 8, paddingHorizontal: SIZE.gutter },

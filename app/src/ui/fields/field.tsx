@@ -126,7 +126,7 @@ export const useFieldStyles = makeStyles((colors) => ({
     outlineWidth: 2,
     outlineOffset: -2,
   },
-  warned: { borderColor: colors.warning, outlineColor: colors.warning, backgroundColor: `${colors.warning}14` },
+  warned: { borderColor: colors.warning, outlineColor: colors.warning, backgroundColor: colors.warningWash },
   refused: { borderColor: colors.danger, outlineColor: colors.danger },
   disabled: { borderColor: colors.line, backgroundColor: colors.ground },
 }));

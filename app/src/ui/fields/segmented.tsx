@@ -4,7 +4,7 @@ import { Text } from '../text';
 import { makeStyles, useWide } from '../theme';
 import { SIZE } from '../tokens';
 import { Touchable } from '../touchable';
-import type { ChoiceProps } from './chips';
+import { choiceError, type ChoiceProps } from './chips';
 import { Field, useFocusTarget, type Option } from './field';
 
 /** One of two to five short choices, on one line. */
@@ -19,7 +19,7 @@ export function Segmented<Value extends string | number>({
   const styles = useStyles();
   const first = useFocusTarget<View>(ref);
   return (
-    <Field {...notes}>
+    <Field {...notes} error={choiceError(notes.error, value)}>
       <View role="radiogroup" aria-label={notes.label} style={styles.track}>
         {options.map((option, index) => {
           const chosen = option.value === value;

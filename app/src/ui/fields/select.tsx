@@ -11,7 +11,7 @@ import { strings } from '../strings';
 import { Text } from '../text';
 import { SIZE } from '../tokens';
 import { Touchable } from '../touchable';
-import { Chip, type ChoiceProps } from './chips';
+import { Chip, choiceError, type ChoiceProps } from './chips';
 import { Field, useFieldStyles, useFocusTarget, type Option } from './field';
 import { SearchField } from './text-field';
 
@@ -79,7 +79,7 @@ export function Select<Value extends string | number>({
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('choose');
   return (
-    <Field {...notes}>
+    <Field {...notes} error={choiceError(notes.error, value)}>
       <Touchable
         ref={box}
         aria-label={[notes.label, shown].join(': ')}

@@ -11,6 +11,8 @@ import { Select } from '../fields/select';
 import { TextField } from '../fields/text-field';
 import { Checkbox, Switch } from '../fields/toggles';
 import { Columns, Stack } from '../layout';
+import { useWide } from '../theme';
+import { SIZE } from '../tokens';
 import type { Form } from './use-form';
 
 interface InputProps {
@@ -77,7 +79,7 @@ export function SubmitButton<Values extends FieldValues, Parsed>({
   const word = useWording();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   return (
-    <Stack gap={12}>
+    <Stack gap={12} width="100%" style={useWide() && { maxWidth: SIZE.form, alignSelf: 'flex-end' }}>
       {errors.root?.message ? <Banner tone="danger" message={word(errors.root.message)} /> : null}
       <Columns gap={8} align="center">
         {beside}

@@ -12,6 +12,9 @@ import type * as z from 'zod';
 import { useFeedback } from '../host';
 import { orThrow } from '../use-action';
 
+/** A save on the device is over before the second tap of a double tap lands. */
+const DOUBLE_TAP_MS = 800;
+
 interface FormOptions<Values extends FieldValues, Parsed> {
   /** Its messages are codes. */
   schema: z.ZodType<Parsed, Values>;
@@ -38,6 +41,7 @@ export function useForm<Values extends FieldValues, Parsed>(
   const { showFailure } = useFeedback();
   const form = useHookForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues: defaults });
   const submitting = useRef(false);
+  const lastSaved = useRef({ values: '', at: 0 });
 
   function show(error: unknown) {
     const failure = Failure.safeParse(error).data;
@@ -46,10 +50,15 @@ export function useForm<Values extends FieldValues, Parsed>(
   }
 
   async function submitWith(onSubmit: (parsed: Parsed) => unknown) {
-    if (submitting.current) return;
+    const values = JSON.stringify(form.getValues());
+    const justSaved = values === lastSaved.current.values && Date.now() - lastSaved.current.at < DOUBLE_TAP_MS;
+    if (submitting.current || justSaved) return;
     submitting.current = true;
     try {
-      await form.handleSubmit(async (parsed) => orThrow(await onSubmit(parsed)))();
+      await form.handleSubmit(async (parsed) => {
+        orThrow(await onSubmit(parsed));
+        lastSaved.current = { values, at: Date.now() };
+      })();
     } catch (error) {
       show(error);
     } finally {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useHost } from '../host';
 import { Divider } from '../layout';
 
 export type ListRef<Item> = FlashListRef<Item>;
@@ -16,24 +17,41 @@ export interface ListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   empty: ReactElement;
-  ref?: Ref<ListRef<Item>>;
+  ref?: RefObject<ListRef<Item> | null>;
 }
 
 const Hairline = () => <Divider />;
 
 /** Draws only the rows in sight. It goes in a `Screen` whose layout is `list`. */
-export function List<Item>({ items, keyOf, renderItem, kindOf, header, footer, empty, ref }: ListProps<Item>) {
-  if (items.length === 0) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
-        {header}
-        {empty}
-      </ScrollView>
-    );
-  }
+export function List<Item>(props: ListProps<Item>) {
+  const [first] = props.items;
+  if (first !== undefined) return <Rows {...props} name={props.keyOf(first)} />;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
+      {props.header}
+      {props.empty}
+    </ScrollView>
+  );
+}
+
+/** Its place is kept under its first row's key, so a list with something new at its top opens there. */
+function Rows<Item>({
+  name,
+  items,
+  keyOf,
+  renderItem,
+  kindOf,
+  header,
+  footer,
+  ref,
+}: ListProps<Item> & { name: string }) {
+  const { scrolls } = useHost();
+  const [startAt] = useState(() => Math.min(scrolls.get(name) ?? 0, items.length - 1));
+  const ownRef = useRef<ListRef<Item>>(null);
+  const list = ref ?? ownRef;
   return (
     <FlashList
-      ref={ref}
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
@@ -41,6 +59,8 @@ export function List<Item>({ items, keyOf, renderItem, kindOf, header, footer, e
       ItemSeparatorComponent={Hairline}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      initialScrollIndex={startAt > 0 ? startAt : undefined}
+      onScroll={() => scrolls.set(name, list.current?.getFirstVisibleIndex() ?? 0)}
       // Left on, it would keep a row that was just saved at the top out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

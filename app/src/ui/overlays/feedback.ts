@@ -24,7 +24,10 @@ export interface OpenQuestion extends ReasonQuestion {
   answer: (reason: string | null) => void;
 }
 
-export type Toast = { id: number } & ({ message: string; undo?: () => unknown } | { failure: unknown });
+export type Toast = { id: number; raisedAt: number } & (
+  | { message: string; undo?: () => unknown }
+  | { failure: unknown }
+);
 
 interface FeedbackState {
   question: OpenQuestion | null;
@@ -56,11 +59,11 @@ export function createFeedback(reportBug: (error: unknown) => void) {
     /** Null where the person backed out. */
     askReason: (question: ReasonQuestion): Promise<string | null> => ask(question, true),
     toast: (message: string, options?: { undo: () => unknown }): void =>
-      store.setState({ toast: { id: ++lastId, message, ...options } }),
+      store.setState({ toast: { id: ++lastId, raisedAt: Date.now(), message, ...options } }),
     /** Words a code or an error. One with no code is a bug, and is reported too. */
     showFailure: (failure: unknown): void => {
       if (!codeOf(failure)) reportBug(failure);
-      store.setState({ toast: { id: ++lastId, failure } });
+      store.setState({ toast: { id: ++lastId, raisedAt: Date.now(), failure } });
     },
     clear: (): void => {
       store.getState().question?.answer(null);

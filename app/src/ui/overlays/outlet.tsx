@@ -1,6 +1,7 @@
 import { useEffect, useId } from 'react';
 import { useStore } from 'zustand';
 import { useFeedback } from '../host';
+import { Theme } from '../theme';
 import { QuestionDialog } from './question-dialog';
 import { ToastBar } from './toast-bar';
 
@@ -21,7 +22,11 @@ export function Outlet({ inSheet }: { inSheet?: boolean }) {
   if (outlets.at(-1) !== id) return null;
   return (
     <>
-      {toast && <ToastBar key={toast.id} toast={toast} />}
+      {toast && (
+        <Theme scheme="dark">
+          <ToastBar key={toast.id} toast={toast} atTop={inSheet} />
+        </Theme>
+      )}
       {question && <QuestionDialog key={question.id} question={question} />}
     </>
   );

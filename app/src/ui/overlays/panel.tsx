@@ -50,7 +50,11 @@ export function Panel({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View style={[styles.stage, wide ? styles.middle : { paddingTop: insets.top + 24 }]}>
-          <View style={[styles.panel, wide ? styles.dialog : { paddingBottom: insets.bottom }, tall && styles.tall]}>
+          <View
+            role="region"
+            aria-label={title}
+            style={[styles.panel, wide ? styles.dialog : { paddingBottom: insets.bottom }, tall && styles.tall]}
+          >
             <Row gap={8} style={styles.header}>
               <Text variant="title" heading={2} grow>
                 {title}
@@ -65,10 +69,10 @@ export function Panel({
                 {children}
               </ScrollView>
             )}
-            <View>{overlay}</View>
             {footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}
           </View>
         </View>
+        {overlay}
       </KeyboardAvoidingView>
     </Modal>
   );

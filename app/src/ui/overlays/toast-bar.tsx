@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings, useWording } from '../../core/i18n';
 import { Button, IconButton } from '../button';
 import { useFeedback } from '../host';
@@ -16,21 +17,24 @@ import type { Toast } from './feedback';
 const GLANCE_MS = 4000;
 const READ_AND_ACT_MS = 10_000;
 
-export function ToastBar({ toast }: { toast: Toast }) {
+/** Over a sheet it shows at the top of the window, clear of the sheet's own fields. */
+export function ToastBar({ toast, atTop }: { toast: Toast; atTop?: boolean }) {
   const t = useStrings(strings);
   const word = useWording();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { store } = useFeedback();
   const failed = 'failure' in toast;
   const { message, undo } = failed ? { message: word(toast.failure), undo: undefined } : toast;
   const lingers = failed || undo !== undefined;
+  const endsAt = toast.raisedAt + (lingers ? READ_AND_ACT_MS : GLANCE_MS);
   const dismiss = useCallback(() => store.setState({ toast: null }), [store]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(dismiss, lingers ? READ_AND_ACT_MS : GLANCE_MS);
+    const timer = setTimeout(dismiss, endsAt - Date.now());
     return () => clearTimeout(timer);
-  }, [message, lingers, dismiss]);
+  }, [message, endsAt, dismiss]);
 
   function takeBack() {
     dismiss();
@@ -38,7 +42,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
   }
 
   return (
-    <View style={styles.spot}>
+    <View style={[styles.spot, atTop ? { top: insets.top + 12 } : { bottom: 12 }]}>
       <View role={failed ? 'alert' : 'status'} style={[styles.toast, !lingers && styles.passive]}>
         <Icon icon={failed ? CircleAlert : Check} tone={failed ? 'danger' : 'good'} />
         <Text grow style={styles.message}>
@@ -52,7 +56,13 @@ export function ToastBar({ toast }: { toast: Toast }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  spot: { position: 'absolute', left: 12, right: 12, bottom: 12, alignItems: 'center', pointerEvents: 'box-none' },
+  spot: {
+    position: 'absolute',
+    left: SIZE.gutter,
+    right: SIZE.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,7 +73,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: SIZE.radius,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.pressed,
   },
   // With nothing of its own to press, it lets a tap through to the row beneath.
   passive: { pointerEvents: 'none' },

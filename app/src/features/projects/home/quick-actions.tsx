@@ -2,7 +2,7 @@ import { isOwner } from '@set-defteri/domain/books';
 import Plus from 'lucide-react-native/icons/plus';
 import { useStrings } from '../../../core/i18n';
 import { SECTION_ICONS, useNavigation, useOpenProject } from '../../../core/shell';
-import { Row, TileButton } from '../../../ui';
+import { Group, TileButton } from '../../../ui';
 import { strings } from './strings';
 
 export function QuickActions() {
@@ -11,17 +11,17 @@ export function QuickActions() {
   const { push, switchTo } = useNavigation();
   const projectId = project.id;
   return (
-    <Row gap={8} align="stretch">
+    <Group across>
       {!project.archived && (
-        <>
-          <TileButton
-            primary
-            icon={SECTION_ICONS.scan}
-            label={t('scan')}
-            onPress={() => push({ name: 'scan', projectId })}
-          />
-          <TileButton icon={Plus} label={t('addExpense')} onPress={() => push({ name: 'newExpense', projectId })} />
-        </>
+        <TileButton
+          primary
+          icon={SECTION_ICONS.scan}
+          label={t('scan')}
+          onPress={() => push({ name: 'scan', projectId })}
+        />
+      )}
+      {!project.archived && (
+        <TileButton icon={Plus} label={t('addExpense')} onPress={() => push({ name: 'newExpense', projectId })} />
       )}
       <TileButton
         icon={SECTION_ICONS.advances}
@@ -41,6 +41,6 @@ export function QuickActions() {
           onPress={() => push({ name: 'statement', projectId, membershipId: me.id })}
         />
       )}
-    </Row>
+    </Group>
   );
 }

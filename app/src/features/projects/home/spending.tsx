@@ -5,27 +5,17 @@ import { spentInWeekOf, spentOnDay } from '@set-defteri/domain/projects';
 import { useStrings } from '../../../core/i18n';
 import { useToday } from '../../../core/services';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { Frame, Group, Money, Row, Section, Stack, Stat, Text } from '../../../ui';
+import { Frame, Group, Money, Section, Stack, Stat } from '../../../ui';
 import { BudgetGauge } from '../budget-gauge';
 import { StatusTag } from '../status-tag';
-import { strings as projectStrings } from '../strings';
 import { strings } from './strings';
 
 /** From here on, two figures side by side fit a phone only in the smaller type. */
 const LONG_AMOUNT = lira(10_000_000);
 
 function Budget({ large }: { large?: boolean }) {
-  const t = useStrings(projectStrings);
   const view = useOpenProject();
-  return (
-    <Stack gap={4}>
-      <Row justify="between" wrap>
-        <Text variant={large ? 'label' : 'caption'}>{t('spent')}</Text>
-        <StatusTag view={view} />
-      </Row>
-      <BudgetGauge view={view} large={large} />
-    </Stack>
-  );
+  return <BudgetGauge view={view} large={large} tag={<StatusTag view={view} />} />;
 }
 
 export const BudgetFrame = () => (

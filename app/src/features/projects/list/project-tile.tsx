@@ -9,11 +9,12 @@ import { strings } from '../strings';
 export function ProjectTile({ view }: { view: ProjectView }) {
   const t = useStrings(strings);
   const { switchTo } = useNavigation();
+  const space = useWide() ? 24 : 16;
   const { project, me } = view;
   return (
     <Touchable role="link" onPress={() => switchTo({ name: 'home', projectId: project.id })}>
-      <Stack pad={useWide() ? 24 : 16}>
-        <Panes gap={16}>
+      <Stack pad={space}>
+        <Panes gap={space}>
           <Stack gap={8}>
             <Text variant="title" lines={2}>
               {project.name}
@@ -23,10 +24,7 @@ export function ProjectTile({ view }: { view: ProjectView }) {
               <Text variant="caption">{t(me.role)}</Text>
             </Row>
           </Stack>
-          <Stack>
-            <Text variant="caption">{t('spent')}</Text>
-            <BudgetGauge view={view} />
-          </Stack>
+          <BudgetGauge view={view} />
         </Panes>
       </Stack>
     </Touchable>
