@@ -1,10 +1,15 @@
-import { act, render } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure, render } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createApp } from '../src/create-app';
 import { settle } from './memory-clock';
 import { memoryDevice } from './memory-device';
 import { memoryNavigator } from './memory-navigator';
+
+// A screen is compiled when it first opens, and a query tells its screen at once rather than after a timer.
+configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setScheduler(queueMicrotask);
 
 const nothingHappens = () => () => {};
 

@@ -40,7 +40,7 @@ export function Button({ label, onPress, kind = 'secondary', icon, shortcut, bus
     <Touchable
       aria-label={label}
       aria-busy={working}
-      onPress={working ? undefined : run}
+      onPress={() => !busy && run()}
       style={[styles.button, styles[kind]]}
       pressedStyle={kind === 'primary' && styles.primaryPressed}
       {...rest}
@@ -73,7 +73,7 @@ export function IconButton({ label, onPress, icon, tone = 'text', count = 0, bus
     <Touchable
       aria-label={count > 0 ? `${label}, ${count}` : label}
       aria-busy={working}
-      onPress={working ? undefined : run}
+      onPress={() => !busy && run()}
       style={styles.square}
       {...rest}
     >

@@ -24,6 +24,8 @@ interface InputProps {
 type BoundProps<Props extends InputProps, Values extends FieldValues, Parsed> = Omit<Props, 'value' | 'onChange'> & {
   form: Form<Values, Parsed>;
   name: FieldPath<Values>;
+  /** The field that Enter moves to. Without one, Enter submits. */
+  next?: FieldPath<Values>;
   /** Called once the form has the new value. */
   onChange?: Props['onChange'];
 };
@@ -33,6 +35,7 @@ function bound<Props extends InputProps>(Input: ComponentType<Props>) {
   return function BoundInput<Values extends FieldValues, Parsed>({
     form,
     name,
+    next,
     onChange,
     ...rest
   }: BoundProps<Props, Values, Parsed>) {
@@ -41,6 +44,7 @@ function bound<Props extends InputProps>(Input: ComponentType<Props>) {
     return (
       <Input
         onSubmitEditing={given.multiline ? undefined : () => void form.submit()}
+        {...(next && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(next) })}
         onBlur={field.onBlur}
         {...given}
         ref={field.ref}
