@@ -1,6 +1,7 @@
 import type { ReadingOutcome } from '@set-defteri/domain/scans';
 import { createProcessPool } from '../../core/process-pool';
 import type { ReceiptReader } from '../../ports/receipt-reader';
+import { mapTemplate } from '../template-mapper';
 import type { ReadingTask } from './reader-worker';
 
 export interface LocalReaderOptions {
@@ -10,16 +11,20 @@ export interface LocalReaderOptions {
   threads?: number;
 }
 
-export interface LocalReader extends Pick<ReceiptReader, 'readReceipt'> {
+export interface LocalReader extends ReceiptReader {
   close(): Promise<void>;
 }
 
-/** Reads receipts on this machine. Nothing is loaded until the first one comes. */
+/** Reads receipts and forms on this machine. No engine is loaded until the first receipt comes. */
 export function createLocalReader({ modelFolder, threads = 1 }: LocalReaderOptions = {}): LocalReader {
   const pool = createProcessPool<ReadingTask, ReadingOutcome>({
     entry: 'reader-worker',
     beside: import.meta.url,
     size: threads,
   });
-  return { readReceipt: (file) => pool.run({ file, modelFolder }), close: () => pool.close() };
+  return {
+    readReceipt: (file) => pool.run({ file, modelFolder }),
+    mapTemplate: async (cellDump) => mapTemplate(cellDump),
+    close: () => pool.close(),
+  };
 }
