@@ -6,9 +6,9 @@ export async function startLoopbackSentry() {
   const envelopes = [];
   const url = await serveOnLoopback(() => async (http) => {
     http.addContentTypeParser('*', { parseAs: 'buffer' }, async (_, bytes) => bytes);
-    http.post('/api/1/envelope/', ({ body, headers }) => {
+    http.post('/api/1/envelope/', ({ body, headers }, reply) => {
       envelopes.push(String(headers['content-encoding'] === 'gzip' ? gunzipSync(body) : body));
-      return {};
+      return reply.header('access-control-allow-origin', '*').send({});
     });
   });
   const events = () =>
