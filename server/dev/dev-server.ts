@@ -4,6 +4,8 @@ import { createServer } from '../src/create-server';
 import type { Ports } from '../src/ports';
 import { devPages } from './pages';
 import { createCollectingMonitor, createDiskFileStore, createMailOutbox } from './stand-ins';
+import { createLocalDrive } from './stand-ins/drive';
+import { createTestStore, testStoreRoutes } from './stand-ins/store';
 
 interface DevSettings {
   databaseUrl: string;
@@ -19,6 +21,8 @@ interface DevSettings {
 export async function createDevServer({ databaseUrl, publicUrl, folder, now = Date.now, aroundReader }: DevSettings) {
   const reader = createLocalReader();
   const outbox = createMailOutbox();
+  const google = createLocalDrive({ folder: `${folder}/drive`, publicUrl, url: `${publicUrl}/dev/drive` });
+  const store = await createTestStore();
   const server = await createServer(
     { databaseUrl, publicUrl, secret: 'This secret guards nothing but a developer’s own machine' },
     {
@@ -28,8 +32,11 @@ export async function createDevServer({ databaseUrl, publicUrl, folder, now = Da
       log: pino({ level: process.env.LOG_LEVEL || 'warn', base: null }, process.stderr),
       reader: aroundReader?.(reader) ?? reader,
       now,
+      drive: google.drive,
+      stores: { apple: store.verifier },
     },
   );
-  await server.http.register(devPages, { db: server.db, outbox });
+  const mounted = { drive: google.routes, store: testStoreRoutes(store) };
+  await server.http.register(devPages, { db: server.db, outbox, mounted });
   return { ...server, close: () => server.close().finally(() => reader.close()) };
 }

@@ -30,6 +30,8 @@ console.log(`
   Set Defteri   ${url}/app/
   Mail outbox   ${url}/dev/mail
   Free credits  ${url}/dev/credits
+  Local Drive   ${url}/dev/drive
+  Test store    ${url}/dev/store
 
   Demo sign-ins, all with the password ${PASSWORD}
 ${Object.values(CAST)

@@ -1,10 +1,10 @@
 import { Email } from '@set-defteri/domain/text';
-import escape from 'escape-html';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../../src/core/database';
+import { html } from '../../src/core/http/page';
 import { addCredits, creditBalance } from '../../src/features/credits';
-import { each, sendPage } from './page';
+import { sendDevPage } from './page';
 
 const SHOWN = 50;
 const MAX_GIFT = 1_000_000;
@@ -14,21 +14,30 @@ export function creditPages(http: FastifyInstance, db: Database): void {
   async function show(reply: FastifyReply, message: string) {
     const users = await db.selectFrom('users').selectAll().orderBy('createdAt', 'desc').limit(SHOWN).execute();
     const balances = await Promise.all(users.map(({ id }) => creditBalance(db, id)));
-    return sendPage(
-      reply,
-      'Credits',
-      `<p>${message}</p>
+    const rows = users.map(
+      ({ name, email }, row) =>
+        html`<tr>
+          <td>${name} <small>${email}</small></td>
+          <td class="figure">${String(balances[row])}</td>
+        </tr>`,
+    );
+    const content = html`<p>${message}</p>
       <form method="post">
-        <label>Account <input name="email" type="email" list="accounts" size="28" required></label>
-        <datalist id="accounts">${each(users, ({ email }) => `<option>${escape(email)}</option>`)}</datalist>
-        <label>Credits <input name="credits" type="number" value="20" min="1" max="${MAX_GIFT}" required></label>
+        <label>Account <input name="email" type="email" list="accounts" size="28" required /></label>
+        <datalist id="accounts">${users.map(({ email }) => html`<option>${email}</option>`)}</datalist>
+        <label
+          >Credits <input name="credits" type="number" value="20" min="1" max="${String(MAX_GIFT)}" required
+        /></label>
         <button>Grant</button>
       </form>
       <table>
-        <tr><th>Newest accounts<th class="figure">Balance
-        ${each(users, ({ name, email }, row) => `<tr><td>${escape(name)} <small>${escape(email)}</small><td class="figure">${balances[row]}`)}
-      </table>`,
-    );
+        <tr>
+          <th>Newest accounts</th>
+          <th class="figure">Balance</th>
+        </tr>
+        ${rows}
+      </table>`;
+    return sendDevPage(reply, 'Credits', content);
   }
 
   http.get('/dev/credits', (_, reply) => show(reply, 'A report costs one credit, and a new account has none.'));

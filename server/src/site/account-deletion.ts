@@ -19,7 +19,7 @@ const WORDS = {
         'Başkalarıyla ortak projelerde gönderdiğiniz harcamalar, fişleri ve avanslarınız, o yapımın defterine ait olduğundan proje durdukça adınızla birlikte kalır. Mağaza işlem numaraları, aynı satın alma iki kez kullanılamasın diye sizinle bağı kesilerek saklanır. Google Drive’a yedeklenmiş dosyalara dokunulmaz.',
       'Bir projenin tek sahibiyseniz': 'Ekipte başkaları varsa önce onlardan birini proje sahibi yapın.',
     },
-    other: { language: 'en', name: 'English' },
+    links: { '/app/': 'Set Defteri', '?lang=en': 'English' },
   },
   en: {
     title: 'Deleting your Set Defteri account',
@@ -37,7 +37,7 @@ const WORDS = {
         'In projects that you share, the expenses you submitted, their receipts and your advances belong to that production’s books, and stay under your name as long as the project does. Store transaction numbers are kept, no longer linked to you, so that a purchase cannot be used twice. Files backed up to Google Drive are not touched.',
       'If you are a project’s only owner': 'Where it has a crew, make one of them an owner first.',
     },
-    other: { language: 'tr', name: 'Türkçe' },
+    links: { '/app/': 'Set Defteri', '?lang=tr': 'Türkçe' },
   },
 } satisfies Record<Language, unknown>;
 
@@ -45,9 +45,8 @@ const WORDS = {
 export function serveDeletionPage(http: FastifyInstance): void {
   http.get<{ Querystring: { lang?: string } }>('/delete-account', ({ query, headers }, reply) => {
     const language = Language.catch('tr').parse(query.lang ?? headers['accept-language']?.slice(0, 2));
-    const { title, intro, steps, button, sections, other } = WORDS[language];
-    const content = html`<p><a href="?lang=${other.language}" lang="${other.language}">${other.name}</a></p>
-      <p>${intro}</p>
+    const { title, intro, steps, button, sections, links } = WORDS[language];
+    const content = html`<p>${intro}</p>
       <ol>
         ${steps.map((step) => html`<li>${step}</li>`)}
       </ol>
@@ -57,6 +56,6 @@ export function serveDeletionPage(http: FastifyInstance): void {
           html`<h2>${heading}</h2>
             <p>${text}</p>`,
       )}`;
-    return sendPage(reply.header('vary', 'accept-language'), language, title, content);
+    return sendPage(reply.header('vary', 'accept-language'), { language, title, links, content });
   });
 }

@@ -14,7 +14,7 @@ export async function startLoopbackDrive(publicUrl = 'http://set-defteri.test') 
   const mishaps = [];
   let local;
   await serveOnLoopback((url) => async (http) => {
-    local = createLocalDrive({ folder, publicUrl, apiUrl: url, pagesUrl: url });
+    local = createLocalDrive({ folder, publicUrl, url });
     http.addHook('preHandler', async (request, reply) => {
       request.mishap = request.url.startsWith('/upload') && mishaps.shift();
       if (typeof request.mishap === 'function') await request.mishap();

@@ -2,12 +2,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import files from '@fastify/static';
 import { freeAddress } from '../../../server/dev/address';
 import { buildApp } from '../../../server/dev/browser-app';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../../server/dev/database';
 import { createDevServer } from '../../../server/dev/dev-server';
 import { giveUp, stopOnSignal } from '../../../server/dev/stop';
+import { serveSite } from '../../../server/src/site';
 import { failuresOnDemand } from './failing-reader';
 
 const databaseUrl = scratchDatabaseUrl();
@@ -21,8 +21,8 @@ async function start() {
   const { host, port, url } = await freeAddress(0);
   const { aroundReader, door } = failuresOnDemand();
   server = await createDevServer({ databaseUrl, publicUrl: url, folder, aroundReader });
-  await server.http.register(door).register(files, { root: appFolder, prefix: '/app/', wildcard: false });
-  server.http.get('/app/*', (_, reply) => reply.sendFile('index.html'));
+  await server.http.register(door);
+  await serveSite(server.http, { appFolder, publicUrl: url });
   await Promise.all([server.http.listen({ host, port }), server.workers.start()]);
   console.log(`Listening on ${url}`);
 }

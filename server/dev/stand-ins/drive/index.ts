@@ -13,19 +13,18 @@ interface Places {
   folder: string;
   /** Set Defteri's own address. */
   publicUrl: string;
-  /** Where this process reaches `routes`, and where a browser does. */
-  apiUrl: string;
-  pagesUrl: string;
+  /** Where `routes` are served. */
+  url: string;
 }
 
 /** A stand-in for Google Drive, and the real adapter pointed at it. */
-export function createLocalDrive({ folder, publicUrl, apiUrl, pagesUrl }: Places) {
+export function createLocalDrive({ folder, publicUrl, url }: Places) {
   const holdings = openHoldings(folder);
   const client = { ...CLIENT, redirectUri: publicUrl + DRIVE_CALLBACK_PATH };
   const host: DriveHost = {
-    fetch: redirectedFetch(apiUrl),
-    consentUrl: `${pagesUrl}/consent`,
-    foldersUrl: `${pagesUrl}/folders`,
+    fetch: redirectedFetch(url),
+    consentUrl: `${url}/consent`,
+    foldersUrl: `${url}/folders`,
   };
 
   async function routes(http: FastifyInstance): Promise<void> {

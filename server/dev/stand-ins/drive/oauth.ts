@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
-import { html, sendPage } from '../../../src/core/http/page';
+import { html } from '../../../src/core/http/page';
+import { sendDevPage } from '../../pages/page';
 import type { Holdings } from './holdings';
 
 export const CLIENT = { clientId: 'local-drive', clientSecret: 'local-drive-secret' };
@@ -26,7 +27,7 @@ export function serveOAuth(http: FastifyInstance, holdings: Holdings, redirectUr
         <button class="button" name="answer" value="allow">Allow</button>
         <button name="answer" value="deny">Deny</button>
       </form>`;
-    return sendPage(reply, 'en', 'Local Drive', form);
+    return sendDevPage(reply, 'Local Drive', form);
   });
 
   http.get<{ Querystring: Fields }>('/answer', ({ query }, reply) => {

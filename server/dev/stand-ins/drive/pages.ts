@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { html, sendPage } from '../../../src/core/http/page';
+import { html } from '../../../src/core/http/page';
+import { sendDevPage } from '../../pages/page';
 import type { Holdings, Item } from './holdings';
 
 type ById = { Params: { id: string } };
@@ -27,14 +28,14 @@ export function servePages(http: FastifyInstance, holdings: Holdings): void {
   http.get('/', (_, reply) => {
     const accounts = new Set([...Object.values(state.grants), ...holdings.itemsIn().map(({ account }) => account)]);
     const hint = html`<p>Connect Google Drive in the app's Settings, then save an expense with a receipt.</p>`;
-    return sendPage(reply, 'en', 'Local Drive', html`${hint}${[...accounts].map(accountSection)}`);
+    return sendDevPage(reply, 'Local Drive', html`${hint}${[...accounts].map(accountSection)}`);
   });
 
   http.get<ById>('/folders/:id', ({ params: { id } }, reply) => {
     const folder = state.items[id];
     if (!folder) return reply.callNotFound();
     const trash = html`<form method="post" action="${at('trash', id)}"><button>Move to trash</button></form>`;
-    return sendPage(reply, 'en', folder.name, html`${links('files', holdings.itemsIn(id))}${trash}`);
+    return sendDevPage(reply, folder.name, html`${links('files', holdings.itemsIn(id))}${trash}`);
   });
 
   http.get<ById>('/files/:id', ({ params: { id } }, reply) => {

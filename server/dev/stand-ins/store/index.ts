@@ -1,7 +1,8 @@
 import type { JWSTransactionDecodedPayload as Transaction } from '@apple/app-store-server-library';
 import { receiveAppleNotification } from '@set-defteri/domain/purchases';
 import type { FastifyInstance } from 'fastify';
-import { html, sendPage } from '../../../src/core/http/page';
+import { html } from '../../../src/core/http/page';
+import { sendDevPage } from '../../pages/page';
 import type { TestStore } from './test-store';
 
 export * from './test-store';
@@ -31,7 +32,7 @@ export const testStoreRoutes = (store: TestStore) => async (http: FastifyInstanc
           ${lines}
         </ul>
       </form>`;
-    return sendPage(reply, 'en', 'Test store', content);
+    return sendDevPage(reply, 'Test store', content);
   });
 
   http.post<{ Params: { id: string } }>('/refunds/:id', async ({ params }, reply) => {
