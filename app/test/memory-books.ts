@@ -67,6 +67,7 @@ export function memoryBooks() {
     run,
     commit,
     pageFor,
+    knows: (cursor) => commits.some(({ stamp }) => cursor.startsWith(stamp)),
     projectIdsOf: (user) => [...projects.keys()].filter((id) => activeMembershipOf(projects.get(id), user.id)),
 
     /** Answers with the function that restores it. */

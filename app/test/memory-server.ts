@@ -7,6 +7,11 @@ import { hashOf } from './memory-disk';
 
 export const refusal = (status, code) => Response.json({ code }, { status });
 
+// Networks, for `server.network`.
+export const working = (deliver) => deliver();
+export const losingReplies = (deliver) => deliver().then(() => Promise.reject(new TypeError('Network request failed')));
+export const stalling = (_, { signal }) => new Promise((_, reject) => signal?.addEventListener('abort', reject));
+
 /** A stand-in for accounts, sync and receipts, on the domain's rules. Any password will do. `serve` adds a route. */
 export function memoryServer(clock = memoryClock()) {
   const routes = new Map();
@@ -44,7 +49,7 @@ export function memoryServer(clock = memoryClock()) {
     notifications: [],
     commitsPerPage: Infinity,
     /** Stands between a device and the server. `deliver` gives the real reply. */
-    network: (deliver, _request) => deliver(),
+    network: working,
     fetch: async (address, request) => server.network(() => answer(address, request), { ...request, address }),
     serve: (endpoint, handle) => void routes.set(endpoint, handle),
 
@@ -88,10 +93,16 @@ export function memoryServer(clock = memoryClock()) {
       books.run(user, { ...command, madeAt: correctedTime(command.madeAt, deviceTime, serverTime) }, serverTime),
     );
     const projectIds = books.projectIdsOf(user);
-    const pages = projectIds.flatMap((id) => books.pageFor(user, id, cursors[id], server.commitsPerPage));
     const inbox = { cursor: hashOf(JSON.stringify(server.notifications)), notifications: server.notifications };
-    const account = { user, ...server.account };
-    return { serverTime, results, projectIds, pages, account, inbox: inbox.cursor === inboxCursor ? null : inbox };
+    return {
+      serverTime,
+      results,
+      projectIds,
+      forgottenProjectIds: Object.keys(cursors).filter((id) => !projectIds.includes(id) && !books.knows(cursors[id])),
+      pages: projectIds.flatMap((id) => books.pageFor(user, id, cursors[id], server.commitsPerPage)),
+      account: { user, ...server.account },
+      inbox: inbox.cursor === inboxCursor ? null : inbox,
+    };
   });
 
   return server;

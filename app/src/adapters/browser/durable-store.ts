@@ -8,7 +8,11 @@ export function durableStore(name: string): UseStore {
 
   async function open() {
     const request = indexedDB.open(name);
-    request.onupgradeneeded = () => request.result.createObjectStore(TABLE);
+    request.onupgradeneeded = () => {
+      request.result.createObjectStore(TABLE);
+      // Otherwise a browser that is short of room may throw unsent work away.
+      void navigator.storage.persist();
+    };
     try {
       const database = await promisifyRequest(request);
       // Safari closes connections of its own accord.

@@ -1,5 +1,5 @@
 import type { Refusal } from '@set-defteri/domain/books';
-import { subjectOf, type Command } from '@set-defteri/domain/commands';
+import { subjectOf, type Command, type Intent } from '@set-defteri/domain/commands';
 
 /** Why an entry needs attention. */
 export type Problem = Refusal | 'server_restored' | 'photo_refused';
@@ -7,7 +7,7 @@ export type Problem = Refusal | 'server_restored' | 'photo_refused';
 export type Stage =
   /** The server has not answered it. */
   | { stage: 'queued' }
-  /** The server took it, and its row is in a page still to come. */
+  /** The server took it, and its row is in a page still to come. Until then it is sent again, in case of a restore. */
   | { stage: 'accepted' }
   /** Its row is confirmed, and its photo is not up yet. */
   | { stage: 'uploading' }
@@ -33,5 +33,5 @@ export const movedTo = ({ command, order }: Entry, stage: Stage): Entry => ({ co
 /** The expense or advance that an entry is about. */
 export const rowIdOf = ({ command }: Entry): string => subjectOf(command.intent) ?? command.projectId;
 
-export const photoOf = ({ command: { intent } }: Entry): string | undefined =>
+export const photoOf = (intent: Intent): string | undefined =>
   intent.type === 'expense.save' ? intent.fields.receipt?.hash : undefined;

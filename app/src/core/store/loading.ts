@@ -1,21 +1,23 @@
 import type { Disk } from './disk';
-import { OUTBOX, type Entry } from './entry';
+import { isUnconfirmed, OUTBOX, type Entry } from './entry';
 import { NO_PROFILE, PROFILE, type Change, type Memory, type Profile } from './memory';
 import { isHeadKey, placesOf, type Bucket, type Head, type Place, type Row } from './replica';
 
-/** A project opens with this many buckets of expenses: all of a member's, and an owner's latest. */
-const OPENING_BUCKETS = 3;
+/** A project opens with the newest buckets of each table, which for most members are all that they have. */
+const OPENING_BUCKETS = 2;
 /** The rest follow in steps short enough for a tap or a save to get in between. */
-const STEP_BUCKETS = 8;
+const STEP_BUCKETS = 4;
 
 async function readBuckets(disk: Disk, places: Place[]): Promise<Bucket[]> {
   const rows = await disk.read<Row[]>(places.map(({ key }) => key));
   return places.map((place) => ({ ...place, rows: rows.get(place.key) ?? [] }));
 }
 
-function neededToOpen(places: Place[]): Place[] {
-  const expenses = places.filter(({ table }) => table === 'expenses');
-  return [...places.filter(({ table }) => table !== 'expenses'), ...expenses.slice(0, OPENING_BUCKETS)];
+/** An unsent expense shows only if the advance that it draws on is there. */
+function neededToOpen({ project, buckets }: Head, entries: Entry[]): (place: Place) => boolean {
+  const hasUnsent = entries.some((entry) => isUnconfirmed(entry) && entry.command.projectId === project.id);
+  return ({ table, index }) =>
+    table === 'memberships' || (table === 'advances' && hasUnsent) || index >= buckets[table].length - OPENING_BUCKETS;
 }
 
 /** How the disk differs from memory, but for the bulk of expenses: at the start, or after another tab has written. */
@@ -33,7 +35,8 @@ export async function readOpening(disk: Disk, memory: Memory): Promise<Change> {
   const projects: Change['projects'] = new Map([...memory.projects.keys()].map((id) => [id, null]));
   for (const head of heads.values()) {
     const unread = memory.continuedBy(head)?.replica.unread(head) ?? placesOf(head);
-    projects.set(head.project.id, { head, buckets: await readBuckets(disk, neededToOpen(unread)) });
+    const buckets = await readBuckets(disk, unread.filter(neededToOpen(head, [...entries.values()])));
+    projects.set(head.project.id, { head, buckets });
   }
   return { profile, outbox, projects };
 }

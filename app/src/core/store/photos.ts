@@ -37,7 +37,7 @@ export async function keepPhoto(store: Store, photos: PhotoStore, file: LocalFil
 export const collectPhotos = (store: Store, photos: PhotoStore): Promise<void> =>
   store.alone('photos', () =>
     store.transact(async (commit) => {
-      const held = new Set(store.memory.outbox.map(photoOf));
+      const held = new Set(store.memory.outbox.map(({ command }) => photoOf(command.intent)));
       const expired = new Map<string, null>();
       for (const [key, record] of await store.disk.readUnder<Shelved<unknown>>(SHELVES)) {
         if (store.now() > (record.until ?? Infinity)) expired.set(key, null);

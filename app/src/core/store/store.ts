@@ -31,11 +31,15 @@ export function openStore({ name, storage, tabs, actor, deviceTime, onState }: S
   const preview: Preview = (books, command) =>
     decide(books, { ...command, madeAt: byServerClock(command.madeAt) }, actor, now());
   const memory = new Memory(actor.id, preview);
+  let published = memory.state;
+
+  function publish() {
+    if (memory.state !== published) onState((published = memory.state));
+  }
 
   function show(change: Change) {
-    const before = memory.state;
     memory.apply(change);
-    if (memory.state !== before) onState(memory.state);
+    publish();
   }
 
   const commit: Commit = async (change) => {
@@ -57,7 +61,10 @@ export function openStore({ name, storage, tabs, actor, deviceTime, onState }: S
     for (;;) {
       const done = await transact(async () => {
         const more = await readMore(disk, memory);
-        return more ? show(more) : { result: await work(commit) };
+        // Screens hear of the bulk once, at its end.
+        if (more) return memory.apply(more);
+        publish();
+        return { result: await work(commit) };
       });
       if (done) return done.result;
     }

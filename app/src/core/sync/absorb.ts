@@ -1,10 +1,12 @@
+import { isOwner, type Membership } from '@set-defteri/domain/books';
 import type { Instant } from '@set-defteri/domain/calendar';
+import type { Command } from '@set-defteri/domain/commands';
 import type { ProjectPage, SyncReply } from '@set-defteri/domain/sync';
 import { shallow } from 'zustand/vanilla/shallow';
-import { firstHead, Replica, TABLES, type Change, type Profile, type Row, type Shelved, type Store } from '../store';
-import { copyKey, rowsOf, type Lookup, type OwnRow } from './own-rows';
+import { firstHead, Replica, TABLES, type Change, type Profile, type Row, type Store } from '../store';
+import { canJudge, copiesOf, copyOfProject, givesCash, ownRowsIn, type Lookup } from './own-rows';
 import { sameJson } from './same-json';
-import { settlement, type NewCommand } from './settlement';
+import { Settlement, type NewCommand } from './settlement';
 
 /** A smaller drift may be only the network's delay, and is not worth a write. */
 const CLOCK_TOLERANCE_MS = 30_000;
@@ -40,35 +42,49 @@ export interface Absorbing {
 /** All that a reply changes on the device, as one step. For an idle reply that is nothing. */
 export async function changeFor(
   { store: { memory, disk }, userId, newCommand }: Absorbing,
+  sent: Command[],
   reply: SyncReply,
   arrivedAt: Instant,
 ): Promise<Change> {
   const version = disk.nextVersion();
-  const projects: Change['projects'] = new Map();
-  const settled = settlement(memory.outbox, reply.serverTime, newCommand);
-  settled.takeResults(reply.results);
+  const projects: NonNullable<Change['projects']> = new Map();
+  const settlement = new Settlement(memory.outbox, reply, arrivedAt, newCommand);
+  const meAmong = (crew: Membership[] = []) => crew.find((membership) => membership.userId === userId);
+
+  function drop(id: string, replica: Replica) {
+    projects.set(id, null);
+    const me = meAmong(replica.rows('memberships'));
+    // Half a pull after a restore may hold older rows than the copies do.
+    if (me && replica.head.whole) for (const copy of ownRowsIn(replica, me)) settlement.keep(id, copy);
+    if (me && isOwner(me) && reply.forgottenProjectIds.includes(id)) settlement.keep(id, copyOfProject(replica, me));
+  }
+
+  for (const { id, projectId, intent } of sent.filter((command) => givesCash(command.intent))) {
+    const isTaken = reply.results.some((result) => result.id === id && !result.refusal);
+    if (isTaken) settlement.keep(projectId, { intent, madeAt: reply.serverTime });
+  }
 
   const known = [...memory.projects.keys(), ...memory.outbox.map(({ command }) => command.projectId)];
   for (const id of new Set([...reply.projectIds, ...known])) {
     const page = reply.pages.find(({ projectId }) => projectId === id);
-    let replica = memory.projects.get(id)?.replica;
-
-    if (replica && (page?.restart || !reply.projectIds.includes(id))) {
-      if (page?.restart === 'server_restored') for (const own of rowsOf(replica, userId)) settled.keepCopy(id, own);
-      settled.askAgain(id);
-      projects.set(id, null);
-      replica = undefined;
-    }
+    const held = memory.projects.get(id)?.replica;
+    const replica = page?.restart || !reply.projectIds.includes(id) ? undefined : held;
+    if (held && !replica) drop(id, held);
     if (page) projects.set(id, (replica ?? fromZero(page, version)).after(page, version));
     if (page?.remaining) continue;
 
     const confirmed = lookupAfter(replica, page);
-    settled.finish(id, confirmed);
-    if (page && !replica?.head.whole) {
-      settled.offerLost(id, confirmed, await disk.readUnder<Shelved<OwnRow>>(copyKey(id)), userId);
+    settlement.finish(id, confirmed);
+    if (page) settlement.withdrawOffers(id, confirmed);
+
+    const endsPullFromZero = page && !replica?.head.whole;
+    if (!endsPullFromZero && !reply.forgottenProjectIds.includes(id)) continue;
+    const me = meAmong(page?.changes.memberships) ?? meAmong(replica?.rows('memberships'));
+    for (const copy of settlement.copiesAfter(id, await disk.readUnder(copiesOf(id)))) {
+      if (!me || canJudge(copy, confirmed, me)) settlement.recover(id, copy, confirmed);
     }
   }
 
-  const { outbox, records } = settled;
-  return { profile: profileAfter(memory.profile, reply, arrivedAt), projects, outbox, records };
+  const profile = profileAfter(memory.profile, reply, arrivedAt);
+  return { profile, projects, outbox: settlement.outbox, records: settlement.copies };
 }

@@ -2,6 +2,7 @@ import type { Instant } from '@set-defteri/domain/calendar';
 import type { Command } from '@set-defteri/domain/commands';
 import { MAX_COMMANDS, sync, type CommandResult } from '@set-defteri/domain/sync';
 import type { Api } from '../api';
+import { isUnconfirmed } from '../store';
 import { changeFor, type Absorbing } from './absorb';
 
 /** After a failure, few enough commands to get through a weak signal before the timeout. */
@@ -13,7 +14,7 @@ export type Exchange = (urgent?: Command[], onResults?: (results: CommandResult[
 export function createExchange(absorbing: Absorbing, api: Api, deviceTime: () => Instant): Exchange {
   const { store } = absorbing;
   const { memory } = store;
-  const queued = () => memory.outbox.filter(({ stage }) => stage === 'queued').map(({ command }) => command);
+  const queued = () => memory.outbox.filter(isUnconfirmed).map(({ command }) => command);
   let batchSize = MAX_COMMANDS;
 
   // One request at a time among all tabs, so a reply always answers the cursors that are on disk.
@@ -32,7 +33,7 @@ export function createExchange(absorbing: Absorbing, api: Api, deviceTime: () =>
       batchSize = nextSize;
 
       onResults?.(reply.results);
-      await store.transactOnAll(async (commit) => commit(await changeFor(absorbing, reply, arrivedAt)));
+      await store.transactOnAll(async (commit) => commit(await changeFor(absorbing, request.commands, reply, arrivedAt)));
       return queued().length > 0 || reply.pages.some(({ remaining }) => remaining > 0);
     });
 }

@@ -5,9 +5,9 @@ import { totalSpent } from '@set-defteri/domain/projects';
 import { newExpense, newId, NOW } from '@set-defteri/domain/test/production';
 import { photoFile } from '../../../test/memory-disk';
 import { memoryProduction } from '../../../test/memory-production';
+import { losingReplies, working } from '../../../test/memory-server';
 
 const HOUR_MS = 3_600_000;
-const loseReply = (deliver) => deliver().then(() => Promise.reject(new TypeError('Network request failed')));
 
 async function offlineMember() {
   const production = memoryProduction();
@@ -33,12 +33,12 @@ test('two expenses entered offline show at once, and reach the server when the s
 test('a save whose reply is lost is retried, and makes one expense', async () => {
   const { phone, member, books, server, clock } = await offlineMember();
   await phone.run(newExpense(member.id));
-  server.network = loseReply;
+  server.network = losingReplies;
   await phone.connect();
   const [stored] = books().expenses.values();
   expect(phone.state().pending).toBe(1);
 
-  server.network = (deliver) => deliver();
+  server.network = working;
   await clock.pass(30_000);
   expect(phone.state().pending).toBe(0);
   expect([...books().expenses.values()]).toEqual([stored]);
@@ -171,10 +171,10 @@ test('giving an advance again after a lost reply succeeds, and gives it once', a
   const { owner, member, books, server, phoneOf } = memoryProduction();
   const phone = await phoneOf(owner);
   const gift = { type: 'advance.give', advanceId: newId(), toMembershipId: member.id, amount: lira(5000), reason: '' };
-  server.network = loseReply;
+  server.network = losingReplies;
   expect(await phone.run(gift)).toEqual({ ok: false, code: 'offline' });
 
-  server.network = (deliver) => deliver();
+  server.network = working;
   expect(await phone.run(gift)).toEqual({ ok: true });
   expect(books().advances.size).toBe(1);
 });

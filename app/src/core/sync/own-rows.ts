@@ -1,66 +1,92 @@
-import type { Advance, Expense } from '@set-defteri/domain/books';
+import { isOwner, ProjectSettings, type Advance, type Expense, type Membership } from '@set-defteri/domain/books';
 import type { Instant } from '@set-defteri/domain/calendar';
-import type { Intent } from '@set-defteri/domain/commands';
+import { subjectOf, type Intent } from '@set-defteri/domain/commands';
 import { resave } from '@set-defteri/domain/expenses';
-import { shelfKey, type Replica, type Row, type Shelved, type Table } from '../store';
+import { photoOf, shelfKey, type Replica, type Row, type Shelved, type Table } from '../store';
+import { sameJson } from './same-json';
 
 // A server that is restored from a backup forgets what it had confirmed. So a device keeps copies of its own rows,
 // with their photos, and after every pull from zero it offers those that the server lacks.
 
 const KEPT_MS = 35 * 86_400_000;
 
-export type OwnRow = { expense: Expense } | { advance: Advance };
+export interface Copy {
+  /** What would make the row again. */
+  intent: Intent;
+  /** By the server's clock. */
+  madeAt: Instant;
+}
 
 /** The confirmed rows of one project. */
 export type Lookup = <Name extends Table>(table: Name, id: string) => Row<Name> | undefined;
 
-export const idOf = (own: OwnRow): string => ('expense' in own ? own.expense : own.advance).id;
+export const copiesOf = (projectId: string) => shelfKey(`own/${projectId}`);
 
-export const copyKey = (projectId: string, rowId?: string) => shelfKey(`own/${projectId}`, rowId);
+export const copyKey = (projectId: string, intent: Intent) => `${copiesOf(projectId)}${subjectOf(intent)}`;
 
-export const copyOf = (own: OwnRow, now: Instant): Shelved<OwnRow> => ({
-  value: own,
-  photos: 'expense' in own && own.expense.receipt ? [own.expense.receipt.hash] : [],
-  until: now + KEPT_MS,
+export function shelved(copy: Copy, now: Instant): Shelved<Copy> {
+  const photo = photoOf(copy.intent);
+  return { value: copy, photos: photo ? [photo] : [], until: now + KEPT_MS };
+}
+
+export const copyOfExpense = (expense: Expense): Copy => ({
+  intent: expense.deleted ? { type: 'expense.delete', expenseId: expense.id } : resave(expense),
+  madeAt: expense.editedAt,
 });
 
-export function findRow(confirmed: Lookup, id: string): OwnRow | undefined {
-  const expense = confirmed('expenses', id);
-  const advance = confirmed('advances', id);
-  return expense ? { expense } : advance && { advance };
-}
+export const givesCash = ({ type }: Intent): boolean => type === 'advance.give' || type === 'advance.handOver';
 
-/** The rows that are this person's whichever device entered them: their expenses, their requests and what they gave. */
-export function rowsOf(replica: Replica, userId: string): OwnRow[] {
-  const isMe = (membershipId: string) => replica.row('memberships', membershipId)?.userId === userId;
-  const expenses = replica.rows('expenses').filter((expense) => isMe(expense.membershipId));
-  const advances = replica
-    .rows('advances')
-    .filter((advance) => isMe(advance.fromMembershipId ?? advance.toMembershipId));
-  return [...advances.map((advance) => ({ advance })), ...expenses.map((expense) => ({ expense }))];
-}
-
-function redoExpense(copy: Expense, stored: Expense | undefined): Intent | null {
-  if (!copy.deleted) return !stored || stored.editedAt < copy.editedAt ? resave(copy) : null;
-  const cameBack = stored && !stored.deleted && stored.editedAt <= copy.editedAt;
-  return cameBack ? { type: 'expense.delete', expenseId: copy.id } : null;
-}
-
-function redoAdvance(copy: Advance, stored: Advance | undefined, isGiver: boolean): Intent | null {
-  const { id: advanceId, amount, reason, fromMembershipId, toMembershipId, sourceAdvanceId } = copy;
-  if (copy.deleted)
-    return stored?.state === 'requested' && !stored.deleted ? { type: 'advance.delete', advanceId } : null;
-  if (stored || ['rejected', 'declined', 'cancelled'].includes(copy.state)) return null;
-  if (!fromMembershipId || !isGiver) return { type: 'advance.request', advanceId, amount, reason };
-  return copy.kind === 'handover'
+function intentBehind(advance: Advance): Intent {
+  const { id: advanceId, amount, reason, fromMembershipId, toMembershipId, sourceAdvanceId } = advance;
+  if (advance.deleted) return { type: 'advance.delete', advanceId };
+  if (!fromMembershipId) return { type: 'advance.request', advanceId, amount, reason };
+  return advance.kind === 'handover'
     ? { type: 'advance.handOver', advanceId, amount, reason, fromMembershipId, toMembershipId, sourceAdvanceId }
     : { type: 'advance.give', advanceId, amount, reason, toMembershipId };
 }
 
-/** What would bring the server back to the copy, or null where it has lost nothing. */
-export function intentToRedo(own: OwnRow, confirmed: Lookup, userId: string): Intent | null {
-  if ('expense' in own) return redoExpense(own.expense, confirmed('expenses', own.expense.id));
-  const { id, fromMembershipId, toMembershipId } = own.advance;
-  const isGiver = fromMembershipId === toMembershipId || confirmed('memberships', toMembershipId)?.userId !== userId;
-  return redoAdvance(own.advance, confirmed('advances', id), isGiver);
+/** What is this person's whichever device entered it: their open requests, the cash that they gave, their expenses. */
+export function ownRowsIn(replica: Replica, me: Membership): Copy[] {
+  const advances = replica
+    .rows('advances')
+    .filter(({ fromMembershipId, toMembershipId }) => (fromMembershipId ?? toMembershipId) === me.id)
+    .filter(({ state }) => !['rejected', 'declined', 'cancelled'].includes(state));
+  const expenses = replica.rows('expenses').filter(({ membershipId }) => membershipId === me.id);
+  return [
+    ...advances.map((advance) => ({ intent: intentBehind(advance), madeAt: advance.createdAt })),
+    ...expenses.map(copyOfExpense),
+  ];
+}
+
+/** Under its old id, so that the crew's lost entries have somewhere to go. */
+export const copyOfProject = ({ head: { project } }: Replica, me: Membership): Copy => ({
+  intent: { type: 'project.create', membershipId: me.id, settings: ProjectSettings.parse(project) },
+  madeAt: 0,
+});
+
+/** Someone who is no longer an owner is not sent what they entered for others, and cannot tell if it is lost. */
+export function canJudge({ intent }: Copy, confirmed: Lookup, me: Membership): boolean {
+  if (isOwner(me)) return true;
+  if (intent.type !== 'expense.save') return intent.type !== 'advance.give';
+  return intent.membershipId === me.id || !confirmed('memberships', intent.membershipId);
+}
+
+export function isLost({ intent, madeAt }: Copy, confirmed: Lookup): boolean {
+  const expense = 'expenseId' in intent ? confirmed('expenses', intent.expenseId) : undefined;
+  const advance = 'advanceId' in intent ? confirmed('advances', intent.advanceId) : undefined;
+  switch (intent.type) {
+    case 'expense.save': {
+      if (!expense) return true;
+      const differs = expense.deleted || !sameJson(resave(expense), { ...intent, baseRevision: expense.revision });
+      return differs && expense.editedAt <= madeAt;
+    }
+    case 'expense.delete':
+      return expense !== undefined && !expense.deleted && expense.editedAt <= madeAt;
+    case 'advance.delete':
+      return advance?.state === 'requested' && !advance.deleted;
+    case 'project.create':
+      return !confirmed('memberships', intent.membershipId);
+    default:
+      return !advance;
+  }
 }

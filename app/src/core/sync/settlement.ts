@@ -1,92 +1,126 @@
 import type { Expense } from '@set-defteri/domain/books';
 import type { Instant } from '@set-defteri/domain/calendar';
-import type { Command, Intent } from '@set-defteri/domain/commands';
-import { resave } from '@set-defteri/domain/expenses';
-import type { CommandResult } from '@set-defteri/domain/sync';
-import { isUnconfirmed, movedTo, orderAfter, photoOf, rowIdOf, type Entry, type Shelved, type Stage } from '../store';
-import { copyKey, copyOf, findRow, idOf, intentToRedo, type Lookup, type OwnRow } from './own-rows';
+import { subjectOf, type Command, type Intent } from '@set-defteri/domain/commands';
+import { correctedTime, type SyncReply } from '@set-defteri/domain/sync';
+import { isRefused, isUnconfirmed, movedTo, orderAfter, photoOf, rowIdOf, type Entry, type Shelved, type Stage } from '../store';
+import { copiesOf, copyKey, copyOfExpense, isLost, shelved, type Copy, type Lookup } from './own-rows';
 
 export type NewCommand = (projectId: string, intent: Intent) => Command;
 
-const awaitsPhoto = (expense: Expense, hash: string | undefined) =>
-  !expense.deleted && expense.receiptState === 'awaited' && expense.receipt?.hash === hash;
+const awaitsPhotoOf = (intent: Intent, expense: Expense) =>
+  !expense.deleted && expense.receiptState === 'awaited' && expense.receipt?.hash === photoOf(intent);
 
 const isDeletion = ({ type }: Intent) => type === 'expense.delete' || type === 'advance.delete';
 
-export type Settlement = ReturnType<typeof settlement>;
-
 /** Works out what one reply does to the outbox and to the copies of own rows, and writes nothing. */
-export function settlement(before: Entry[], now: Instant, newCommand: NewCommand) {
-  const entries = new Map(before.map((entry) => [entry.command.id, entry]));
-  const outbox = new Map<string, Entry | null>();
-  const records = new Map<string, Shelved<OwnRow> | null>();
-  let order = orderAfter(before);
+export class Settlement {
+  readonly outbox = new Map<string, Entry | null>();
+  readonly copies = new Map<string, Shelved<Copy> | null>();
+  private readonly accepted: Entry[] = [];
+  private readonly entriesByRow = new Map<string | null, Entry[]>();
+  private readonly offers: Entry[];
+  private nextOrder: number;
 
-  function move(entry: Entry, stage: Stage | null) {
-    const next = stage && movedTo(entry, stage);
-    outbox.set(entry.command.id, next);
-    if (next) entries.set(entry.command.id, next);
-    else entries.delete(entry.command.id);
+  constructor(
+    before: Entry[],
+    private readonly reply: SyncReply,
+    private readonly deviceTime: Instant,
+    private readonly newCommand: NewCommand,
+  ) {
+    for (const entry of before) this.entriesByRow.set(rowIdOf(entry), [...this.about(entry.command.intent), entry]);
+    this.offers = before.filter((entry) => isRefused(entry) && entry.problem === 'server_restored');
+    this.nextOrder = orderAfter(before);
+
+    const refusals = new Map(reply.results.map(({ id, refusal }) => [id, refusal]));
+    for (const entry of before.filter(isUnconfirmed)) {
+      const { id, projectId, intent } = entry.command;
+      const refusal = refusals.get(id);
+      if (refusal === undefined) continue;
+      if (refusal === null) {
+        this.accepted.push(entry);
+        this.move(entry, { stage: 'accepted' });
+      } else if (refusal === 'not_found' && isDeletion(intent)) {
+        this.move(entry, null);
+        this.copies.set(copyKey(projectId, intent), null);
+      } else {
+        // Nobody need look at values that they have since replaced.
+        const replaced = this.about(intent).some((other) => isUnconfirmed(other) && other.order > entry.order);
+        this.move(entry, replaced ? null : { stage: 'refused', problem: refusal });
+      }
+    }
   }
 
-  const add = (command: Command, stage: Stage) => move({ command, order: order++, ...stage }, stage);
-  const entriesOf = (projectId: string) =>
-    [...entries.values()].filter(({ command }) => command.projectId === projectId);
-  const acceptedIn = (projectId: string) => entriesOf(projectId).filter(({ stage }) => stage === 'accepted');
-  const keepCopy = (projectId: string, own: OwnRow) => records.set(copyKey(projectId, idOf(own)), copyOf(own, now));
+  keep(projectId: string, copy: Copy): void {
+    const key = copyKey(projectId, copy.intent);
+    if (this.copies.get(key) !== null) this.copies.set(key, shelved(copy, this.reply.serverTime));
+  }
 
-  return {
-    outbox,
-    records,
-    keepCopy,
+  /** No more of the project's rows are to come, so what this reply accepted is done but for its photo. */
+  finish(projectId: string, confirmed: Lookup): void {
+    for (const entry of this.accepted.filter(({ command }) => command.projectId === projectId)) {
+      const { intent } = entry.command;
+      const { serverTime } = this.reply;
+      const expense = confirmed('expenses', rowIdOf(entry));
+      const madeAt = correctedTime(entry.command.madeAt, this.deviceTime, serverTime);
+      this.copies.set(copyKey(projectId, intent), shelved(expense ? copyOfExpense(expense) : { intent, madeAt }, serverTime));
 
-    takeResults(results: CommandResult[]) {
-      const latest = new Map(before.filter(isUnconfirmed).map((entry) => [rowIdOf(entry), entry]));
-      for (const { id, refusal } of results) {
-        const entry = entries.get(id);
-        if (entry?.stage !== 'queued') continue;
-        // Nobody need look at values that they have since replaced, or at the deletion of what is not there.
-        const moot =
-          latest.get(rowIdOf(entry)) !== entry || (refusal === 'not_found' && isDeletion(entry.command.intent));
-        if (refusal) move(entry, moot ? null : { stage: 'refused', problem: refusal });
-        else move(entry, { stage: 'accepted' });
-      }
-    },
+      const uploads = expense ? awaitsPhotoOf(intent, expense) : photoOf(intent) !== undefined;
+      if (uploads) this.dropUploads(intent);
+      this.move(entry, uploads ? { stage: 'uploading' } : null);
+    }
+  }
 
-    /** An earlier acceptance may have gone with a restore. Under the same id, asking again is harmless. */
-    askAgain(projectId: string) {
-      for (const entry of acceptedIn(projectId)) if (!outbox.has(entry.command.id)) move(entry, { stage: 'queued' });
-    },
+  /** The project's copies as they will be after this reply, oldest first. */
+  copiesAfter(projectId: string, onDisk: Map<string, Shelved<Copy>>): Copy[] {
+    return [...new Map([...onDisk, ...this.copies])]
+      .flatMap(([key, record]) => (record && key.startsWith(copiesOf(projectId)) ? record.value : []))
+      .sort((a, b) => a.madeAt - b.madeAt);
+  }
 
-    /** No more rows are to come, so an accepted entry is done but for its photo. */
-    finish(projectId: string, confirmed: Lookup) {
-      for (const entry of acceptedIn(projectId)) {
-        const own = findRow(confirmed, rowIdOf(entry));
-        if (own) keepCopy(projectId, own);
-        const hash = photoOf(entry);
-        const uploads = own && 'expense' in own ? awaitsPhoto(own.expense, hash) : hash !== undefined;
-        move(entry, uploads ? { stage: 'uploading' } : null);
-      }
-    },
+  /** Offers a row that the server lacks, or sends again a photo that it lacks. */
+  recover(projectId: string, copy: Copy, confirmed: Lookup): void {
+    const { intent } = copy;
+    if (this.about(intent).some(isUnconfirmed)) return;
+    if (!isLost(copy, confirmed)) return this.uploadIfAwaited(projectId, intent, confirmed);
+    this.add(projectId, intent, { stage: 'refused', problem: 'server_restored' });
+    this.copies.set(copyKey(projectId, intent), null);
+  }
 
-    /** After a pull from zero: offers the rows that the server lacks, and sends again the photos that it lacks. */
-    offerLost(projectId: string, confirmed: Lookup, copies: Map<string, Shelved<OwnRow>>, userId: string) {
-      const waiting = entriesOf(projectId);
-      for (const [key, copy] of new Map([...copies, ...records])) {
-        if (!copy || !key.startsWith(copyKey(projectId))) continue;
-        const aboutRow = waiting.filter((entry) => rowIdOf(entry) === idOf(copy.value));
-        if (aboutRow.some(isUnconfirmed)) continue;
+  /** Takes back the offer of a row that has turned up, as when the person resent it from another device. */
+  withdrawOffers(projectId: string, confirmed: Lookup): void {
+    for (const offer of this.offers.filter(({ command }) => command.projectId === projectId)) {
+      const { intent } = offer.command;
+      if (isLost({ intent, madeAt: Infinity }, confirmed)) continue;
+      this.move(offer, null);
+      if (this.copies.has(copyKey(projectId, intent))) continue;
+      this.keep(projectId, { intent, madeAt: confirmed('expenses', rowIdOf(offer))?.editedAt ?? 0 });
+      this.uploadIfAwaited(projectId, intent, confirmed);
+    }
+  }
 
-        const intent = intentToRedo(copy.value, confirmed, userId);
-        const stored = confirmed('expenses', idOf(copy.value));
-        if (intent) {
-          for (const entry of aboutRow) if (entry.stage === 'uploading') move(entry, null);
-          add(newCommand(projectId, intent), { stage: 'refused', problem: 'server_restored' });
-          records.set(key, null);
-        } else if (stored && awaitsPhoto(stored, copy.photos[0])) {
-          add(newCommand(projectId, resave(stored)), { stage: 'uploading' });
-        }
-      }
-    },
-  };
+  private uploadIfAwaited(projectId: string, intent: Intent, confirmed: Lookup): void {
+    const expense = intent.type === 'expense.save' && confirmed('expenses', intent.expenseId);
+    if (expense && awaitsPhotoOf(intent, expense)) this.add(projectId, intent, { stage: 'uploading' });
+  }
+
+  private about(intent: Intent): Entry[] {
+    return this.entriesByRow.get(subjectOf(intent)) ?? [];
+  }
+
+  private add(projectId: string, intent: Intent, stage: Stage): void {
+    this.dropUploads(intent);
+    this.move({ command: this.newCommand(projectId, intent), order: this.nextOrder++, ...stage }, stage);
+  }
+
+  private dropUploads(intent: Intent): void {
+    for (const entry of this.about(intent)) if (entry.stage === 'uploading') this.move(entry, null);
+  }
+
+  private move(entry: Entry, stage: Stage | null): void {
+    const { id, intent } = entry.command;
+    const next = stage && movedTo(entry, stage);
+    const others = this.about(intent).filter(({ command }) => command.id !== id);
+    this.entriesByRow.set(rowIdOf(entry), next ? [...others, next] : others);
+    this.outbox.set(id, next);
+  }
 }
