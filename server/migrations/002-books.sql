@@ -1,4 +1,4 @@
--- Devices make the ids, so every key starts with the project: an id in one project never meets another's row.
+-- Devices make the ids, so every key holds the project: an id in one project never meets another's row.
 -- `position` is a row's place in its project's changes. Each write takes the next ones from `projects.counter`.
 
 create table projects (
@@ -56,8 +56,8 @@ create table closings (
   closed_by_membership_id uuid not null,
   closed_at bigint not null,
   undone boolean not null,
-  primary key (project_id, id),
-  unique (project_id, membership_id, number),
+  primary key (id, project_id),
+  unique (membership_id, project_id, number),
   foreign key (project_id, membership_id) references memberships on delete cascade
 );
 create index on closings (project_id, position);
@@ -80,7 +80,7 @@ create table advances (
   created_at bigint not null,
   decided_at bigint,
   sent_at bigint,
-  primary key (project_id, id),
+  primary key (id, project_id),
   foreign key (project_id, to_membership_id) references memberships on delete cascade
 );
 create index on advances (project_id, position);
@@ -120,7 +120,7 @@ create table expenses (
   revision uuid not null,
   edited_at bigint not null,
   created_at bigint not null,
-  primary key (project_id, id),
+  primary key (id, project_id),
   foreign key (project_id, membership_id) references memberships on delete cascade
 );
 create index on expenses (project_id, position);
@@ -140,9 +140,9 @@ create table commands (
   type text,
   intent json,
   refusal text,
-  primary key (project_id, id)
+  primary key (id, project_id)
 );
-create index on commands (subject_id);
+create index on commands (project_id, subject_id);
 create index on commands (user_id) where membership_id is null;
 
 create table last_syncs (

@@ -1,5 +1,5 @@
 import { applyChanges, emptyBooks } from '@set-defteri/domain/books';
-import { sync, SyncReply } from '@set-defteri/domain/sync';
+import { inRows, sync, SyncReply } from '@set-defteri/domain/sync';
 import { deeds, newId, rowAbout, settings } from '@set-defteri/domain/test/production';
 
 /** A signed-up person's device, with its own copy of one project: `books`, `totals`, `account` and `inbox`. */
@@ -26,12 +26,13 @@ export function deviceOf(server, account, projectId, membershipId = newId()) {
   /** One request. Answers with the reply, checked against the protocol. */
   async function syncs(commands = [], overrides = {}) {
     const { cursors, inboxCursor } = device;
-    const body = { deviceTime: server.now(), commands, cursors, inboxCursor, ...overrides };
+    const body = { deviceTime: server.now(), commands, cursors, inboxCursor, expensesByColumn: true, ...overrides };
     const answer = await account.call(sync, { body });
     if (answer.status !== 200) throw new Error(`The sync failed: ${JSON.stringify(answer.body)}`);
-    SyncReply.parse(answer.body);
-    absorb(answer.body);
-    return answer.body;
+    const reply = inRows(answer.body);
+    SyncReply.parse(reply);
+    absorb(reply);
+    return reply;
   }
 
   async function pulls() {

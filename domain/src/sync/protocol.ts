@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { User } from '../accounts';
 import { endpoint } from '../api';
-import { Changes, Refusal } from '../books';
+import { Changes, Expense, Refusal } from '../books';
 import { Instant } from '../calendar';
 import { Command, Intent } from '../commands';
 import { Notification } from '../notifications';
@@ -23,6 +23,8 @@ export const SyncRequest = z.object({
   /** By project id. A project without one is sent from its start. */
   cursors: z.record(Id, Cursor),
   inboxCursor: Cursor.nullable(),
+  /** Asks for `expenseColumns`, which is half the text of rows. `inRows` turns them back. */
+  expensesByColumn: z.boolean().optional(),
 });
 export type SyncRequest = z.infer<typeof SyncRequest>;
 
@@ -35,6 +37,8 @@ export const ProjectPage = z.object({
   restart: z.enum(['role_changed', 'server_restored']).nullable(),
   /** A page from zero always holds the project and its whole crew, so that entry works while the rest arrives. */
   changes: Changes,
+  /** In place of `changes.expenses`, where the request asked: each field with its value in every expense. */
+  expenseColumns: z.record(Expense.keyof(), z.array(z.unknown())).optional(),
   totals: Totals,
   cursor: Cursor,
   /** Rows still to come after this page. */

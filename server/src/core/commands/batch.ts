@@ -22,57 +22,75 @@ export interface Incoming extends Omit<Command, 'intent'> {
   refusal?: Refusal;
 }
 
-export interface Outcome {
+/** One person's commands to one project. */
+export interface Batch {
+  actor: Actor;
+  commands: Incoming[];
+}
+
+/** What one batch, or the server itself, did to the rows that were loaded. Null books are a project that does not exist. */
+export interface Step {
+  before: Books | null;
   books: Books | null;
-  records: CommandRecord[];
   notices: Notice[];
   /** Null where the server itself acted. */
   actor: Actor | null;
 }
 
-export const wantedBy = (actor: Actor, commands: Incoming[]): Wanted[] => [
-  { userId: actor.id },
-  ...commands.map(({ id, intent }) => ({ commandId: id, ...(intent && needsOf(intent)) })),
+export const wantedBy = ({ actor, commands }: Batch): Wanted[] => [
+  { userId: actor.id, commandIds: commands.map(({ id }) => id) },
+  ...commands.map(({ intent }) => (intent ? needsOf(intent) : {})),
 ];
 
+function runIn(step: Step, actor: Actor, command: Incoming, now: Instant): CommandRecord {
+  const { id, projectId, madeAt, intent, refusal } = command;
+  const myMembershipId = () => step.books && activeMembershipOf(step.books, actor.id)?.id;
+  const membershipId = myMembershipId();
+  const decision =
+    intent && !refusal
+      ? decide(step.books, { id, projectId, madeAt, intent }, actor, now)
+      : refuse(refusal ?? 'command_invalid');
+
+  const { changes = {}, notices = [] } = decision.ok ? decision : {};
+  if (changes.project) step.books ??= emptyBooks(changes.project);
+  if (step.books) applyChanges(step.books, changes);
+  step.notices.push(...notices);
+
+  return {
+    id,
+    userId: actor.id,
+    // Someone who leaves had a membership only before, and someone who joins only after.
+    membershipId: membershipId ?? myMembershipId() ?? null,
+    // Inviting someone back names a new membership and lands on their old one, which the notice names.
+    subjectId: notices[0]?.subjectId ?? (intent && subjectOf(intent)),
+    madeAt,
+    receivedAt: now,
+    type: intent?.type ?? null,
+    intent,
+    refusal: decision.ok ? null : decision.refusal,
+  };
+}
+
 /** Each command sees what the ones before it did. One that has run before keeps its first result. */
-export function decideInOrder(loaded: Loaded, actor: Actor, commands: Incoming[], now: Instant) {
-  const outcome: Outcome = { books: loaded.books && copyOf(loaded.books), records: [], notices: [], actor };
+export function decideInOrder(loaded: Loaded, batches: Batch[], now: Instant) {
   const known = new Map(loaded.earlier.map((record) => [record.id, record]));
-  const myMembershipId = () => outcome.books && activeMembershipOf(outcome.books, actor.id)?.id;
+  const records: CommandRecord[] = [];
+  const steps: Step[] = [];
 
-  function run({ id, projectId, madeAt, intent, refusal }: Incoming): CommandRecord {
-    const membershipId = myMembershipId();
-    const decision =
-      intent && !refusal
-        ? decide(outcome.books, { id, projectId, madeAt, intent }, actor, now)
-        : refuse(refusal ?? 'command_invalid');
-    const { changes = {}, notices = [] } = decision.ok ? decision : {};
-    if (changes.project) outcome.books ??= emptyBooks(changes.project);
-    if (outcome.books) applyChanges(outcome.books, changes);
-    outcome.notices.push(...notices);
-
-    const record: CommandRecord = {
-      id,
-      userId: actor.id,
-      // Someone who leaves had a membership only before, and someone who joins only after.
-      membershipId: membershipId ?? myMembershipId() ?? null,
-      // Inviting someone back names a new membership and lands on their old one, which the notice names.
-      subjectId: notices[0]?.subjectId ?? (intent && subjectOf(intent)),
-      madeAt,
-      receivedAt: now,
-      type: intent?.type ?? null,
-      intent,
-      refusal: decision.ok ? null : decision.refusal,
-    };
-    outcome.records.push(record);
-    known.set(id, record);
+  function keep(record: CommandRecord): CommandRecord {
+    records.push(record);
+    known.set(record.id, record);
     return record;
   }
 
-  const results = commands.map((command): CommandResult => {
-    const { id, userId, refusal } = known.get(command.id) ?? run(command);
-    return { id, refusal: userId === actor.id ? refusal : 'command_invalid' };
+  const results = batches.map(({ actor, commands }) => {
+    const { books: before } = steps.at(-1) ?? loaded;
+    const step: Step = { before, books: before && copyOf(before), notices: [], actor };
+    steps.push(step);
+    return commands.map((command): CommandResult => {
+      const { id, userId, refusal } = known.get(command.id) ?? keep(runIn(step, actor, command, now));
+      return { id, refusal: userId === actor.id ? refusal : 'command_invalid' };
+    });
   });
-  return { outcome, results };
+  return { steps, records, results };
 }

@@ -136,6 +136,29 @@ test('a stalled project holds one connection however many wait for it, so other 
   expect((await busy.owner.pulls()).expenses.size).toBe(30);
 });
 
+test("batches that wait for a project share a commit, and each keeps its own person's results", async () => {
+  const { owner, member, projectId } = await production(server);
+  const books = createBookkeeper(server);
+  const heard = [];
+  books.afterChange(async ({ actor, changes }) => void heard.push([actor.name, changes.expenses[0].status]));
+  const commits = () => server.db.selectFrom('commits').selectAll().where('projectId', '=', projectId).execute();
+  const before = await commits();
+
+  const save = member.command(newExpense(member.id));
+  const approving = { type: 'expense.approve', expenseId: save.intent.expenseId, revision: save.id };
+  const results = await Promise.all([
+    books.run(member.user, [save]),
+    books.run(member.user, [member.command(approving)]),
+    books.run(owner.user, [owner.command(approving)]),
+  ]);
+  expect(results.map(([{ refusal }]) => refusal)).toEqual([null, 'not_allowed', null]);
+  expect(heard).toEqual([
+    ['Emre', 'submitted'],
+    ['Selin', 'approved'],
+  ]);
+  expect(await commits()).toHaveLength(before.length + 1);
+});
+
 test('a hook that fails undoes its batch, which can then be sent again', async () => {
   const { member, projectId } = await production(server);
   const books = createBookkeeper(server);

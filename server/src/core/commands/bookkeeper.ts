@@ -5,7 +5,6 @@ import {
   type Books,
   type Changes,
   type Needs,
-  type Notice,
   type Refusal,
 } from '@set-defteri/domain/books';
 import type { Intent } from '@set-defteri/domain/commands';
@@ -15,20 +14,18 @@ import pg from 'pg';
 import type { Database } from '../database';
 import type { Services } from '../feature';
 import { accountChanges, type Amendment } from './account-changes';
-import { decideInOrder, wantedBy, type Incoming, type Outcome } from './batch';
+import { decideInOrder, wantedBy, type Batch, type Incoming, type Step } from './batch';
+import { createGathering } from './gathering';
 import { load, type Loaded, type Wanted } from './load';
+import type { CommandRecord } from './tables';
 import { createTurns } from './turns';
 import { changesBetween, copyOf, write } from './write';
 
-export interface Changed {
+/** `books` and `before` hold only the rows that the change needed. */
+export interface Changed extends Step {
   tx: Database;
-  /** Only the rows that the change needed. `before` is null for a new project. */
   books: Books;
-  before: Books | null;
   changes: Changes;
-  notices: Notice[];
-  /** Null where the server itself acted. */
-  actor: Actor | null;
 }
 
 type ChangeHook = (changed: Changed) => Promise<void>;
@@ -38,6 +35,14 @@ type Guard = (actor: Actor) => Promise<Refusal | undefined>;
 /** A sum past the safe integers, or PostgreSQL's classes of bad data and broken constraints: no retry would help. */
 const isFaultOfCommand = (error: unknown) =>
   error instanceof RangeError || (error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? ''));
+
+const whereCommandIsAtFault =
+  <T>(recover: (error: unknown) => Promise<T>) =>
+  (error: unknown) =>
+    isFaultOfCommand(error) ? recover(error) : Promise.reject(error);
+
+/** Batches that wait for one project share a transaction. More than this would hold up other requests for too long. */
+const COMMANDS_TOGETHER = 250;
 
 /** The one way to change a project's books. */
 export function createBookkeeper({ db, now, monitor }: Pick<Services, 'db' | 'now' | 'monitor'>) {
@@ -56,45 +61,50 @@ export function createBookkeeper({ db, now, monitor }: Pick<Services, 'db' | 'no
     return load(tx, projectId, wanted);
   }
 
-  async function commit(tx: Database, projectId: string, loaded: Loaded, outcome: Outcome): Promise<void> {
-    const { books, records, notices, actor } = outcome;
-    const changes = books && changesBetween(loaded.books, books);
-    await write(tx, projectId, loaded, changes, records);
-    if (!books || !changes) return;
-    for (const hook of changeHooks) await hook({ tx, books, before: loaded.books, changes, notices, actor });
+  async function commit(tx: Database, projectId: string, loaded: Loaded, steps: Step[], records: CommandRecord[]) {
+    await write(tx, projectId, loaded, changesBetween(loaded.books, steps.at(-1)?.books), records);
+    for (const { books, ...step } of steps) {
+      const changes = changesBetween(step.before, books);
+      if (books && changes) for (const hook of changeHooks) await hook({ ...step, tx, books, changes });
+    }
   }
 
-  const runBatch = (projectId: string, actor: Actor, commands: Incoming[]) =>
+  const runBatches = (projectId: string, take: () => Batch[]) =>
     transact(projectId, async (tx) => {
-      const loaded = await lockAndLoad(tx, projectId, wantedBy(actor, commands));
-      const { outcome, results } = decideInOrder(loaded, actor, commands, now());
-      await commit(tx, projectId, loaded, outcome);
+      const batches = take();
+      const loaded = await lockAndLoad(tx, projectId, batches.flatMap(wantedBy));
+      const { steps, records, results } = decideInOrder(loaded, batches, now());
+      await commit(tx, projectId, loaded, steps, records);
       return results;
     });
 
-  /** Where a batch cannot be written, each command goes alone, and the one at fault is refused. */
-  async function runSafely(projectId: string, actor: Actor, commands: Incoming[]): Promise<CommandResult[]> {
-    try {
-      return await runBatch(projectId, actor, commands);
-    } catch (error) {
-      if (!isFaultOfCommand(error)) throw error;
-      const [only, second] = commands;
-      if (only && !second) {
+  const runWithOthers = createGathering(COMMANDS_TOGETHER, runBatches);
+
+  /** Where a transaction cannot be written, each command goes alone, and the one at fault is refused. */
+  async function runOneByOne(projectId: string, { actor, commands }: Batch): Promise<CommandResult[]> {
+    const alone = (command: Incoming) => runBatches(projectId, () => [{ actor, commands: [command] }]);
+    const results: CommandResult[][] = [];
+    for (const command of commands) {
+      const refuse = whereCommandIsAtFault((error) => {
         monitor.report(error, { kind: 'sync_failed', projectId });
-        return runBatch(projectId, actor, [{ ...only, intent: null }]);
-      }
-      const results: CommandResult[] = [];
-      for (const command of commands) results.push(...(await runSafely(projectId, actor, [command])));
-      return results;
+        return alone({ ...command, intent: null });
+      });
+      results.push(...(await alone(command).catch(refuse)));
     }
+    return results.flat();
   }
+
+  const runBatch = (projectId: string, batch: Batch) =>
+    runWithOthers(projectId, batch, batch.commands.length).catch(
+      whereCommandIsAtFault(() => runOneByOne(projectId, batch)),
+    );
 
   async function amendIn(tx: Database, projectId: string, needs: Needs, amendment: Amendment): Promise<void> {
     const loaded = await lockAndLoad(tx, projectId, [needs]);
     if (!loaded.books) return;
     const books = copyOf(loaded.books);
     applyChanges(books, await amendment(loaded.books, tx));
-    await commit(tx, projectId, loaded, { books, records: [], notices: [], actor: null });
+    await commit(tx, projectId, loaded, [{ before: loaded.books, books, notices: [], actor: null }], []);
   }
 
   return {
@@ -106,7 +116,8 @@ export function createBookkeeper({ db, now, monitor }: Pick<Services, 'db' | 'no
         batches.get(command.projectId)?.push(guard ? { ...command, refusal: await guard(actor) } : command);
       }
       const results: CommandResult[] = [];
-      for (const [projectId, batch] of batches) results.push(...(await runSafely(projectId, actor, batch)));
+      for (const [projectId, batch] of batches)
+        results.push(...(await runBatch(projectId, { actor, commands: batch })));
       return results;
     },
 

@@ -1,6 +1,6 @@
 export * from './access';
 export * from './bookkeeper';
 export { loadBooks } from './load';
-export { insertRows, projectWhere, ROW_TABLES, rowsWhere, type RowTable } from './rows';
+export { expenseColumnsWhere, insertRows, projectWhere, ROW_TABLES, rowsWhere, type RowTable } from './rows';
 export type { Commit } from './tables';
 export * from './visibility';

@@ -5,10 +5,10 @@ import type { Database } from '../database';
 import { projectWhere, ROW_TABLES, rowsWhere, type RowOf, type RowTable } from './rows';
 import type { CommandRecord } from './tables';
 
-/** Besides what a rule can need: a person's membership, a command that may have run before, or all the rows. */
+/** Besides what a rule can need: a person's membership, commands that may have run before, or all the rows. */
 export interface Wanted extends Needs {
   userId?: string;
-  commandId?: string;
+  commandIds?: string[];
   everything?: boolean;
 }
 
@@ -28,35 +28,36 @@ function among(ids: Ids, condition: (anyOfThem: RawBuilder<unknown>) => RawBuild
   return named.length > 0 && condition(sql`any(${named}::uuid[])`);
 }
 
+/**
+ * Written so that no index can serve it, which leaves the rows to be found by their ids. Until it is analysed, PostgreSQL
+ * takes a growing project for a tiny one, and would read all of it for every batch.
+ */
+const within = (projectId: string) => sql`project_id is not distinct from ${projectId}`;
+
 function conditionsFor(projectId: string, wanted: Wanted[]): Record<RowTable, Condition[]> {
   const ids = (key: Exclude<keyof Wanted, 'wholeCrew' | 'everything'>): Ids => wanted.flatMap((one) => one[key]);
-  const everything = wanted.some((one) => one.everything) && sql`true`;
+  const inProject = sql`project_id = ${projectId}`;
+  const everything = wanted.some((one) => one.everything) && inProject;
   const [statementOf, drawnOn, expenseIds] = [ids('statementOf'), ids('drawnOn'), ids('expenseId')];
   const inStatement = among(statementOf, (any) => sql`membership_id = ${any}`);
+  const namedExpenses = among(expenseIds, (any) => sql`id = ${any}`);
   return {
     memberships: [
       everything,
-      wanted.some((one) => one.wholeCrew) && sql`true`,
-      among([...ids('membershipId'), ...statementOf], (any) => sql`id = ${any}`),
+      wanted.some((one) => one.wholeCrew) && inProject,
+      among([...ids('membershipId'), ...statementOf], (any) => sql`${inProject} and id = ${any}`),
       among(ids('userId'), (any) => sql`user_id = ${any}`),
     ],
     closings: [everything, inStatement, among(ids('closingId'), (any) => sql`id = ${any}`)],
     advances: [
       everything,
       among(ids('advanceIds'), (any) => sql`id = ${any}`),
-      among(
-        expenseIds,
-        (any) => sql`id = any(array(select advance_id from expenses where project_id = ${projectId} and id = ${any}))`,
-      ),
+      namedExpenses &&
+        sql`id = any(array(select advance_id from expenses where ${within(projectId)} and ${namedExpenses}))`,
       among(drawnOn, (any) => sql`source_advance_id = ${any}`),
       among(statementOf, (any) => sql`to_membership_id = ${any} or kind = 'handover' and from_membership_id = ${any}`),
     ],
-    expenses: [
-      everything,
-      inStatement,
-      among(expenseIds, (any) => sql`id = ${any}`),
-      among(drawnOn, (any) => sql`advance_id = ${any}`),
-    ],
+    expenses: [everything, inStatement, namedExpenses, among(drawnOn, (any) => sql`advance_id = ${any}`)],
   };
 }
 
@@ -71,12 +72,12 @@ type Found = { [T in RowTable]?: RowOf<T>[] | null } & {
 export async function load(db: Database, projectId: string, wanted: Wanted[]): Promise<Loaded> {
   const tables = Object.entries(conditionsFor(projectId, wanted)).flatMap(([table, conditions]) => {
     const any = conditions.filter((condition) => condition !== false);
-    const matching = sql`project_id = ${projectId} and (${sql.join(any, sql` or `)})`;
+    const matching = sql`${within(projectId)} and (${sql.join(any, sql` or `)})`;
     return any.length > 0 ? [sql`${rowsWhere(table as RowTable, matching)} as ${sql.raw(table)}`] : [];
   });
-  const commandIds = wanted.flatMap(({ commandId }) => commandId ?? []);
+  const commandIds = wanted.flatMap((one) => one.commandIds ?? []);
   const earlier = sql`(select json_agg(found) from (
-    select id, user_id as "userId", refusal from commands where project_id = ${projectId} and id = any(${commandIds})
+    select id, user_id as "userId", refusal from commands where ${within(projectId)} and id = any(${commandIds})
   ) found) as earlier`;
 
   const { rows } = await sql<Found>`

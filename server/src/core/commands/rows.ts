@@ -25,20 +25,41 @@ const SELECTS = Object.fromEntries(
 export const rowsWhere = <T extends RowTable>(table: T, condition: Expression<unknown>) =>
   sql<RowOf<T>[] | null>`(select json_agg(found) from (${SELECTS[table]} where ${condition}) found)`;
 
+const EXPENSE_COLUMNS = sql.raw(
+  Object.keys(Expense.shape)
+    .map((field) => `json_agg(${columnOf(field)}) as "${field}"`)
+    .join(),
+);
+
+/** Each field with its value in every matching expense, or null where there are none. */
+export const expenseColumnsWhere = (condition: Expression<unknown>) =>
+  sql`(select to_json(found) from (select ${EXPENSE_COLUMNS} from expenses where ${condition} having count(*) > 0) found)`;
+
 export const projectWhere = (condition: Expression<unknown>) =>
   sql<Project | null>`(select to_json(found) from (${SELECTS.projects} where ${condition}) found)`;
 
-/** Every row has the first one's fields, and `shared` besides. With a `key`, a row replaces the one that has it. */
-export function insertRows(table: string, rows: object[], shared: object = {}, key?: string): RawBuilder<unknown> {
-  const fields = Object.keys({ ...shared, ...rows[0] });
-  const columns = fields.map(columnOf);
+function recordsOf(rows: object[], fields: string[]): string {
+  const pairs = fields.map((field) => ({ field, column: columnOf(field) }));
+  // Copies of one object share its shape, which makes them several times as quick to fill and to write out.
+  const blank = Object.fromEntries(pairs.map(({ column }): [string, unknown] => [column, null]));
   const records = rows.map((row) => {
-    const values: Record<string, unknown> = { ...shared, ...row };
-    return Object.fromEntries(fields.map((field, index) => [columns[index], values[field]]));
+    const record = { ...blank };
+    for (const { field, column } of pairs) record[column] = (row as Record<string, unknown>)[field];
+    return record;
   });
-  const list = sql.raw(columns.join());
+  return JSON.stringify(records);
+}
+
+/**
+ * Every row has the first one's fields, and `added` besides: values, or SQL in which `ordinality` counts the rows from 1.
+ * With a `key`, a row replaces the one that has it.
+ */
+export function insertRows(table: string, rows: object[], added: object = {}, key?: string): RawBuilder<unknown> {
+  const fields = Object.keys(rows[0] ?? {});
+  const columns = [...fields, ...Object.keys(added)].map(columnOf);
   const replacing = columns.map((column) => `${column} = excluded.${column}`);
-  return sql`insert into ${sql.raw(table)} (${list})
-    select ${list} from json_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(records)})
+  return sql`insert into ${sql.raw(`${table} (${columns.join()})`)}
+    select ${sql.join([sql.raw(columns.slice(0, fields.length).join()), ...Object.values(added)])}
+    from json_populate_recordset(null::${sql.raw(table)}, ${recordsOf(rows, fields)}) with ordinality
     ${sql.raw(key ? `on conflict (${key}) do update set ${replacing.join()}` : '')}`;
 }

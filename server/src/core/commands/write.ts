@@ -17,7 +17,8 @@ export const copyOf = (books: Books): Books => ({
 });
 
 /** Each changed row once, however many commands touched it. Null where nothing changed. */
-export function changesBetween(before: Books | null, after: Books): Changes | null {
+export function changesBetween(before: Books | null, after: Books | null | undefined): Changes | null {
+  if (!after) return null;
   const changes: Changes = after.project === before?.project ? {} : { project: after.project };
   for (const table of ROW_TABLES) {
     const rows = [...after[table].values()].filter((row) => row !== before?.[table].get(row.id));
@@ -30,8 +31,11 @@ function commitOf(projectId: string, loaded: Loaded, changes: Changes): RawBuild
   let { counter } = loaded;
   const project = changes.project && { ...changes.project, position: ++counter };
   const rows = ROW_TABLES.flatMap((table) => {
-    const placed = changes[table]?.map((row) => ({ ...row, position: ++counter }));
-    return placed ? [insertRows(table, placed, { projectId }, 'project_id, id')] : [];
+    const changed = changes[table];
+    if (!changed) return [];
+    const position = sql`${counter} + ordinality`;
+    counter += changed.length;
+    return insertRows(table, changed, { projectId, position }, 'project_id, id');
   });
 
   const { expenses = [] } = changes;

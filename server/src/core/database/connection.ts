@@ -14,8 +14,16 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** A statement that starts with `-- prepared NAME` is planned once a connection. Its text must never vary. */
+class PreparingClient extends pg.Client {
+  override query(...[statement, ...rest]: unknown[]): never {
+    const name = typeof statement === 'string' && /^-- prepared (\w+)/.exec(statement)?.[1];
+    return super.query(...([name ? { name, text: statement } : statement, ...rest] as [string])) as never;
+  }
+}
+
 export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ types, connectionTimeoutMillis: 15_000, ...config });
+  const pool = new pg.Pool({ Client: PreparingClient, types, connectionTimeoutMillis: 15_000, ...config });
   // A cut connection fails its query and is replaced. Unheard, its error would end the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'A database connection was lost');
   return pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));

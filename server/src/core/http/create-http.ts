@@ -9,6 +9,8 @@ import { serve, type Authenticate, type Route } from './route';
 
 /** Room for a full sync request of the longest expenses. */
 const JSON_LIMIT_BYTES = 4 * 1024 * 1024;
+/** Rows are mostly random ids, so a higher level takes much longer and saves little. */
+const GZIP_LEVEL = 2;
 
 export async function createHttp(
   routes: Route[],
@@ -45,7 +47,11 @@ export async function createHttp(
 
   await http.register(cookie);
   // Request bodies stay as they came: a compressed one could unpack far past its limit.
-  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: GZIP_LEVEL },
+    globalDecompression: false,
+  });
   await http.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

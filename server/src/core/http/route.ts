@@ -52,7 +52,7 @@ const schemaOf = ({ summary, params, query, body, reply, public: isPublic }: End
   security: isPublic ? [] : [{ session: [] }],
   ...(params && { params }),
   ...(query && { querystring: query }),
-  ...(body && (isFile(body) ? { body: Bytes, consumes: ['application/octet-stream'] } : { body })),
+  ...(body && (isFile(body) ? { body: Bytes, consumes: ['application/octet-stream'] } : { body: z.compile(body) })),
   response: { ...(reply ? { 200: isFile(reply) ? asBytes : reply } : { 204: z.undefined() }), '4xx': Failure },
 });
 

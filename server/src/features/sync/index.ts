@@ -28,7 +28,7 @@ export function sync({ db, now, settings }: Services, books: Bookkeeper, others:
 
     const { seats, inboxCursor, syncedAt, ...account } = await overviewOf(db, user, others);
     const projectIds = seats.map((seat) => seat.projectId).sort();
-    const pages = await pagesSince(db, seats, body.cursors, settings.rowsPerReply ?? ROWS_PER_REPLY);
+    const pages = await pagesSince(db, seats, body, settings.rowsPerReply ?? ROWS_PER_REPLY);
     const notifications = inboxCursor === body.inboxCursor ? null : await others.inboxOf(db, user.id);
     await noteSync(db, user.id, syncedAt, serverTime);
     await books.synced({ user, projectIds });

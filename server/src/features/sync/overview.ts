@@ -22,7 +22,8 @@ interface Overview {
 }
 
 export async function overviewOf(db: Database, user: User, facts: AccountFacts): Promise<Overview> {
-  const { rows } = await sql<Overview>`select
+  const { rows } = await sql<Overview>`-- prepared overview
+  select
     (select coalesce(json_agg(seat), '[]') from (
       select m.id, m.role, p.id as "projectId", p.counter, p.stamp
       from memberships m join projects p on p.id = m.project_id

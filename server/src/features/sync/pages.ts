@@ -1,8 +1,8 @@
 import type { Changes, Membership } from '@set-defteri/domain/books';
 import type { Totals } from '@set-defteri/domain/projects';
-import type { ProjectPage } from '@set-defteri/domain/sync';
+import type { ProjectPage, SyncRequest } from '@set-defteri/domain/sync';
 import { sql } from 'kysely';
-import { openTo, projectWhere, rowsWhere, type Commit } from '../../core/commands';
+import { expenseColumnsWhere, openTo, projectWhere, rowsWhere, type Commit } from '../../core/commands';
 import type { Database } from '../../core/database';
 import { jsonObject, jsonOf, type JsonText } from '../../core/http';
 import { readCursor, writeCursor, type Cursor } from './cursor';
@@ -21,6 +21,7 @@ interface Pull {
   from: Cursor | null;
   restart: ProjectPage['restart'];
   maxRows: number;
+  expensesByColumn: boolean;
 }
 
 /** The last position on a page that cannot hold everything. */
@@ -45,7 +46,12 @@ async function edgeOf(db: Database, pull: Pull): Promise<Edge | undefined> {
 }
 
 type Written = { [Name in keyof Changes]-?: JsonText<Changes[Name]> | null };
-type Found = Commit & Written & { totals: JsonText<Totals>; cursorStamp: string | null };
+
+interface Found extends Commit, Written {
+  expenseColumns?: JsonText<ProjectPage['expenseColumns']> | null;
+  totals: JsonText<Totals>;
+  cursorStamp: string | null;
+}
 
 /** One statement, so that the rows, the totals and the cursor are of one moment. */
 async function find(db: Database, pull: Pull, edge: Edge | undefined, seen: Commit | null): Promise<Found | undefined> {
@@ -53,9 +59,12 @@ async function find(db: Database, pull: Pull, edge: Edge | undefined, seen: Comm
   const { projectId } = seat;
   const isNew = sql`position > ${from?.counter ?? 0}`;
   const onPage = edge ? sql`position <= ${edge.place}` : sql`true`;
-  const paged = PAGED_TABLES.map(
-    (table) => sql`${rowsWhere(table, sql`${unseen(pull, table)} and ${onPage}`)}::text as ${sql.raw(table)}`,
-  );
+  const paged = PAGED_TABLES.map((table) => {
+    const wanted = sql`${unseen(pull, table)} and ${onPage}`;
+    return table === 'expenses' && pull.expensesByColumn
+      ? sql`${expenseColumnsWhere(wanted)}::text as expense_columns`
+      : sql`${rowsWhere(table, wanted)}::text as ${sql.raw(table)}`;
+  });
   const { rows } = await sql<Found>`
     select counter, stamp, totals::text, ${sql.join(paged)},
       ${projectWhere(sql`id = ${projectId} and ${isNew}`)}::text as project,
@@ -88,6 +97,7 @@ async function pageOf(db: Database, pull: Pull, seen: Commit | null): Promise<Js
     cursor: jsonOf(writeCursor({ place: edge?.place ?? counter, counter, stamp, role: seat.role })),
     remaining: jsonOf(edge?.remaining ?? 0),
     totals,
+    expenseColumns: found.expenseColumns ?? undefined,
     changes: jsonObject<Changes>({
       project: found.project ?? undefined,
       memberships: crewFor(seat, found.memberships),
@@ -99,7 +109,8 @@ async function pageOf(db: Database, pull: Pull, seen: Commit | null): Promise<Js
 }
 
 /** A page for each project that has changed since its cursor. An idle sync reads nothing here. */
-export async function pagesSince(db: Database, seats: Seat[], cursors: Record<string, string>, rowsInAll: number) {
+export async function pagesSince(db: Database, seats: Seat[], request: SyncRequest, rowsInAll: number) {
+  const { cursors, expensesByColumn = false } = request;
   const behind = seats.filter((seat) => cursors[seat.projectId] !== writeCursor({ ...seat, place: seat.counter }));
   const maxRows = Math.ceil(rowsInAll / behind.length);
   const pages: JsonText<ProjectPage>[] = [];
@@ -108,7 +119,8 @@ export async function pagesSince(db: Database, seats: Seat[], cursors: Record<st
     const seen = sent ? readCursor(sent) : null;
     const from = seen?.role === seat.role ? seen : null;
     const why = seen ? 'role_changed' : 'server_restored';
-    const page = await pageOf(db, { seat, from, restart: sent && !from ? why : null, maxRows }, seen);
+    const restart = sent && !from ? why : null;
+    const page = await pageOf(db, { seat, from, restart, maxRows, expensesByColumn }, seen);
     if (page) pages.push(page);
   }
   return pages;

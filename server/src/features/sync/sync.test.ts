@@ -39,6 +39,14 @@ test('an idle sync brings no page and no inbox, and a change brings only its own
   expect((await owner.syncs()).pages.map(({ changes }) => changes)).toEqual([{ expenses: [expense] }]);
 });
 
+test('expenses are the same whether they come by row or by column', async () => {
+  const { member } = await production(server);
+  await member.spends(lira(10), { merchant: 'Kadıköy "Büfe"', vatLines: [] });
+  await member.spends(lira(20), { receipt: { hash: 'a'.repeat(64), mediaType: 'image/png' } });
+  const pagesWith = async (expensesByColumn) => (await member.syncs([], { cursors: {}, expensesByColumn })).pages;
+  expect(await pagesWith(true)).toEqual(await pagesWith(false));
+});
+
 test('the account carries credits and the invitations to its address, also from before it signed up', async () => {
   const { owner, person, projectId } = await production(server);
   const invited = await owner.does({ type: 'invitation.send', membershipId: newId(), email: 'ISIK@example.com' });
