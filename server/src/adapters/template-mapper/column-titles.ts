@@ -32,6 +32,8 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['date'], 'date', 0.9],
   [['description'], 'note', 1],
   [[['unrelated', 'signature', 'approval', 'balance', 'opening']], null, 0],
+  [['merchant', PAPER, 'number'], 'receiptNo', 1],
+  [['merchant', ['number', 'code', 'kind', 'category']], null, 0],
   [['merchant'], 'merchant', 1],
   [['person', 'advance'], 'member', 0.9],
   [[['income', 'advance']], null, 0],
@@ -45,6 +47,7 @@ const RULES: [Pattern, LineField | null, score: number][] = [
     'amount',
     0.55,
   ],
+  [['purpose'], 'note', 0.9],
   [['gross'], 'amount', 1.1],
   [['net', 'paid'], 'amount', 0.8],
   [[['net', 'subtotal']], 'netAmount', 1],
@@ -80,7 +83,7 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['episode'], 'episode', 0.9],
   [
     [
-      ['project', 'department', 'person', 'account'],
+      ['project', 'department', 'person', 'account', 'day', 'period'],
       ['number', 'code'],
     ],
     null,
@@ -94,16 +97,15 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['category'], 'category', 1],
   [['kind', 'expense'], 'category', 1],
   [['kind'], 'category', 0.75],
-  [['account'], 'category', 0.6],
+  [['account'], 'category', 0.55],
   [['number', ['sequence', 'goods', 'expense']], 'rowNo', 1],
-  [['purpose'], 'note', 0.9],
   [['place', ['expense', 'payment', 'paid']], 'merchant', 0.85],
   [['company'], 'merchant', 0.8],
   [['goods'], 'note', 0.8],
   [['sequence'], 'rowNo', 0.9],
   [['number'], 'rowNo', 0.7],
   [['remark'], 'note', 0.7],
-  [['person', ['paid', 'payment']], 'merchant', 0.55],
+
   [['person'], 'member', 0.9],
   [['department'], 'department', 0.9],
   [['project'], 'project', 0.9],
@@ -168,10 +170,16 @@ function categoriesIn(sense: Sense, text: string): Guess['categories'] {
 
 function joined(own: Sense, more: Sense, only?: Meaning[]): Sense {
   const added = [...more.meanings].filter((meaning) => only?.includes(meaning) ?? true);
-  return { ...own, meanings: new Set([...own.meanings, ...added]), numbers: [...own.numbers, ...more.numbers] };
+  return {
+    ...own,
+    meanings: new Set([...own.meanings, ...added]),
+    numbers: [...new Set([...own.numbers, ...more.numbers])],
+  };
 }
 
 const ruleFor = (sense: Sense) => RULES.find(([pattern]) => fits(sense, pattern));
+
+export const isKnownTitle = (sense: Sense): boolean => ruleFor(sense) !== undefined;
 
 /** `Tutarı` or `Adı` says little by itself, and takes its sense from the title above. */
 const isBare = ({ meanings, unknownWords }: Sense) =>
@@ -184,7 +192,12 @@ const isBare = ({ meanings, unknownWords }: Sense) =>
 
 export function guessFrom(view: SheetView, { column, text, above }: Title): Guess {
   const main = text.replace(/\(.*?(?:\)|$)/gs, ' ');
-  const own = joined(view.sense(main), view.sense(text), /\p{L}/u.test(main) ? QUALIFIERS : undefined);
+  const isChatty = view.sense(text).unknownWords > view.sense(main).unknownWords + 1;
+  const own = joined(
+    view.sense(main),
+    view.sense(text),
+    /\p{L}/u.test(main) ? (isChatty ? [] : QUALIFIERS) : undefined,
+  );
   const group = view.sense(above);
   const sense = joined(own, group, isBare(own) ? undefined : says(own, 'description') ? ['other'] : GROUPS);
   const [, field = null, score = 0] = ruleFor(sense) ?? [];

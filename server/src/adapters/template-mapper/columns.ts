@@ -1,7 +1,7 @@
 import { DefaultCategory } from '@set-defteri/domain/categories';
 import { SURE } from '@set-defteri/domain/scans';
 import { LINE_FIELDS, span, type ColumnUse, type DumpCell, type LineField } from '@set-defteri/domain/templates';
-import { guessFrom, type Guess } from './column-titles';
+import { guessFrom, isKnownTitle, type Guess } from './column-titles';
 import type { Header } from './headers';
 import { says } from './meanings';
 import { holdsFigure, holdsWords, readsColumn, type SheetView } from './sheet-view';
@@ -16,12 +16,14 @@ interface Candidate extends Guess {
   first: DumpCell | undefined;
   samples: DumpCell[];
   holdsMoney: boolean;
+  width: number;
   /** Its formula builds on the row above, as a running total does. */
   runs: boolean;
 }
 
 const SAMPLED_ROWS = 3;
 const BY_LAYOUT = 0.5;
+const WIDE = 1.3;
 const USUAL_RATES = [1, 8, 10, 18, 20];
 
 function candidatesUnder(view: SheetView, header: Header, startRow: number): Candidate[] {
@@ -32,14 +34,16 @@ function candidatesUnder(view: SheetView, header: Header, startRow: number): Can
     const { column } = title;
     const cells = span(startRow, startRow + SAMPLED_ROWS - 1).map((row) => view.at(row, column));
     const [first, second] = cells;
+    const box = view.box({ row: startRow, column });
     const isSummed = sums.some(
-      ({ top, bottom, left, right }) => left === column && right === column && top <= startRow && bottom > startRow,
+      ({ top, bottom, left, right }) => left === column && right <= box.right && top <= startRow && bottom > startRow,
     );
     return {
       ...guessFrom(view, title),
       first,
       samples: first?.text ? cells.flatMap((cell) => (cell?.text && !cell.formula ? cell : [])) : [],
-      holdsMoney: isSummed || first?.format === 'decimal',
+      width: view.dump.widths.slice(column - 1, box.right).reduce((sum, width) => sum + width, 0),
+      holdsMoney: box.left === column && (isSummed || first?.format === 'decimal'),
       runs:
         first?.formula !== undefined &&
         (second?.reads?.some(({ top }) => top === startRow) ?? false) &&
@@ -81,7 +85,8 @@ function tellRateFromVat(candidates: Candidate[]): void {
     (!first?.formula &&
       candidates.some((other) => readsColumn(other.first, column) && /100|1\+|\+1\b/.test(other.first?.formula ?? '')));
   for (const rate of holding(candidates, 'vatRate')) {
-    if (rate.sense.numbers.length === 1 && !looksLikeRate(rate)) become(rate, 'vatAmount', 0.85);
+    if (USUAL_RATES.includes(Number(rate.sense.numbers.join())) && !looksLikeRate(rate))
+      become(rate, 'vatAmount', 0.85);
   }
   const bare = holding(candidates, 'vatAmount').filter(({ score }) => score <= 0.8);
   const isOneOfTwo = holding(candidates, 'vatAmount').length > 1;
@@ -100,6 +105,11 @@ function tellRateFromVat(candidates: Candidate[]): void {
 
 /** `Tutar` beside `KDV` and `Toplam` is the net amount. Beside `Adet` or `Kur`, it is what the total is worked out from. */
 function tellNetFromGross(candidates: Candidate[]): void {
+  const [best, second] = holding(candidates, 'amount');
+  const vatColumn = holding(candidates, 'vatAmount')[0]?.column ?? 0;
+  const comesBeforeVat = best && best.column < vatColumn && !says(best.sense, 'gross', 'total');
+  if (comesBeforeVat && second && second.column > vatColumn && second.score > SURE) become(second, 'amount', 1);
+
   const [gross, ...others] = holding(candidates, 'amount').sort(
     (a, b) =>
       Number(readsColumn(b.first, a.column) && b.score >= SURE + 0.1) -
@@ -139,7 +149,7 @@ function useLayout(candidates: Candidate[]): void {
       field ? score <= SURE : !says(sense, 'unrelated', 'income', 'balance', 'advance', 'approval', 'account', 'owed'),
     );
   const isNumbered = ({ samples }: Candidate) =>
-    samples.length >= 2 && samples.every(({ text }, index) => parseInt(text) === index + 1);
+    samples.length >= 2 && samples.every(({ text }, index) => text.replace(/[.)-]$/, '') === String(index + 1));
 
   for (const candidate of candidates) {
     const { field, runs, sense, column } = candidate;
@@ -154,7 +164,12 @@ function useLayout(candidates: Candidate[]): void {
       vague().find(({ first }) => first?.format === 'date'),
       'date',
     );
-  if (lacks('rowNo')) become(vague().find(isNumbered), 'rowNo', SURE);
+  if (lacks('rowNo'))
+    become(
+      candidates.find((each) => each.field !== 'receiptNo' && isNumbered(each)),
+      'rowNo',
+      0.8,
+    );
   if (lacks('amount', 'categoryAmount')) {
     const possible = [...vague(), ...candidates.filter(({ sense }) => says(sense, 'measure'))].filter(
       ({ runs, field }) => !runs && field !== 'date' && field !== 'rowNo' && field !== 'vatAmount',
@@ -171,14 +186,36 @@ function useLayout(candidates: Candidate[]): void {
     );
   }
   for (const vagueNote of holding(vague(), 'note').filter(({ holdsMoney }) => holdsMoney)) become(vagueNote, null);
-  if (lacks('merchant') && holding(candidates, 'note').length > 0) {
-    become(
-      holding(candidates, 'member').find(
-        ({ sense, score }) => !says(sense, 'person') && score < (holding(candidates, 'member')[0]?.score ?? 0),
-      ),
-      'merchant',
+}
+
+/** Every expense has a merchant or a description, so a spare column that is wide enough is likely one of them. */
+function findTextColumns(candidates: Candidate[]): void {
+  const usualWidth =
+    candidates.map(({ width }) => width).sort((a, b) => a - b)[Math.floor((candidates.length - 1) / 2)] ?? 0;
+  const spare = () =>
+    candidates.find(
+      ({ field, sense, width, first, holdsMoney }) =>
+        !field &&
+        !isKnownTitle(sense) &&
+        width >= usualWidth * WIDE &&
+        !holdsMoney &&
+        !first?.formula &&
+        !first?.format,
     );
-  }
+  const [, secondName] = holding(candidates, 'member');
+  const [, secondCategory] = holding(candidates, 'category').filter(({ score }) => score === 1);
+  if (!holding(candidates, 'note')[0]) become(spare() ?? secondCategory, 'note');
+  if (!holding(candidates, 'merchant')[0])
+    become(secondName && !says(secondName.sense, 'person') ? secondName : spare(), 'merchant');
+  const [, ...spareNotes] = holding(candidates, 'note');
+  const isBareExpense = ({ sense }: Candidate) =>
+    sense.meanings.size === 1 && sense.unknownWords === 0 && says(sense, 'expense');
+  if (!holding(candidates, 'category')[0]) become(spareNotes.find(isBareExpense), 'category');
+  if (holding(candidates, 'categoryAmount')[0])
+    become(
+      holding(candidates, 'category').find(({ score }) => score < SURE),
+      null,
+    );
 }
 
 function categoriesOf(candidate: Candidate, all: Candidate[]): DefaultCategory[] {
@@ -197,7 +234,8 @@ const ONLY_AS_INPUT: LineField[] = ['quantity', 'unitPrice', 'netUnitPrice', 'ex
 /** The likeliest column for each field comes first. */
 export function mapColumns(view: SheetView, header: Header, startRow: number): MappedColumn[] {
   const candidates = candidatesUnder(view, header, startRow);
-  for (const step of [findCategoryColumns, useLayout, tellRateFromVat, tellNetFromGross]) step(candidates);
+  for (const step of [findCategoryColumns, useLayout, findTextColumns, tellRateFromVat, tellNetFromGross])
+    step(candidates);
 
   const byCategory = holding(candidates, 'categoryAmount', 'categoryNet');
   const isRead = ({ column }: Candidate) => candidates.some(({ first }) => readsColumn(first, column));

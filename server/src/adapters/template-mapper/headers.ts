@@ -69,7 +69,7 @@ function bandAround(view: SheetView, model: DumpCell): Area {
   const tall = view.dump.merges.filter(
     ({ top, bottom, left }) => bottom > top && bottom - top < MAX_HEADER_ROWS && isTitle(view.at(top, left)),
   );
-  const joins = (upper: number) => tall.some(({ top, bottom }) => top <= upper && upper < bottom);
+  const joins = (upper: number, lower: number) => tall.some(({ top, bottom }) => top <= upper && lower <= bottom);
   while (band.bottom - band.top + 1 < MAX_HEADER_ROWS) {
     const columns = titlesIn(view, band).map(({ column }) => column);
     const titled = {
@@ -77,8 +77,8 @@ function bandAround(view: SheetView, model: DumpCell): Area {
       left: Math.min(...columns),
       right: view.box({ row: band.top, column: Math.max(...columns) }).right,
     };
-    if (joins(band.bottom) || continuesHeader(view, titled, band.bottom + 1, model)) band.bottom++;
-    else if (joins(band.top - 1) || continuesHeader(view, titled, band.top - 1, model)) band.top--;
+    if (joins(band.bottom, band.bottom + 1) || continuesHeader(view, titled, band.bottom + 1, model)) band.bottom++;
+    else if (joins(band.top - 1, model.row) || continuesHeader(view, titled, band.top - 1, model)) band.top--;
     else break;
   }
   return band;

@@ -1,9 +1,11 @@
+import { DefaultCategory } from '@set-defteri/domain/categories';
 import {
   addressOf,
   columnLetter,
   isCategoryField,
   LAST_ROW,
   mappingProblems,
+  span,
   type CellDump,
   type LineField,
   type Mapping,
@@ -13,6 +15,7 @@ import { mapColumns, type MappedColumn } from './columns';
 import { possibleHeaders, type Header } from './headers';
 import { labelledBlanks } from './labels';
 import { findLastRow, findStartRow } from './line-rows';
+import { says } from './meanings';
 import { SheetView } from './sheet-view';
 import { withTotals } from './totals';
 
@@ -54,6 +57,15 @@ function tableUnder(view: SheetView, header: Header): Table | undefined {
   const rows =
     having(MONEY).some(isTypedIn) && having(IDENTIFYING).length > 0 && findLastRow(view, header, startRow, columns);
   if (!rows) return undefined;
+  // Two labels in a row are no table, and nor is a budget or a sheet with a row for each category.
+  const listsCategories = header.titles.some(({ column }) =>
+    span(startRow, startRow + 1).every((row) =>
+      says(view.sense(view.at(row, column)?.text ?? ''), ...DefaultCategory.options, 'vehicle', 'fare'),
+    ),
+  );
+  const isAboutDocuments = having(['date', 'merchant', 'receiptNo']).some(({ unsure }) => !unsure);
+  if (columns.length < 3 && rows.rowsUnsure) return undefined;
+  if (!isAboutDocuments && (listsCategories || having(MONEY).every(({ unsure }) => unsure))) return undefined;
 
   const weightOf = ({ field, score }: MappedColumn) => score * (field === 'date' || field === 'amount' ? 2 : 1);
   const room = rows.lastRow === null ? 3 : Math.min(4, rows.lastRow - startRow + 1);
@@ -89,7 +101,7 @@ function mappingOf(table: Table): Mapping {
 
   const cells: Mapping['cells'] = {};
   for (const { field, unsure, ...at } of blanks)
-    if (view.box(at).top === at.row) cells[addressOf(at)] ??= { field, unsure };
+    if (view.box(at).top === at.row && view.box(at).left === at.column) cells[addressOf(at)] ??= { field, unsure };
   return {
     sheet: view.dump.name,
     language: languageOf(table),

@@ -18,7 +18,7 @@ export interface Blank extends Position {
 
 /** The first pattern that fits decides. Null is a label that reports leave alone. */
 const RULES: [Pattern, CellField | null][] = [
-  [[['unrelated', 'signature', 'taxId', 'code', 'unit', 'exchange']], null],
+  [[['unrelated', 'signature', 'taxId', 'code', 'exchange', 'price']], null],
   [['start', 'end'], 'period'],
   [['start', ['date', 'period']], 'periodStart'],
   [['end', ['date', 'period']], 'periodEnd'],
@@ -48,6 +48,7 @@ const RULES: [Pattern, CellField | null][] = [
   [[['paid', 'expense'], 'amount'], 'total'],
   [[['company', 'merchant', 'account']], null],
   [['project'], 'project'],
+  [['unit'], 'department'],
   [['name'], 'member'],
 ];
 
@@ -55,22 +56,25 @@ const RULES: [Pattern, CellField | null][] = [
 const OWN_BLANK = /:\s*[._…][\s._…/]{2,}/;
 const TWO_DAYS = /^(?:\d+[./]){2}\d+ ?[-–] ?(?:\d+[./]){2}\d+$/;
 const MAX_REACH = 3;
+const MAX_VALUE_WORDS = 4;
+const SENTENCE_LENGTH = 50;
 
 const isFormWord = ({ meanings, unknownWords }: Sense) =>
   unknownWords === 0 && RULES.some(([pattern]) => pattern.flat().some((meaning) => meanings.has(meaning)));
 
-function fieldOf(view: SheetView, { text }: DumpCell): CellField | null {
-  const [label = '', rest = ''] = text.split(':');
-  const sense = view.sense(
-    label.replace(/\(.*?\)/gs, (aside) => (says(view.sense(aside), 'net', 'gross') ? aside : '')),
-  );
+/** A label's words, up to its colon and without asides. */
+const wordsOf = (view: SheetView, text: string) =>
+  text.replace(/:.*/s, '').replace(/\(.*?\)/gs, (aside) => (says(view.sense(aside), 'net', 'gross') ? aside : ''));
+
+function fieldOf(sense: Sense, text: string): CellField | null {
   // A sentence, a heading or a value that is already typed in is no label.
-  if (sense.unknownWords > Number(text.includes(':')) || /\p{L}{3}/u.test(rest)) return null;
+  if (sense.unknownWords > 1 || /:.*\p{L}{3}/su.test(text)) return null;
   if (says(sense, 'heading') && !says(sense, 'date', 'period', 'total', 'author')) return null;
   if (says(sense, 'rate') && sense.numbers.length === 0) return null;
-  const bare = { from: 'periodStart', to: 'periodEnd' } as const;
-  const word = label.trim().toLowerCase();
-  return word === 'from' || word === 'to' ? bare[word] : (RULES.find(([pattern]) => fits(sense, pattern))?.[1] ?? null);
+  if (/^\s*(?:from|to)\W*$/i.test(text)) return says(sense, 'start') ? 'periodStart' : 'periodEnd';
+  // A crew's groups are its departments.
+  if (/^grubu\W*$/i.test(text)) return 'department';
+  return RULES.find(([pattern]) => fits(sense, pattern))?.[1] ?? null;
 }
 
 /** A label's value goes to its right, or under it where labels stand in a row. */
@@ -81,8 +85,10 @@ function blankFor(view: SheetView, label: DumpCell, table: Area): (Position & { 
     cell !== undefined &&
     holdsWords(cell) &&
     !cell.formula &&
-    (cell.text.includes(':') ||
-      (looksLike(cell, label) && (label.bold || label.shaded || isFormWord(view.sense(cell.text)))));
+    (/[:?]/.test(cell.text) ||
+      cell.text.trim().split(/\s+/).length > MAX_VALUE_WORDS ||
+      isFormWord(view.sense(cell.text)) ||
+      (looksLike(cell, label) && (label.bold || label.shaded)));
   const isFree = (at: Position) =>
     !contains(table, at) && view.box(at).top === at.row && view.box(at).left === at.column && !isLabel(cellAt(at));
   const isMarked = (at: Position) => cellAt(at) !== undefined || view.box(at).right > at.column;
@@ -101,7 +107,10 @@ function blankFor(view: SheetView, label: DumpCell, table: Area): (Position & { 
   const inRowOfLabels = !right || isLabel(view.at(neighbour.top, neighbour.left));
   const fitsUnder = isFree(under) && (holdsWords(cellAt(under)) ? inRowOfLabels : isMarked(under) || inRowOfLabels);
 
-  const prefersRight = right && (isMarked(right) || (label.text.includes(':') && !inRowOfLabels) || !fitsUnder);
+  // A label that is merged wide stands over a box of its own width.
+  const isCaption = fitsUnder && box.right - box.left > MAX_REACH && view.box(under).right === box.right;
+  const prefersRight =
+    right && !isCaption && (isMarked(right) || (label.text.includes(':') && !inRowOfLabels) || !fitsUnder);
   const blank = prefersRight ? right : fitsUnder ? under : undefined;
   return blank && { ...blank, unsure: blank === under || (holdsWords(cellAt(blank)) && !cellAt(blank)?.formula) };
 }
@@ -113,7 +122,10 @@ function figureFor(view: SheetView, label: DumpCell, amountColumn: number | unde
     .row(row)
     .find((cell) => cell.column > right && holdsWords(cell) && !cell.formula && cell.text.length > 2);
   const places = span(right + 1, (next?.column ?? view.dump.widths.length + 2) - 1).map((column) => ({ row, column }));
-  const isRead = (at: Position) => view.dump.cells.some(({ reads }) => reads?.some((area) => contains(area, at)));
+  const isRead = (at: Position) =>
+    view.dump.cells.some(({ reads }) =>
+      reads?.some((area) => area.bottom - area.top < MAX_REACH && contains(area, at)),
+    );
   const figures = places.filter((at) => {
     const cell = view.at(row, at.column);
     return (
@@ -126,28 +138,52 @@ function figureFor(view: SheetView, label: DumpCell, amountColumn: number | unde
   return underAmounts && (view.at(row, underAmounts.column) || !view.at(row, right + 1)) ? underAmounts : undefined;
 }
 
-/** In reading order. Under the table only sums are looked for, since names and dates there belong to signatures. */
-export function labelledBlanks(view: SheetView, table: Area, amountColumn: number | undefined): Blank[] {
-  const isForSigning = (row: number) =>
-    view.row(row).some(({ text }) => text.length < 50 && says(view.sense(text), 'signature'));
-  // A form's "Purpose" takes the project's name only where nothing asks for that outright.
-  const isPurpose = ({ text }: DumpCell) => says(view.sense(text), 'purpose');
-  const outside = view.dump.cells.filter((cell) => cell.text && !contains(table, cell));
-  return outside
-    .sort((a, b) => Number(isPurpose(a)) - Number(isPurpose(b)))
-    .flatMap((label): Blank | [] => {
-      const { row, column, text } = label;
-      if (row < table.top && TWO_DAYS.test(text)) return { row, column, field: 'period', unsure: true };
-      const field = holdsWords(label) && fieldOf(view, label);
-      if (!field) return [];
-      const [isMoney, isBelow] = [CELL_FIELDS[field].kind === 'money', label.row > table.bottom];
-      if (!isMoney && (label.row >= table.top || (field === 'date' && isForSigning(label.row)))) return [];
-      if (OWN_BLANK.test(text)) return { row, column, field, unsure: false };
-      const figure = isMoney && figureFor(view, label, isBelow ? amountColumn : undefined);
-      const blank = figure ? { ...figure, unsure: false } : blankFor(view, label, table);
-      // Who owes whom is for the form's own formula to say.
-      const isOneSided = field === 'balance' && says(view.sense(label.text), 'owed', 'paid');
-      if (!blank || contains(table, blank) || (isOneSided && !view.at(blank.row, blank.column)?.formula)) return [];
-      return { ...blank, field, unsure: blank.unsure || isPurpose(label) };
-    });
+/** Another table's header, or a line for signatures, holds no labels. */
+function isOtherBusiness(view: SheetView, { row }: DumpCell, field: CellField): boolean {
+  const cells = view.row(row).filter((cell) => holdsWords(cell) && cell.text.length < SENTENCE_LENGTH);
+  const isTitleOfAmounts = ({ column, text }: DumpCell) => {
+    const sense = view.sense(text);
+    return (
+      says(sense, 'amount') &&
+      !says(sense, 'advance', 'total', 'balance') &&
+      cells.some((cell) => view.box(cell).right === column - 1)
+    );
+  };
+  return (
+    (cells.length > 2 && cells.some(isTitleOfAmounts)) ||
+    (field === 'date' && cells.some(({ text }) => says(view.sense(text), 'signature')))
+  );
 }
+
+function blankOf(view: SheetView, label: DumpCell, table: Area, amountColumn: number | undefined): Blank | undefined {
+  const { row, column, text } = label;
+  if (row < table.top && TWO_DAYS.test(text)) return { row, column, field: 'period', unsure: true };
+  const sense = view.sense(wordsOf(view, text));
+  const field = holdsWords(label) && fieldOf(sense, text);
+  if (!field || isOtherBusiness(view, label, field)) return undefined;
+  const isMoney = CELL_FIELDS[field].kind === 'money';
+  // Under the table, names and dates belong to signatures.
+  if (!isMoney && row >= table.top) return undefined;
+  if (OWN_BLANK.test(text)) return { row, column, field, unsure: sense.unknownWords > 0 };
+
+  const figure = isMoney && figureFor(view, label, row > table.bottom ? amountColumn : undefined);
+  const blank = figure ? { ...figure, unsure: false } : blankFor(view, label, table);
+  if (!blank || contains(table, blank)) return undefined;
+  if (isMoney && view.at(blank.row, blank.column)?.formula) return { ...blank, field };
+  // Who owes whom is for the form's own formula to say.
+  if (says(sense, 'owed') || (field === 'balance' && says(sense, 'paid'))) return undefined;
+  // With no colon and no box beside it, `İŞ AVANSI` is a heading.
+  const isHeading =
+    !figure &&
+    !view.at(blank.row, blank.column) &&
+    (isMoney ? row < table.top : view.box(label).right >= table.right && blank.row === row);
+  if ((sense.unknownWords > 0 || isHeading) && !text.includes(':')) return undefined;
+  return { ...blank, field, unsure: blank.unsure || sense.unknownWords > 0 || says(sense, 'purpose') };
+}
+
+/** The surest first, and then in reading order. */
+export const labelledBlanks = (view: SheetView, table: Area, amountColumn: number | undefined): Blank[] =>
+  view.dump.cells
+    .filter((cell) => cell.text && !contains(table, cell))
+    .flatMap((label) => blankOf(view, label, table, amountColumn) ?? [])
+    .sort((a, b) => Number(a.unsure) - Number(b.unsure));

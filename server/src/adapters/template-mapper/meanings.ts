@@ -26,7 +26,7 @@ for (const meaning of Object.keys(VOCABULARY) as Meaning[]) {
 const WORDS = new Set([...ENTRIES.keys()].flatMap((phrase) => phrase.split('-')));
 
 /** The plural, possessive and case endings that Turkish titles take, and the English plural. */
-const ENDING = /^(?:s|(?:l[ae]r)?(?:s?[iu])?(?:n?[iu]n|n?[dt][ae]n?)?)$/;
+const ENDING = /^(?:s|(?:l[ae]r)?(?:[sy]?[iu])?(?:n?[iu]n|n?[dt][ae]n?)?)$/;
 const SHORTEST_STEM = 4;
 const SHORTEST_MISSPELT = 5;
 const LONGEST_PHRASE = 3;
@@ -62,6 +62,7 @@ function wordsIn(text: string): string[] {
   const spaced = fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
     .replace(/['’`]/g, '')
     .replace(/№|n[°º]/g, ' no ')
+    .replace(/\+ ?(?:kdv|vat|tax)/, ' gross ')
     // K.D.V. and T A R İ H
     .replace(/\b[a-z](?:(?:[./]| )[a-z]\b)+/g, (letters) => letters.replace(/[^a-z]/g, ''));
   return spaced.match(/[a-z]+|\d+|[%#₺$€£]/g) ?? [];

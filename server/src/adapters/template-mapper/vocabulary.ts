@@ -7,26 +7,29 @@ import type { Language } from '@set-defteri/domain/text';
 export const VOCABULARY = {
   date: { tr: 'tarih tar trh', en: 'date dated dt' },
   day: { tr: 'gün günü zaman', en: 'day when' },
-  period: { tr: 'dönem hafta ay ayı aralık aralığı periyot', en: 'period week month range dates' },
+  period: { tr: 'dönem tarihleri hafta ay ayı aralık aralığı periyot', en: 'period week month range dates' },
   start: { tr: 'başlangıç başlama başı ilk gidiş', en: 'start starting begin beginning from first commencing' },
   end: { tr: 'bitiş son sonu dönüş', en: 'end ending ended until through last' },
-  number: { tr: 'no nosu nu numara seri referans', en: '# nr num number id ref reference' },
-  code: { tr: 'kod kodu', en: 'code coding' },
+  number: { tr: 'no nosu nu numara sayı referans', en: '# nr num number id ref reference' },
+  code: { tr: 'kod kodu', en: 'code coding gl' },
   sequence: { tr: 'sıra s sn satır', en: 'line ln row sr sl serial seq entry' },
   receipt: { tr: 'fiş fişi fişin makbuz dekont', en: 'receipt rcpt voucher slip ticket docket' },
   document: { tr: 'belge evrak evrağın fatura ft fat ftr vesika', en: 'document doc invoice inv bill' },
   taxId: { tr: 'vkn tckn vn tc kimlik', en: 'tin ein abn reg registration' },
 
-  amount: { tr: 'tutar bedel meblağ ücret maliyet değer para', en: 'amount amt cost value sum fee charge how-much' },
+  amount: {
+    tr: 'tutar karşılığı bedel meblağ ücret maliyet değer para',
+    en: 'amount amt cost value sum fee charge equivalent how-much',
+  },
   price: { tr: 'fiyat fiat', en: 'price' },
   total: { tr: 'toplam top yekün', en: 'total tot' },
   gross: {
-    tr: 'dahil kdvli vergili brüt',
+    tr: 'dahil dhl kdvli vergili brüt',
     en: 'gross inc incl including included inclusive with-vat with-tax after-tax',
   },
   net: {
-    tr: 'hariç kdvsiz vergisiz matrah öncesi',
-    en: 'net nett ex exc excl excluding excluded exclusive before pre pretax without taxable base',
+    tr: 'hariç hrç kdvsiz vergisiz matrah öncesi',
+    en: 'net nett ex exc excl excluding excluded exclusive before pre-tax pre-vat pretax without taxable base',
   },
   subtotal: { tr: 'ara-toplam aratoplam', en: 'subtotal sub-total' },
   vat: { tr: 'kdv kdvsi vergi katma-değer', en: 'vat tax taxes gst hst' },
@@ -39,8 +42,8 @@ export const VOCABULARY = {
   lira: { tr: 'tl try ₺ lira', en: '' },
   sign: { tr: 'dolar', en: '$ € £ usd eur euro gbp cad aud dollar' },
   currency: { tr: 'para-birim para-cinsi döviz-cinsi döviz-türü pb', en: 'currency curr cur ccy' },
-  foreign: { tr: 'döviz yabancı', en: 'foreign original local' },
-  exchange: { tr: 'kur kuru', en: 'exchange exch fx conversion' },
+  foreign: { tr: 'döviz yabancı', en: 'foreign fx original local' },
+  exchange: { tr: 'kur kuru', en: 'exchange exch fx-rate conversion' },
   quantity: { tr: 'adet adedi', en: 'quantity qty units' },
   measure: { tr: 'miktar', en: '' },
   unit: { tr: 'birim br', en: 'unit each per' },
@@ -57,26 +60,29 @@ export const VOCABULARY = {
   opening: { tr: 'devir devreden açılış nakli-yekün', en: 'opening brought-forward carried-forward bf' },
 
   expense: {
-    tr: 'masraf harcama gider sarf alım alış işlem',
+    tr: 'masraf harcama gider sarf alım alış alışveriş satınalma işlem',
     en: 'expense exp expenditure purchase transaction txn trans',
   },
   merchant: {
     tr: `firma satıcı satan işyeri iş-yeri işletme mağaza dükkan tedarikçi ünvan cari kurum kuruluş müessese esnaf kimden
-      kime nereden nereye alındığı alınan-yer alacaklı lehtar karşı-taraf muhatap kesen`,
+      kime nereden nereye alındığı alınan-yer alacaklı lehtar karşı-taraf muhatap kesen istasyon market bayi sağlayıcı yüklenici taşeron hizmet-veren hak-sahibi ödenen-kişi ödeme-yapılan`,
     en: `merchant vendor supplier payee seller store shop retailer provider establishment outlet trader counterparty firm
-      party paid-to payable-to to-whom bought-from purchased-from business-name`,
+      party paid-to payable-to to-whom bought-from purchased-from business-name contractor beneficiary recipient organisation organization creditor issuer`,
   },
   company: { tr: 'şirket', en: 'company' },
   place: { tr: 'yer yeri nerede', en: 'where place' },
   description: {
-    tr: 'açıklama izahat izah detay ayrıntı konu içerik içeriği mahiyet tanım',
+    tr: 'açıklama açık açk izahat izah detay ayrıntı konu içerik içeriği mahiyet tanım',
     en: 'description desc descr detail detailed particulars explanation narrative narration',
   },
   purpose: {
     tr: 'amaç amacı neden sebep sebebi gerekçe niçin ne-için ne-alındı',
     en: 'purpose reason what why justification',
   },
-  goods: { tr: 'ürün malzeme mal malın hizmet yapılan-iş', en: 'item goods product service article' },
+  goods: {
+    tr: 'ürün malzeme mal malın hizmet yapılan-iş yapılan-işin işin-nevi işin-cinsi',
+    en: 'item goods product service article',
+  },
   remark: { tr: 'not notu notlar düşünce yorum', en: 'note remark comment memo' },
   category: {
     tr: 'kategori kalem grup grubu sınıf başlık başlığı fasıl',
@@ -84,17 +90,17 @@ export const VOCABULARY = {
   },
   kind: { tr: 'tür türü türleri tip tipi cins çeşit çeşidi nevi nitelik niteliği', en: 'type kind nature' },
   method: { tr: 'şekil şekli yöntem biçim kaynak kaynağı', en: 'method mode source' },
-  account: { tr: 'hesap hesabı bütçe muhasebe', en: 'account acct acc gl nominal ledger budget' },
+  account: { tr: 'hesap hesabı bütçe muhasebe', en: 'account acct acc nominal ledger budget' },
 
   person: {
-    tr: 'personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen ekip-üyesi',
+    tr: 'personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen ekip-üyesi kullanan şoför sürücü beyan-eden',
     en: `employee staff claimant member person crew who requestor requester traveler traveller purchaser buyer custodian
-      cardholder holder spender surname spent-by submitted-by requested-by claimed-by purchased-by incurred-by`,
+      cardholder holder driver check-payable cheque-payable spender surname spent-by submitted-by requested-by claimed-by purchased-by incurred-by`,
   },
   author: { tr: 'hazırlayan düzenleyen dolduran teslim-eden', en: 'prepared completed' },
   name: { tr: 'ad adı isim ismi', en: 'name' },
   department: {
-    tr: 'departman dep ekip ekibi masraf-merkezi',
+    tr: 'departman dpt dep ekip ekibi masraf-merkezi',
     en: 'department dept division team cost-centre cost-center',
   },
   episode: { tr: 'bölüm böl blm', en: 'episode ep epi eps' },
@@ -114,13 +120,13 @@ export const VOCABULARY = {
   /** Things that forms ask for and that the books do not hold. */
   unrelated: {
     tr: `km kilometre litre plaka saat daire vd durum adres telefon tel iban banka sicil görev stopaj tevkifat iskonto
-      indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa sayısı kuruş krş`,
+      indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa kuruş krş`,
     en: `mile mileage distance odometer hours time status address phone email bank position discount withholding planned
       estimated budgeted variance client customer city country page attached billable points count required yn`,
   },
   /** Words that change nothing. */
   filler: {
-    tr: 've veya ile ait ilgili yapılan yapıldığı edilen alınan verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e',
+    tr: 've veya ile seri kaç olduğu teslim-alınan teslim-edilen ait ilgili yapılan yapıldığı edilen alınan verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e',
     en: `of the and or for to in by on at a this full your grand less business overall actual incurred purchased bought
       title covered submitted submission sales petty dd mm yy`,
   },

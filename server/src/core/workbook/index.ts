@@ -6,4 +6,5 @@ export { DAY_FORMAT, MONEY_FORMAT } from './file/styles';
 export { openWorkbook, type Workbook } from './file/workbook';
 export { fillWorkbook } from './filling/fill-workbook';
 export type { Filling, SingleCell } from './filling/filling';
+export { textWidth } from './filling/widths';
 export { WorkbookRefusal } from './refusal';

@@ -15,6 +15,7 @@ export interface CellPlan {
 /** A sheet that prints on A4, one page wide. */
 export interface SheetPlan {
   name: string;
+  /** A column of width 0 is hidden. */
   widths: number[];
   /** From A1. Null leaves a cell out. */
   rows: (CellPlan | null)[][];
@@ -51,7 +52,8 @@ function sheetXml(plan: SheetPlan, styles: StyleSheet, write: RowWriter): string
     return write.whole([index + 1, { attributes, cells }]);
   });
   const columns = widths.map(
-    (width, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
+    (width, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1" hidden="${Number(width === 0)}"/>`,
   );
   const pane = headerRow
     ? `<pane ySplit="${headerRow}" topLeftCell="A${headerRow + 1}" activePane="bottomLeft" state="frozen"/>`

@@ -3,7 +3,7 @@ import type { Cell } from '../file/cell';
 import type { RowWriter } from '../file/row-writer';
 import { cellAt, columnWidth, mergesOf, styleAt, type Sheet } from '../file/sheet';
 import type { Styles } from '../file/styles';
-import { attribute, attributesXml, child, isOn } from '../file/xml';
+import { attribute, attributesXml, child } from '../file/xml';
 import { startsLikeFormula } from './entries';
 import type { LineValues } from './line-values';
 import { fontScale, textWidth } from './widths';
@@ -53,9 +53,8 @@ function patternRowFinder(sheet: Sheet, block: Area, lastLine: number): (row: nu
 function patternReader<Line>(values: LineValues<Line>, block: Area, styles: Styles): (row: number) => Pattern {
   const { sheet, area, feeds } = values;
   const widths = span(0, area.right).map((column) => columnWidth(sheet, column));
-  const merges = mergesOf(sheet);
-  const mergeEnds = new Map(merges.map(({ top, left, right }) => [`${top} ${left}`, right]));
-  const mergedRows = new Set(merges.map(({ top }) => top));
+  const mergeEnds = new Map(mergesOf(sheet).map(({ top, left, right }) => [`${top} ${left}`, right]));
+
   const defaults = child(sheet.frame, 'sheetFormatPr');
 
   return (row) => {
@@ -73,11 +72,10 @@ function patternReader<Line>(values: LineValues<Line>, block: Area, styles: Styl
     const plain = attributesXml(own?.attributes ?? {});
     const { ht = attribute(defaults, 'defaultRowHeight'), ...rest } = own?.attributes ?? {};
     const lineHeight = styles.look(styleAt(sheet, { row, column: area.right })).fontSize * POINTS_PER_FONT_POINT;
-    // Excel fits a row to its text by itself, unless the row has merges or a height of its own.
-    const fitsItself = !mergedRows.has(row) && !isOn(rest.customHeight) && !isOn(attribute(defaults, 'customHeight'));
+    // Previews do not fit a row to its text, and nor does Excel where cells are merged.
     const taller = (textLines: number) => {
       const height = Math.min(MAX_ROW_HEIGHT, Math.max(Number(ht), Math.ceil(textLines * lineHeight)));
-      return attributesXml(fitsItself ? rest : { ...rest, ht: String(height), customHeight: '1' });
+      return attributesXml({ ...rest, ht: String(height), customHeight: '1' });
     };
     const byTextLines = [plain, plain];
     return { slots, attributes: (textLines) => (byTextLines[textLines] ??= taller(textLines)) };

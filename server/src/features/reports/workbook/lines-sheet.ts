@@ -8,7 +8,7 @@ import {
   type LineColumn,
   type LineField,
 } from '@set-defteri/domain/templates';
-import { DAY_FORMAT, sheetPrefix, type SheetPlan, type Style } from '../../../core/workbook';
+import { DAY_FORMAT, sheetPrefix, textWidth, type SheetPlan, type Style } from '../../../core/workbook';
 import {
   computed,
   FIRST_ROW,
@@ -53,6 +53,21 @@ function commonestRates(lines: Line[]): number[] {
   return commonest.map(([rate]) => rate).sort((a, b) => a - b);
 }
 
+/** So that the page prints as large as it can, a column is no wider than its texts, and one with none is left out. */
+function fitted(column: Column, lines: Line[]): Column | [] {
+  let widest = 0;
+  for (const line of lines) {
+    const value = column.value(line);
+    if (value) widest = Math.max(widest, textWidth(String(value)));
+    if (widest >= column.width) return column;
+  }
+  if (widest === 0 && lines.length > 0) return [];
+  return {
+    ...column,
+    width: Math.ceil(Math.max(widest, ...column.title.split(' ').map((word) => textWidth(word) + 2))),
+  };
+}
+
 function printedColumns({ lines, language, words }: Report): Column[] {
   const field = (name: LineField, width: number): Column => ({
     name,
@@ -61,27 +76,27 @@ function printedColumns({ lines, language, words }: Report): Column[] {
     kind: LINE_FIELDS[name].kind,
     value: (line) => lineValue(name, line, language),
   });
-  const ifUsed = (column: Column) => (lines.some((line) => column.value(line) !== null) ? [column] : []);
   const statusOf = ({ expense }: Line) => (expense.status === 'approved' ? words.approved : words.submitted);
-  return [
+  const columns: Column[] = [
     field('rowNo', 6),
     field('date', 11),
-    field('documentType', 12),
-    ...ifUsed(field('receiptNo', 19)),
+    field('documentType', 13),
+    field('receiptNo', 20),
     field('merchant', 28),
-    ...ifUsed(field('taxId', 13)),
-    ...ifUsed(field('note', 26)),
+    field('taxId', 13),
+    field('note', 24),
     field('category', 18),
-    ...ifUsed(field('episode', 11)),
-    ...ifUsed(field('department', 12)),
+    field('episode', 12),
+    field('department', 14),
     field('member', 18),
-    field('paidFrom', 12),
-    { name: 'status', title: words.status, width: words.submitted.length, kind: 'text', value: statusOf },
-    field('netAmount', 13),
-    field('vatRate', 10),
-    field('vatAmount', 12),
-    field('amount', 14),
+    field('paidFrom', 13),
+    { name: 'status', title: words.status, width: 18, kind: 'text', value: statusOf },
+    field('netAmount', 12),
+    field('vatRate', 9),
+    field('vatAmount', 11),
+    field('amount', 13),
   ];
+  return columns.flatMap((column) => (column.kind === 'text' ? fitted(column, lines) : column));
 }
 
 /** To the right of the printed page, each line's split by rate, from which the VAT sheet adds up. */

@@ -69,11 +69,12 @@ export function summarySheet(report: Report, { rangeOf }: LinesSheet): { plan: S
     computed(`IF(G${row}>0,(E${row}+F${row})/G${row},"")`, percent),
   ];
 
+  const categories = categoryRows(report);
   const titles = [words.count, LINE_FIELDS.netAmount[language], words.vat, words.total];
   const rows = [
     ...titleBlock(report, words.summaryTitle),
     header([LINE_FIELDS.category[language], ...titles, words.outsideReport, words.budget, words.left, words.used]),
-    ...categoryRows(report).map(([label, { budget, outside }], index) => {
+    ...categories.map(([label, { budget, outside }], index) => {
       const row = FIRST_ROW + index;
       return [...figures(label, 'category', row), money(outside || null), ...againstBudget(budget, row)];
     }),
@@ -111,7 +112,7 @@ export function summarySheet(report: Report, { rangeOf }: LinesSheet): { plan: S
 
   const plan = {
     name: words.summary,
-    widths: [22, 11, 14, 13, 14, 14, 14, 14, 10],
+    widths: [22, 12, 14, 13, 14, categories.some(([, { outside }]) => outside !== 0) ? 14 : 0, 14, 14, 10],
     rows,
     heights: { ...HEIGHTS, [rows.length]: 60 },
     merges,

@@ -1,0 +1,31 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { drawForm } from './draw-form';
+
+const FOLDER = new URL('fixtures/', import.meta.url);
+
+/** Varied forms of our own making, model-labelled. A name ends in `(open)` for an open list, or in `(no table)`. */
+export const FORMS = readdirSync(FOLDER).flatMap((set) =>
+  readFileSync(new URL(set, FOLDER), 'utf8')
+    .split(/^# /m)
+    .slice(1)
+    .map((entry) => {
+      const name = entry.slice(0, entry.indexOf('\n'));
+      const { file, right } = drawForm(entry.slice(name.length));
+      if (name.endsWith('(open)')) right.lastRow = null;
+      return { set, name, file, right: name.endsWith('(no table)') ? null : right };
+    }),
+);
+
+/** A mapping in the terms of a drawing, which names a taxi column only where the form has one. */
+export function asDrawn(mapping) {
+  if (!mapping) return null;
+  const { sheet, startRow, lastRow } = mapping;
+  const uses = Object.entries(mapping.columns);
+  const fields = (entries) => Object.fromEntries(entries.map(([place, { field }]) => [place, field]));
+  const categories = Object.fromEntries(
+    uses.flatMap(([letter, use]) => use.categories.map((category) => [category, letter])),
+  );
+  if (categories.taxi === categories.transport) delete categories.taxi;
+  const columns = fields(uses.filter(([, use]) => use.categories.length === 0));
+  return { sheet, startRow, lastRow, columns, categories, cells: fields(Object.entries(mapping.cells)) };
+}
