@@ -17,6 +17,8 @@ export interface Navigator {
   back(fallback: Route): void;
   /** Until released, the system's own ways back (button, swipe, the browser's arrow) stay put and call `onAttempt`. */
   holdBack(onAttempt: () => void): () => void;
+  /** Loads the page again. A browser may never retry a script that failed, and a new release renames them all. */
+  reload?(): void;
   /** Names the browser's page, and tells it the page's language. */
   setTitle?(title: string, language: Language): void;
 }

@@ -44,6 +44,7 @@ export function createNavigator(): Navigator {
         if (hold === onAttempt) hold = null;
       };
     },
+    reload: () => location.reload(),
     setTitle(title, language) {
       document.title = title;
       document.documentElement.lang = language;

@@ -2,8 +2,8 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, type ComponentType } from 'react';
 import { ErrorState, LoadingState, Screen } from '../../ui';
 import { projectIdOf, ROUTE_NAMES, ROUTES, type Route, type RouteName } from '../routes';
-import { useUser } from '../services';
-import { useApp } from './app-context';
+import { useSyncStatus, useUser } from '../services';
+import { useApp, usePorts } from './app-context';
 import type { Feature } from './feature';
 import { ProjectGate } from './project-gate';
 import { APP_NAME } from './strings';
@@ -24,6 +24,19 @@ const screenQuery = (features: Feature[], name: RouteName) =>
     gcTime: Infinity,
   });
 
+function NotLoaded({ retry }: { retry: () => Promise<boolean> }) {
+  const { navigator } = usePorts();
+  const offline = useSyncStatus().fault === 'offline';
+  async function tryAgain() {
+    if (!(await retry()) && !offline) navigator.reload?.();
+  }
+  return (
+    <Screen title={APP_NAME}>
+      <ErrorState error={offline ? 'offline' : 'unexpected'} onRetry={tryAgain} />
+    </Screen>
+  );
+}
+
 /** Loads and draws a route's screen. Once it is up the other screens follow, so that they open offline too. */
 export function RoutedScreen({ route }: { route: Route }) {
   const { features, services } = useApp();
@@ -38,13 +51,13 @@ export function RoutedScreen({ route }: { route: Route }) {
     return () => clearTimeout(timer);
   }, [settled, features, services]);
 
-  if (!data) {
+  if (isError) return <NotLoaded retry={async () => (await refetch()).isSuccess} />;
+  if (!data)
     return (
-      <Screen title={APP_NAME} bare={!isError}>
-        {isError ? <ErrorState error="offline" onRetry={refetch} /> : <LoadingState />}
+      <Screen title={APP_NAME} bare>
+        <LoadingState />
       </Screen>
     );
-  }
 
   const projectId = projectIdOf(route);
   const screen = <data.Component {...route} />;
