@@ -22,7 +22,7 @@ test('a screen whose script did not arrive opens on another try', async ({ newPe
   const page = await selin.open();
   await page.context().route('**/new-project-screen-*.js', (route) => route.abort());
   await selin.open('/projects/new');
-  await expect(page.getByText('Bir sorun çıktı')).toBeVisible();
+  await expect(page.getByText('Yüklenemedi')).toBeVisible();
 
   await page.context().unrouteAll();
   await button(page, 'Yeniden dene').click();

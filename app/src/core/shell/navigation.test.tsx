@@ -109,7 +109,7 @@ test('a screen that crashes is reported, and the tabs still work', async () => {
     throw error;
   }
   const app = await start({ as: 'member', at: 'home', screens: { home } });
-  expect(await screen.findByText('Bir sorun çıktı')).toBeVisible();
+  expect(await screen.findByText('Yüklenemedi')).toBeVisible();
   expect(app.device.reports).toEqual([{ error, kind: 'crash', projectId: app.projectId }]);
   await userEvent.press(screen.getByRole('link', { name: 'Avanslar' }));
   expect(await screen.findByRole('heading', { name: 'advances' })).toBeVisible();
