@@ -14,4 +14,6 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // Or a shared chunk could run before an entry point's first import.
+  build: { rolldownOptions: { output: { strictExecutionOrder: true } } },
 }));

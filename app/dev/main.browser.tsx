@@ -1,3 +1,4 @@
+import '../src/adapters/browser/no-eval';
 import { showInPage } from '../src/adapters/browser/page';
 import { browserPorts } from '../src/adapters/browser/ports';
 import { createApp } from '../src/create-app';

@@ -1,3 +1,4 @@
+import './adapters/browser/no-eval';
 import { showInPage } from './adapters/browser/page';
 import { browserPorts } from './adapters/browser/ports';
 import { createApp } from './create-app';
