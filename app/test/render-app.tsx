@@ -23,6 +23,7 @@ const idlePorts = {
     watchPushAddress: nothingHappens,
   },
   transfers: { clear: async () => {} },
+  filePicker: { watchDrops: null },
   purchases: null,
   shortcuts: null,
   DatePicker: () => null,

@@ -1,6 +1,7 @@
 import type { Feature } from '../core/shell';
 import { accounts } from './accounts';
+import { expenses } from './expenses';
 import { projects } from './projects';
 import { settings } from './settings';
 
-export const FEATURES: Feature[] = [accounts, settings, projects];
+export const FEATURES: Feature[] = [accounts, settings, projects, expenses];

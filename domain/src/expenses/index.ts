@@ -1,5 +1,6 @@
 export * from './approval';
 export * from './entry';
 export * from './fields';
+export * from './filing';
 export * from './filter';
 export * from './problems';

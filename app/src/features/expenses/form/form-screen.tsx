@@ -1,0 +1,56 @@
+import type { ExpenseFields } from '@set-defteri/domain/books';
+import type { SaveExpense } from '@set-defteri/domain/expenses';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../core/i18n';
+import { useCommands, useServices } from '../../../core/services';
+import { useNavigation, useOpenProject } from '../../../core/shell';
+import { orThrow, Panes, Screen, useFeedback, useWide } from '../../../ui';
+import { ArchivedBanner } from '../../projects/archived-banner';
+import { ExpenseInputs, SaveButtons } from './expense-inputs';
+import { ReceiptInput } from './receipt-input';
+import { strings } from './strings';
+import { useExpenseForm } from './use-expense-form';
+
+interface FormScreenProps extends Pick<SaveExpense, 'expenseId' | 'baseRevision'> {
+  title: string;
+  start: Partial<ExpenseFields>;
+  membershipId?: string;
+  /** The command in Needs attention that this save corrects. */
+  replaces?: string;
+  /** Above the inputs: why the expense is back here. */
+  children?: ReactNode;
+}
+
+/** The whole screen for adding, editing or correcting an expense. */
+export function ExpenseFormScreen(props: FormScreenProps) {
+  const { title, start, membershipId, expenseId, baseRevision, replaces, children } = props;
+  const t = useStrings(strings);
+  const wide = useWide();
+  const { project } = useOpenProject();
+  const { state } = useServices();
+  const { run } = useCommands(project.id);
+  const { back } = useNavigation();
+  const { toast } = useFeedback();
+  const form = useExpenseForm({
+    start,
+    membershipId,
+    async onSave(entered) {
+      orThrow(await run({ type: 'expense.save', expenseId, baseRevision, ...entered }, { replaces }));
+      const saved = state.getState().fault === 'offline' ? 'savedOffline' : 'saved';
+      toast(t(entered.asDraft ? 'savedAsDraft' : saved));
+      back();
+    },
+  });
+  const receipt = <ReceiptInput form={form} expenseId={expenseId} />;
+
+  return (
+    <Screen title={title} subtitle={project.name} unsaved={form.unsaved} footer={<SaveButtons form={form} />}>
+      <ArchivedBanner />
+      {children}
+      <Panes>
+        {wide && receipt}
+        <ExpenseInputs form={form} isNew={baseRevision === null} autoFocus={!start.amount} receipt={!wide && receipt} />
+      </Panes>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './expense-inputs';
+export * from './form-screen';
+export * from './receipt-input';
+export * from './use-expense-form';

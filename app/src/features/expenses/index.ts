@@ -1,0 +1,10 @@
+import type { Feature } from '../../core/shell';
+import { codes } from './codes';
+
+export const expenses: Feature = {
+  codes,
+  screens: {
+    newExpense: () => import('./form/new-expense-screen'),
+    editExpense: () => import('./form/edit-expense-screen'),
+  },
+};

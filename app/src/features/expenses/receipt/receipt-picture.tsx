@@ -1,0 +1,88 @@
+import type { Expense, Receipt, ReceiptMediaType } from '@set-defteri/domain/books';
+import { downloadReceipt } from '@set-defteri/domain/receipts';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useCallback } from 'react';
+import { useStrings, useWording } from '../../../core/i18n';
+import { useApp, useOpenProject, type App } from '../../../core/shell';
+import { Button, ZoomablePicture } from '../../../ui';
+import { PictureNotice } from './picture-notice';
+import { strings } from './strings';
+
+/** Every platform draws these. The server makes a picture of the others. */
+const DRAWABLE: ReceiptMediaType[] = ['image/jpeg', 'image/png', 'image/webp'];
+
+export const isOnServer = ({ receiptState }: Expense): boolean =>
+  receiptState === 'stored' || receiptState === 'backed_up';
+
+type Picture = { uri: string } | { missing: 'unsent' | 'awaited' };
+
+function pictureQuery({ services, ports }: App, projectId: string, { hash, mediaType }: Receipt, expense?: Expense) {
+  const expenseId = expense?.receipt?.hash === hash && isOnServer(expense) ? expense.id : null;
+  return queryOptions({
+    queryKey: ['receipt', hash, expenseId],
+    async queryFn(): Promise<Picture> {
+      const local = await services.workspace().photos.uriOf(hash);
+      if (local && DRAWABLE.includes(mediaType)) return { uri: local };
+      if (!expenseId) return { missing: local ? 'unsent' : 'awaited' };
+      const { uri } = await services.api.download(
+        downloadReceipt,
+        { params: { projectId, expenseId, hash }, query: { as: 'picture' } },
+        (request) => ports.transfers.fetchPicture(request),
+      );
+      return uri ? { uri } : { missing: 'awaited' };
+    },
+    // The same photo stays in sight, zoomed as it was, when its upload ends.
+    placeholderData: (shown, before) => (before?.queryKey[1] === hash ? shown : undefined),
+  });
+}
+
+interface ReceiptPictureProps {
+  receipt: Receipt | null;
+  /** Absent where there is no expense yet, and so only this device's file. */
+  expenseId?: string;
+  /** Without one, it takes the room that its parent has left. */
+  height?: number;
+}
+
+function Fetched({ receipt, expenseId = '', height }: ReceiptPictureProps & { receipt: Receipt }) {
+  const t = useStrings(strings);
+  const word = useWording();
+  const { project, books } = useOpenProject();
+  const { data, error, refetch } = useQuery(pictureQuery(useApp(), project.id, receipt, books.expenses.get(expenseId)));
+
+  if (data && 'uri' in data) return <ZoomablePicture uri={data.uri} label={t('picture')} height={height} />;
+  if (data) {
+    const icon = data.missing === 'unsent' ? FileText : CloudUpload;
+    return <PictureNotice height={height} icon={icon} message={t(data.missing)} />;
+  }
+  if (!error) return <PictureNotice height={height} />;
+  return (
+    <PictureNotice height={height} icon={ImageOff} message={word(error)}>
+      <Button label={t('retry')} onPress={refetch} />
+    </PictureNotice>
+  );
+}
+
+/** A zoomable receipt of the open project: this device's own file where it has one, and otherwise the server's. */
+export function ReceiptPicture({ receipt, ...rest }: ReceiptPictureProps) {
+  const t = useStrings(strings);
+  if (receipt) return <Fetched receipt={receipt} {...rest} />;
+  return <PictureNotice height={rest.height} icon={ReceiptText} message={t('none')} />;
+}
+
+/** Fetches an expense's picture ahead of time, so that it is there when the expense is shown. */
+export function usePrefetchReceipt(): (expense: Expense) => void {
+  const app = useApp();
+  const projectId = useOpenProject().project.id;
+  return useCallback(
+    (expense) => {
+      if (expense.receipt)
+        void app.services.queries.prefetchQuery(pictureQuery(app, projectId, expense.receipt, expense));
+    },
+    [app, projectId],
+  );
+}
