@@ -1,0 +1,111 @@
+import * as z from 'zod';
+import { ExpenseFields, type Books, type Expense } from '../books';
+import { Day } from '../calendar';
+import { Kurus } from '../money';
+import { fold, Id } from '../text';
+
+/** What tells one document from another. An expense is one, and so is a scan or a form that is half filled in. */
+export const Paper = ExpenseFields.pick({
+  receipt: true,
+  ettn: true,
+  sellerTaxId: true,
+  documentNumber: true,
+  merchant: true,
+  kind: true,
+})
+  .extend({ date: Day, amount: Kurus })
+  .partial()
+  .extend({ id: Id });
+export type Paper = z.infer<typeof Paper>;
+
+export const Certainty = z.enum(['certain', 'likely']);
+export type Certainty = z.infer<typeof Certainty>;
+
+export type Likeness = 'same_file' | 'same_ettn' | 'same_number' | 'same_purchase';
+
+export interface Duplicate<Row> {
+  of: Row;
+  likeness: Likeness;
+  certainty: Certainty;
+}
+
+/** A paper is filed under some keys, and its twin is sought under others. */
+interface Mark {
+  likeness: Likeness;
+  filed: string[];
+  sought: string[];
+}
+
+const bare = (text: string) => fold(text).replace(/[\s.,:;'’"&()#/_-]/g, '');
+
+/** A till prints 0042 where a person types 42. */
+const numberOf = ({ documentNumber }: Paper) => (documentNumber ? bare(documentNumber).replace(/^0+/, '') : '');
+
+/** Surest first. */
+function marksOf(paper: Paper): Mark[] {
+  const { receipt, ettn, merchant, date, amount, kind = 'purchase' } = paper;
+  const taxId = paper.sellerTaxId?.replace(/\s/g, '');
+  const number = numberOf(paper);
+  const marks: Mark[] = [];
+  const exact = (likeness: Likeness, key: string) => marks.push({ likeness, filed: [key], sought: [key] });
+
+  if (receipt) exact('same_file', receipt.hash);
+  if (ettn) exact('same_ettn', ettn.toLowerCase());
+  if (taxId && number && date) exact('same_number', `${taxId} ${number} ${date}`);
+  if (!date || !amount) return marks;
+
+  for (const shop of [taxId, merchant && bare(merchant)]) {
+    if (!shop) continue;
+    // One with a number meets those with the same number or none. One without meets them all.
+    const purchase = `${shop} ${date} ${amount} ${kind}`;
+    const numbered = `${purchase} #${number}`;
+    const sought = number ? [numbered, `${purchase} #`] : [purchase];
+    marks.push({ likeness: 'same_purchase', filed: [purchase, numbered], sought });
+  }
+  return marks;
+}
+
+/** Answers with the surest match. A paper is never its own. */
+export type DuplicateFinder<Row> = (paper: Paper) => Duplicate<Row> | undefined;
+
+function index<Row extends Paper>(rows: Row[]): DuplicateFinder<Row> {
+  // Two rows a key are enough, since at most one of them is the paper that asks.
+  const [firsts, seconds] = [new Map<string, Row>(), new Map<string, Row>()];
+  for (const row of rows) {
+    for (const { filed } of marksOf(row)) {
+      for (const key of filed) (firsts.has(key) ? seconds : firsts).set(key, row);
+    }
+  }
+
+  return (paper) => {
+    for (const { likeness, sought } of marksOf(paper)) {
+      for (const key of sought) {
+        const of = [firsts.get(key), seconds.get(key)].find((row) => row && row.id !== paper.id);
+        if (of) return { of, likeness, certainty: likeness === 'same_purchase' ? 'likely' : 'certain' };
+      }
+    }
+    return undefined;
+  };
+}
+
+/** Rejecting or deleting one of two twins clears the other. */
+const stands = ({ deleted, status }: Partial<Expense>) => !deleted && status !== 'rejected';
+
+/** Indexes the books in one pass, for asking about many of their expenses. */
+export const duplicatesIn = ({ expenses }: Pick<Books, 'expenses'>): DuplicateFinder<Expense> =>
+  index([...expenses.values()].filter(stands));
+
+/** Any twin shares one of these with the papers, which lets a search skip nearly all of a season. */
+export const cluesOf = (papers: Paper[]) => ({
+  dates: papers.flatMap(({ date }) => date ?? []),
+  hashes: papers.flatMap(({ receipt }) => receipt?.hash ?? []),
+  ettns: papers.flatMap(({ ettn }) => ettn?.toLowerCase() || []),
+});
+
+/** For asking about a few papers: each one's match among `rows`, in the papers' order. */
+export function findDuplicates<Row extends Paper>(papers: Paper[], rows: Row[]): (Duplicate<Row> | undefined)[] {
+  const clues = new Set<string | undefined>(Object.values(cluesOf(papers)).flat());
+  const isNear = ({ date, receipt, ettn }: Paper) =>
+    clues.has(date) || clues.has(receipt?.hash) || clues.has(ettn?.toLowerCase());
+  return papers.map(index(rows.filter((row) => isNear(row) && stands(row))));
+}
