@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { serveDeletionPage } from '../src/site/account-deletion';
 import { freeAddress } from './address';
 import { liveApp } from './browser-app';
 import { apiAt } from './client';
@@ -22,6 +23,7 @@ const server = await createDevServer({
 }).catch(giveUp);
 
 await server.http.register(liveApp);
+serveDeletionPage(server.http);
 await Promise.all([server.http.listen({ host, port }), server.workers.start()]);
 await seedDemo(server.db, apiAt(url), clock).catch(giveUp);
 stopOnSignal(() => server.close());

@@ -10,7 +10,8 @@ import { scripts, workspaces } from '../../package.json';
 const ROOT = join(import.meta.dirname, '../..');
 const MANIFESTS = ['.npmrc', 'package-lock.json', 'package.json', ...workspaces.map((name) => `${name}/package.json`)];
 
-const npm = (cwd, ...words) => promisify(execFile)('npm', words, { cwd, env: { ...process.env, NODE_ENV: 'production' } });
+const npm = (cwd, ...words) =>
+  promisify(execFile)('npm', words, { cwd, env: { ...process.env, NODE_ENV: 'production' } });
 
 /** Builds, and installs the result in a folder that has no source and no development dependency. */
 export async function deploy() {
@@ -22,7 +23,7 @@ export async function deploy() {
   }, 300_000);
 
   await npm(ROOT, 'run', 'build');
-  for (const path of [...MANIFESTS, 'server/dist', 'app/dist']) {
+  for (const path of [...MANIFESTS, 'server/dist', 'server/migrations', 'app/dist']) {
     await cp(join(ROOT, path), join(folder, path), { recursive: true });
   }
   await npm(folder, 'ci', '--omit=dev', '--workspace=server', '--prefer-offline', '--no-audit');
@@ -32,7 +33,8 @@ export async function deploy() {
     const child = spawn(process.execPath, scripts.start.split(' ').slice(1), { cwd: folder, env });
     children.push(child);
     let output = '';
-    for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
+    for (const stream of [child.stdout, child.stderr])
+      stream.setEncoding('utf8').on('data', (text) => (output += text));
 
     return {
       child,

@@ -21,10 +21,8 @@ export function serveOAuth(http: FastifyInstance, holdings: Holdings, redirectUr
       </p>
       <form action="answer">
         ${carried}
-        <p>
-          <label>Account <input name="account" value="yapim@example.com" required /></label>
-        </p>
-        <button class="button" name="answer" value="allow">Allow</button>
+        <label>Account <input name="account" value="yapim@example.com" required /></label>
+        <button name="answer" value="allow">Allow</button>
         <button name="answer" value="deny">Deny</button>
       </form>`;
     return sendDevPage(reply, 'Local Drive', form);

@@ -31,6 +31,12 @@ export async function createHttp(
     log.info({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime) }, 'Answered');
   });
 
+  // Closing ends only the connections that are idle then. One still being answered would stay open and hold it up.
+  http.addHook('preClose', async () => {
+    const sweeping = setInterval(() => http.server.closeIdleConnections(), 100).unref();
+    http.server.once('close', () => clearInterval(sweeping));
+  });
+
   http.setNotFoundHandler((_, reply) => reply.code(404).send({ code: 'not_found' }));
   http.setErrorHandler((error: FastifyError, request, reply) => {
     const known = failureOf(error);

@@ -24,7 +24,7 @@ const STYLE = `
     background: light-dark(#F4F6F7, #0B0E11); color: light-dark(#0E1519, #EAF0F3); overflow-wrap: anywhere }
   nav { display: flex; flex-wrap: wrap; gap: 0 24px; border-bottom: 1px solid var(--line); line-height: 56px }
   a { color: var(--accent) }
-  h1 { margin: 24px 0 8px; font-size: 22px }
+  h1 { margin: 24px 0 8px; font-size: 22px; line-height: 28px }
   h2 { margin: 24px 0 8px; padding-top: 16px; border-top: 1px solid var(--line); font-size: 16px }
   li { margin: 8px 0 }
   p, small, th { color: light-dark(#505E68, #9AA8B2) }

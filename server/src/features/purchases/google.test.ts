@@ -99,3 +99,12 @@ test('the voided list takes back whole and partial refunds, each once', async ()
   await collectRefunds();
   expect([await balanceOf(whole.buyer), await balanceOf(partial.buyer)]).toEqual([0, 5]);
 });
+
+test("one account cannot use up Play's quota", async () => {
+  const { buyer, purchase } = await bought('credits_5');
+  const guesser = await server.signUp();
+  for (let guess = 0; guess < 60; guess++) await redeem(guesser, { token: `guess${guess}` });
+
+  expect(await redeem(guesser, { token: 'another' })).toEqual({ code: 'rate_limited' });
+  expect(await redeem(buyer, purchase)).toMatchObject({ balance: 5 });
+});

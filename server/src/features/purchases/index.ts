@@ -30,7 +30,10 @@ const RECHECK_MS = { first: 60_000, longest: 3_600_000, giveUp: 30 * 86_400_000 
 const PENDING: Outcome = { state: 'pending', fault: null, credits: 0 };
 const failed = (fault: PurchaseFault): Outcome => ({ state: 'failed', fault, credits: 0 });
 
-export function purchases({ db, stores = {}, monitor, log, now }: Services): Feature {
+export function purchases({ db, stores = {}, rateLimit, monitor, log, now }: Services): Feature {
+  // Each try costs a call from Play's daily quota, which all buyers share.
+  const tries = rateLimit('purchases', { times: 60, perMinutes: 60 });
+
   async function settleClaim({ userId, store, proof }: Claim): Promise<Outcome> {
     const bought = await stores[store]?.verify(proof).catch((err: unknown) => {
       log.error({ err, store }, 'A store could not be asked about a purchase');
@@ -60,6 +63,7 @@ export function purchases({ db, stores = {}, monitor, log, now }: Services): Fea
     routes: [
       route(redeemPurchase, async ({ user, body }) => {
         if (!stores[body.store]) throw new Refused<PurchaseFailure>(409, 'store_off');
+        await tries.spend(user.id);
         const outcome = await pursue({ ...body, userId: user.id, madeAt: now() });
         return { ...outcome, balance: await creditBalance(db, user.id) };
       }),
