@@ -15,8 +15,7 @@ import { strings } from './strings';
 /** Every platform draws these. The server makes a picture of the others. */
 const DRAWABLE: ReceiptMediaType[] = ['image/jpeg', 'image/png', 'image/webp'];
 
-export const isOnServer = ({ receiptState }: Expense): boolean =>
-  receiptState === 'stored' || receiptState === 'backed_up';
+const isOnServer = ({ receiptState }: Expense): boolean => receiptState === 'stored' || receiptState === 'backed_up';
 
 type Picture = { uri: string } | { missing: 'unsent' | 'awaited' };
 
@@ -48,11 +47,17 @@ interface ReceiptPictureProps {
   height?: number;
 }
 
-function Fetched({ receipt, expenseId = '', height }: ReceiptPictureProps & { receipt: Receipt }) {
+interface AttachedPictureProps extends Pick<ReceiptPictureProps, 'height'> {
+  projectId: string;
+  receipt: Receipt;
+  expense: Expense | undefined;
+}
+
+/** For a screen outside the receipt's project. */
+export function AttachedPicture({ projectId, receipt, expense, height }: AttachedPictureProps) {
   const t = useStrings(strings);
   const word = useWording();
-  const { project, books } = useOpenProject();
-  const { data, error, refetch } = useQuery(pictureQuery(useApp(), project.id, receipt, books.expenses.get(expenseId)));
+  const { data, error, refetch } = useQuery(pictureQuery(useApp(), projectId, receipt, expense));
 
   if (data && 'uri' in data) return <ZoomablePicture uri={data.uri} label={t('picture')} height={height} />;
   if (data) {
@@ -68,10 +73,11 @@ function Fetched({ receipt, expenseId = '', height }: ReceiptPictureProps & { re
 }
 
 /** A zoomable receipt of the open project: this device's own file where it has one, and otherwise the server's. */
-export function ReceiptPicture({ receipt, ...rest }: ReceiptPictureProps) {
+export function ReceiptPicture({ receipt, expenseId = '', height }: ReceiptPictureProps) {
   const t = useStrings(strings);
-  if (receipt) return <Fetched receipt={receipt} {...rest} />;
-  return <PictureNotice height={rest.height} icon={ReceiptText} message={t('none')} />;
+  const { project, books } = useOpenProject();
+  if (!receipt) return <PictureNotice height={height} icon={ReceiptText} message={t('none')} />;
+  return <AttachedPicture projectId={project.id} expense={books.expenses.get(expenseId)} {...{ receipt, height }} />;
 }
 
 /** Fetches an expense's picture ahead of time, so that it is there when the expense is shown. */

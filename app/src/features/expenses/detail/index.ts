@@ -1,0 +1,2 @@
+export * from './expense-facts';
+export * from './standing';
