@@ -3,4 +3,6 @@ export * from './entry';
 export * from './fields';
 export * from './filing';
 export * from './filter';
+export * from './order';
 export * from './problems';
+export * from './summary';

@@ -15,3 +15,15 @@ export const fold = (text: string): string =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replaceAll('ı', 'i');
+
+/** The letter that each of Turkish's own comes after. */
+const FOLLOWS: Record<string, string> = { ç: 'c', ğ: 'g', ı: 'h', ö: 'o', ş: 's', ü: 'u' };
+
+const alphabetKey = (text: string): string =>
+  fold(lowerCase(text, 'tr').replace(/[çğıöşü]/g, (letter) => `${FOLLOWS[letter]}~`));
+
+/** In the order of the Turkish alphabet: Cem, Çağla, Işık, İpek. */
+export const alphabetically = <Item>(items: Iterable<Item>, nameOf: (item: Item) => string): Item[] =>
+  Array.from(items, (item) => ({ item, key: alphabetKey(nameOf(item)) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);

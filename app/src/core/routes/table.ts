@@ -1,6 +1,7 @@
 import { ExpenseStatus } from '@set-defteri/domain/books';
 import { Day } from '@set-defteri/domain/calendar';
 import { CategoryKey } from '@set-defteri/domain/categories';
+import { SortKey } from '@set-defteri/domain/expenses';
 import { Id } from '@set-defteri/domain/text';
 import * as z from 'zod';
 
@@ -53,6 +54,8 @@ export const ROUTES = {
     from: maybe(Day),
     to: maybe(Day),
     search: text,
+    sortBy: maybe(SortKey),
+    order: maybe(z.enum(['ascending', 'descending'])),
   }),
   newExpense: inProject('member', '/expenses/new', { membershipId: maybe(Id), advanceId: maybe(Id) }),
   expense: inProject('member', '/expenses/:expenseId', { expenseId: Id }),

@@ -1,7 +1,7 @@
-import type { Books, ListItem, Project } from '@set-defteri/domain/books';
+import { isInCrew, type Books, type ListItem, type Project } from '@set-defteri/domain/books';
 import type { CategoryKey } from '@set-defteri/domain/categories';
 import { categoryLabel } from '@set-defteri/domain/projects';
-import { fold, type Language } from '@set-defteri/domain/text';
+import { alphabetically, type Language } from '@set-defteri/domain/text';
 import { categoryIcon, type Option } from '../../ui';
 
 export const categoryOptions = (project: Project, keys: CategoryKey[], language: Language): Option<CategoryKey>[] =>
@@ -15,10 +15,9 @@ export const itemOptions = (items: Pick<ListItem, 'id' | 'name'>[]): Option<stri
   items.map(({ id, name }) => ({ value: id, label: name }));
 
 /** By name, everyone who can have expenses. Someone who has left still hands in receipts. */
-export const spenderOptions = ({ memberships }: Books): Option<string>[] =>
-  itemOptions(
-    [...memberships.values()]
-      .filter(({ status, addedByName }) => addedByName || status === 'active' || status === 'removed')
-      .map(({ id, name }) => ({ id, name, folded: fold(name) }))
-      .sort((a, b) => (a.folded < b.folded ? -1 : 1)),
+export function spenderOptions({ memberships }: Books): Option<string>[] {
+  const spenders = [...memberships.values()].filter(
+    (membership) => isInCrew(membership) || membership.status === 'removed' || membership.userId !== null,
   );
+  return itemOptions(alphabetically(spenders, ({ name }) => name));
+}

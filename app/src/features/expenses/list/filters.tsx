@@ -1,0 +1,80 @@
+import { ExpenseStatus, isOwner } from '@set-defteri/domain/books';
+import type { ExpenseFilter } from '@set-defteri/domain/expenses';
+import { offeredCategories } from '@set-defteri/domain/projects';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useRef } from 'react';
+import { useLanguage, useStrings } from '../../../core/i18n';
+import { useOpenProject, useShortcuts } from '../../../core/shell';
+import { Chip, ChipRow, FilterChip, SearchField, type Focusable } from '../../../ui';
+import { statusStrings } from '../expense-tag';
+import { fieldNames } from '../field-names';
+import { categoryOptions, itemOptions, spenderOptions } from '../options';
+import { PeriodChip } from './period-chip';
+import { strings } from './strings';
+
+function useChoices() {
+  const statusName = useStrings(statusStrings);
+  const language = useLanguage();
+  const { project, books, me } = useOpenProject();
+  return useMemo(() => {
+    // Retired items too, since old expenses still name them.
+    const categories = [...offeredCategories(project), ...project.customCategories.map(({ id }) => id)];
+    const statuses = ExpenseStatus.options.map((value) => ({ value, label: statusName(value) }));
+    const choices = [
+      { field: 'status', all: 'allStatuses', options: statuses },
+      { field: 'membershipId', all: 'everyone', options: isOwner(me) ? spenderOptions(books) : [] },
+      { field: 'category', all: 'allCategories', options: categoryOptions(project, categories, language) },
+      { field: 'episodeId', all: 'allEpisodes', options: itemOptions(project.episodes) },
+      { field: 'departmentId', all: 'allDepartments', options: itemOptions(project.departments) },
+    ] as const;
+    return choices.filter(({ options }) => options.length > 0);
+  }, [project, books, me, language, statusName]);
+}
+
+interface FiltersProps {
+  filter: ExpenseFilter;
+  onChange: (change: ExpenseFilter) => void;
+  /** Absent while nothing is filtered. */
+  onClear?: () => void;
+}
+
+export function Filters({ filter, onChange, onClear }: FiltersProps) {
+  const t = useStrings(strings);
+  const name = useStrings(fieldNames);
+  const searchField = useRef<Focusable>(null);
+  useShortcuts({ '/': () => searchField.current?.focus() });
+
+  const chips = useChoices().map(({ field, all, options }) => ({
+    isSet: filter[field] !== undefined,
+    chip: (
+      <FilterChip<string>
+        key={field}
+        label={name(field)}
+        allLabel={t(all)}
+        options={options}
+        value={filter[field]}
+        onChange={(value) => onChange({ [field]: value })}
+      />
+    ),
+  }));
+  const period = {
+    isSet: (filter.from ?? filter.to) !== undefined,
+    chip: <PeriodChip key="period" from={filter.from} to={filter.to} onChange={onChange} />,
+  };
+
+  return (
+    <>
+      <SearchField
+        ref={searchField}
+        label={t('search')}
+        value={filter.search ?? ''}
+        onChange={(search) => onChange({ search })}
+      />
+      <ChipRow scroll>
+        {/* Those in force come first, so that none hides beyond a phone's edge. */}
+        {[period, ...chips].sort((a, b) => Number(b.isSet) - Number(a.isSet)).map(({ chip }) => chip)}
+        {onClear && <Chip icon={X} label={t('clear')} onPress={onClear} />}
+      </ChipRow>
+    </>
+  );
+}
