@@ -6,7 +6,7 @@ await rm('dist', { recursive: true, force: true });
 
 // Side by side in one folder, because a child process's entry is looked for beside the module that starts it.
 await build({
-  entryPoints: ['src/main.ts', 'src/**/*-worker.ts', 'src/**/*.thread.ts'],
+  entryPoints: ['src/main.ts', 'src/**/*-worker.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -4,7 +4,7 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, vi } from 'vitest';
+import { afterAll, beforeAll, vi } from 'vitest';
 import { scripts, workspaces } from '../../package.json';
 
 const ROOT = join(import.meta.dirname, '../..');
@@ -22,11 +22,14 @@ export async function deploy() {
     await rm(folder, { recursive: true });
   }, 300_000);
 
-  await npm(ROOT, 'run', 'build');
-  for (const path of [...MANIFESTS, 'server/dist', 'server/migrations', 'app/dist']) {
-    await cp(join(ROOT, path), join(folder, path), { recursive: true });
-  }
-  await npm(folder, 'ci', '--omit=dev', '--workspace=server', '--prefer-offline', '--no-audit');
+  // In a hook, because nothing is cleared up after a file that fails while it loads.
+  beforeAll(async () => {
+    await npm(ROOT, 'run', 'build');
+    for (const path of [...MANIFESTS, 'server/dist', 'server/migrations', 'app/dist']) {
+      await cp(join(ROOT, path), join(folder, path), { recursive: true });
+    }
+    await npm(folder, 'ci', '--omit=dev', '--workspace=server', '--prefer-offline', '--no-audit');
+  }, 900_000);
 
   /** Runs the command of `npm start` with these settings and no others. */
   return function start(env) {

@@ -9,7 +9,7 @@ import { lira } from '@set-defteri/domain/money';
 import { downloadReceipt } from '@set-defteri/domain/receipts';
 import { getServices } from '@set-defteri/domain/services';
 import sharp from 'sharp';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { freeAddress } from '../../server/dev/address';
 import { apiAt, createProject, signUp } from '../../server/dev/client';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../server/dev/database';
@@ -44,19 +44,23 @@ const settings = {
   BROWSER_SENTRY_DSN: sentry.dsn,
 };
 
-// Both migrate the empty database at once.
-const [web, worker] = ['api', 'worker'].map((ROLE) => start({ ...settings, ROLE }));
-await Promise.all([web.says('Started'), worker.says('Started')]);
-
-const mailText = (address, pattern) => smtp.mails.findLast(({ to, text }) => to === address && pattern.test(text))?.text;
+const mailText = (address, pattern) =>
+  smtp.mails.findLast(({ to, text }) => to === address && pattern.test(text))?.text;
 const api = {
   ...apiAt(url),
-  readMail: (address, pattern) => vi.waitUntil(() => mailText(address, pattern)?.match(pattern)[0], { timeout: 60_000 }),
+  readMail: (address, pattern) =>
+    vi.waitUntil(() => mailText(address, pattern)?.match(pattern)[0], { timeout: 60_000 }),
 };
 const password = 'motor-kayit-7';
-const selin = await signUp(api, { name: 'Selin', email: 'selin@example.com', password });
-const owner = await createProject(selin, { name: 'Işıklar Şehri' });
-const { projectId } = owner;
+let web, worker, selin, owner;
+
+beforeAll(async () => {
+  // Both migrate the empty database at once.
+  [web, worker] = ['api', 'worker'].map((ROLE) => start({ ...settings, ROLE }));
+  await Promise.all([web.says('Started'), worker.says('Started')]);
+  selin = await signUp(api, { name: 'Selin', email: 'selin@example.com', password });
+  owner = await createProject(selin, { name: 'Işıklar Şehri' });
+}, 120_000);
 
 test('a crew member is invited by mail, spends an advance, and the receipt lands in the bucket', async () => {
   const emre = await signUp(api, { name: 'Emre', email: 'emre@example.com', password });
@@ -68,6 +72,7 @@ test('a crew member is invited by mail, spends an advance, and the receipt lands
   const expense = await member.addExpense({ amount: lira(1320), merchant: 'Kadıköy Büfe', advanceId, file });
   expect(statementOf(await owner.run(), member.membershipId).advanceBalance).toBe(lira(3680));
 
+  const { projectId } = owner;
   const stored = await createS3FileStore(s3).get(`projects/${projectId}/receipts/${expense.id}.jpg`);
   expect((await buffer(stored)).equals(file)).toBe(true);
   const params = { projectId, expenseId: expense.id, hash: expense.receipt.hash };
@@ -93,7 +98,9 @@ test('the browser app works under the content security policy, which stops an in
   await page.keyboard.press('Enter');
   await page.getByText('Işıklar Şehri').first().waitFor();
   expect(complaints.unexpected()).toEqual([]);
-  await expect(page.addScriptTag({ content: 'document.title = "Injected"' })).rejects.toThrow('Content Security Policy');
+  await expect(page.addScriptTag({ content: 'document.title = "Injected"' })).rejects.toThrow(
+    'Content Security Policy',
+  );
 });
 
 test('a wrong bucket stops the start, and is named', async () => {

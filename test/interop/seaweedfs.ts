@@ -4,7 +4,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'minio';
-import { afterAll, vi } from 'vitest';
+import { afterAll, beforeAll, vi } from 'vitest';
 import { freeAddress } from '../../server/dev/address';
 
 const HOST = '127.0.0.1';
@@ -59,6 +59,6 @@ export async function startSeaweedFs() {
     port: ports['s3.port'],
     useSSL: false,
   });
-  await vi.waitFor(() => client.makeBucket(settings.bucket), { timeout: 120_000, interval: 250 });
+  beforeAll(() => vi.waitFor(() => client.makeBucket(settings.bucket), { timeout: 110_000, interval: 250 }), 120_000);
   return settings;
 }
