@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { TEMPLATE_LIMITS } from './limits';
 
 // Rows and columns count from 1, as Excel shows them.
 
@@ -50,9 +51,9 @@ export const RowNumber = z.int().min(1).max(LAST_ROW);
 export const ColumnLetter = z
   .string()
   .regex(/^[A-Z]{1,3}$/)
-  .refine((letters) => columnNumber(letters) <= LAST_COLUMN);
+  .refine((letters) => columnNumber(letters) <= TEMPLATE_LIMITS.columns);
 
 export const CellAddress = z
   .string()
   .regex(/^[A-Z]{1,3}[1-9]\d{0,5}$/)
-  .refine((address) => columnNumber(address) <= LAST_COLUMN);
+  .refine((address) => columnNumber(address) <= TEMPLATE_LIMITS.columns);

@@ -30,6 +30,8 @@ export const SheetDump = z.object({
   merges: z.array(Area),
   /** The data rows of each Excel table. */
   tables: z.array(Area),
+  /** The words that the form expects in some cells, such as those of a drop-down list. */
+  choices: z.array(z.object({ area: Area, options: z.array(z.string()) })).default([]),
   /** The middle of a very long sheet is left out. */
   skippedRows: z.object({ first: z.int(), last: z.int() }).nullable(),
 });

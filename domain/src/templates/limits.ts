@@ -1,6 +1,11 @@
 import * as z from 'zod';
 
-export const TEMPLATE_LIMITS = { bytes: 5 * 1024 * 1024, unpackedBytes: 100 * 1024 * 1024, cells: 2_000_000 };
+export const TEMPLATE_LIMITS = {
+  bytes: 5 * 1024 * 1024,
+  unpackedBytes: 100 * 1024 * 1024,
+  cells: 2_000_000,
+  columns: 64,
+};
 
 export const MAX_REPORT_LINES = 200_000;
 

@@ -4,7 +4,7 @@ import type { CategoryKey } from '../categories';
 import { singleVatRate } from '../expenses';
 import { formatMoney, kurus, SEPARATORS, subtract, sumOf, type Kurus } from '../money';
 import type { DocumentType, VatLine } from '../tax';
-import type { Language } from '../text';
+import { fold, type Language } from '../text';
 import { columnNumber } from './address';
 import { isCategoryField, LINE_FIELDS, type FieldValue, type LineField, type ValueKind } from './fields';
 import type { ColumnUse, Mapping } from './mapping';
@@ -90,18 +90,26 @@ export interface LineColumn<Line = ReportLine> {
 const merchantAndNote = ({ expense: { merchant, note } }: ReportLine) =>
   merchant && note ? `${merchant} – ${note}` : merchant || note || null;
 
+/** Finds the one that takes a category. A taxi with no place of its own is transport, and anything else is other. */
+function homeFinder<Home extends Pick<ColumnUse, 'categories'>>(all: Home[]): (key: CategoryKey) => Home | undefined {
+  const homes = new Map(all.flatMap((home) => home.categories.map((key) => [key, home])));
+  return (key) => homes.get(key) ?? (key === 'taxi' ? homes.get('transport') : undefined) ?? homes.get('other');
+}
+
+function categoryNamer(names: NonNullable<ColumnUse['names']>): LineColumn['value'] {
+  const [homeOf, byName] = [homeFinder(names), new Map(names.map((own) => [fold(own.name), own]))];
+  return ({ category, expense }) => (byName.get(fold(category)) ?? homeOf(expense.category))?.name ?? category;
+}
+
 /** What goes into each mapped column, from left to right. The preview and the writer both fill from this. */
 export function lineColumns({ columns, language }: Pick<Mapping, 'columns' | 'language'>): (LineColumn & ColumnUse)[] {
   const uses = Object.values(columns);
-  const homes = new Map(
-    uses.filter((use) => isCategoryField(use.field)).flatMap((use) => use.categories.map((key) => [key, use])),
-  );
-  const homeOf = (key: CategoryKey) =>
-    homes.get(key) ?? (key === 'taxi' ? homes.get('transport') : undefined) ?? homes.get('other');
+  const homeOf = homeFinder(uses.filter((use) => isCategoryField(use.field)));
 
   function valueFor(use: ColumnUse): LineColumn['value'] {
     const value = VALUES[use.field];
     if (use.field === 'note' && !uses.some(({ field }) => field === 'merchant')) return merchantAndNote;
+    if (use.field === 'category' && use.names) return categoryNamer(use.names);
     if (!isCategoryField(use.field)) return (line) => value(line, language);
     return (line) => (homeOf(line.expense.category) === use ? value(line, language) : null);
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { CategoryKey } from '../categories';
-import { Language } from '../text';
+import { Language, requiredText } from '../text';
 import {
   CellAddress,
   ColumnLetter,
@@ -14,10 +14,18 @@ import {
 import type { SheetDump } from './cell-dump';
 import { CellField, isCategoryField, LineField } from './fields';
 
+/** What takes `other` also takes every category that nothing else does. */
+const Categories = z.array(CategoryKey).max(250);
+
 export const ColumnUse = z.object({
   field: LineField,
-  /** Empty unless `isCategoryField(field)`. The column with `other` also takes every category that has none. */
-  categories: z.array(CategoryKey).max(250),
+  /** Empty unless `isCategoryField(field)`. */
+  categories: Categories,
+  /** For `category`: the form's own names for categories, without which its summaries would miss lines. */
+  names: z
+    .array(z.object({ name: requiredText(100), categories: Categories }))
+    .max(100)
+    .optional(),
   unsure: z.boolean(),
 });
 export type ColumnUse = z.infer<typeof ColumnUse>;

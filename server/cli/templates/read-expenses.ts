@@ -1,15 +1,12 @@
-import { MAX_AMOUNT, PaidFrom } from '@set-defteri/domain/books';
-import { parseDay } from '@set-defteri/domain/calendar';
+import { PaidFrom } from '@set-defteri/domain/books';
 import { DEFAULT_CATEGORY_LABELS, DefaultCategory } from '@set-defteri/domain/categories';
-import { kurus, negate, parseMoney, ZERO, type Kurus } from '@set-defteri/domain/money';
-import { DocumentKind, DocumentType, VatRate, vatWithin } from '@set-defteri/domain/tax';
+import { kurus } from '@set-defteri/domain/money';
+import { DocumentKind, DocumentType, vatWithin } from '@set-defteri/domain/tax';
 import { MAX_REPORT_LINES, type ReportLine } from '@set-defteri/domain/templates';
-import { fold, storable, type Language } from '@set-defteri/domain/text';
-import * as z from 'zod';
+import { fold, type Language } from '@set-defteri/domain/text';
 import { WorkbookRefusal } from '../../src/core/workbook';
 import { InputProblem } from './command';
-
-const MAX_TEXT_LENGTH = 500;
+import { DAY, MONEY, oneOf, RATE, TEXT, VAT, type Kind } from './typed-values';
 
 const CATEGORIES = new Map(
   DefaultCategory.options.flatMap((key) =>
@@ -17,74 +14,50 @@ const CATEGORIES = new Map(
   ),
 );
 
-/** Reads one field. Undefined is a value that cannot be read. */
-type Reader<Value> = (typed: string, asGiven: unknown) => Value | undefined;
+const KIND = oneOf(DocumentKind.options);
+const PAID_FROM = oneOf(PaidFrom.options);
+const DOCUMENT_TYPE = oneOf(DocumentType.options);
 
-const asText: Reader<string> = (typed) => (typed.length <= MAX_TEXT_LENGTH ? storable(typed).normalize() : undefined);
+const NAMES = `amount vatRate vatAmount kind date merchant category note paidFrom documentType documentNumber receiptNo
+  sellerTaxId project currency member episode department`.split(/\s+/);
 
-const asMoney: Reader<Kurus> = (typed, asGiven) => {
-  if (typeof asGiven === 'number') {
-    const hundredths = Math.round(asGiven * 100);
-    return Math.abs(hundredths) <= MAX_AMOUNT && Math.abs(asGiven * 100 - hundredths) < 0.001
-      ? kurus(hundredths)
-      : undefined;
-  }
-  const parsed = parseMoney(typed.replace(/^[-−]/, ''), 'tr');
-  if (!parsed.ok || parsed.amount > MAX_AMOUNT) return undefined;
-  return /^[-−]/.test(typed) ? negate(parsed.amount) : parsed.amount;
-};
-
-/** A program may hand over VAT as it came out of a division. */
-const asVat: Reader<Kurus> = (typed, asGiven) =>
-  asMoney(typed, typeof asGiven === 'number' ? Math.round(asGiven * 100) / 100 : asGiven);
-
-const asRate: Reader<number> = (typed) => {
-  const rate = VatRate.safeParse(Number(typed.replace('%', '').replace(',', '.'))).data;
-  // 0.2 may be meant as 20%.
-  return rate && rate < 1 ? undefined : rate;
-};
-
-const oneOf =
-  <Value>(options: z.ZodType<Value>): Reader<Value> =>
-  (typed) =>
-    options.safeParse(fold(typed)).data;
-
-function lineFrom(entry: unknown, number: number, language: Language): ReportLine {
-  const refuse = (why: string) => new InputProblem(`Expense ${number}: ${why}.`);
-  if (typeof entry !== 'object' || entry === null) throw refuse('it must be an object, such as {"amount": 120}');
-  const given = new Map<string, unknown>();
-  for (const [key, value] of Object.entries(entry)) given.set(key.toLowerCase().replace(/[\s_]/g, ''), value);
-
-  function field<Value>(
-    name: string,
-    read: Reader<Value>,
-    wanted = `text of at most ${MAX_TEXT_LENGTH} characters`,
-  ): Value | undefined {
-    const asGiven = given.get(name.toLowerCase()) ?? '';
-    const typed = (typeof asGiven === 'string' ? asGiven : JSON.stringify(asGiven)).trim();
-    if (typed === '') return undefined;
-    const value = typeof asGiven === 'object' ? undefined : read(typed, asGiven);
-    if (value === undefined) throw refuse(`${name} is ${JSON.stringify(asGiven).slice(0, 60)}, and must be ${wanted}`);
-    return value;
-  }
-
-  const signedAmount = field(
-    'amount',
-    asMoney,
-    'in lira, up to 10000000, with at most two decimals: 1250.50 or "1.250,50"',
+/** Finds fields written as `Amount` or `vat_rate` too. */
+function spellingsIn(entries: object[]): Map<string, string[]> {
+  const keys = new Set<string>();
+  for (const entry of entries) for (const key in entry) keys.add(key);
+  return new Map(
+    NAMES.map((name) => [name, [...keys].filter((key) => fold(key).replace(/[\s_-]/g, '') === fold(name))]),
   );
-  if (!signedAmount) throw refuse('it has no amount');
+}
+
+/** One expense's fields. Undefined is one that is missing or empty. */
+type Fields = <Value>(name: string, kind: Kind<Value>) => Value | undefined;
+
+const problemWith = (number: number, why: string) => new InputProblem(`Expense ${number}: ${why}.`);
+
+const fieldsOf =
+  (entry: object, number: number, spellings: Map<string, string[]>): Fields =>
+  (name, kind) => {
+    for (const key of spellings.get(name) ?? []) {
+      const asWritten: unknown = Reflect.get(entry, key);
+      const given = typeof asWritten === 'string' ? asWritten.trim() : (asWritten ?? '');
+      if (given === '') continue;
+      const value = typeof given === 'string' || typeof given === 'number' ? kind.read(given) : undefined;
+      if (value !== undefined) return value;
+      throw problemWith(number, `${name} is ${JSON.stringify(given).slice(0, 60)}, and must be ${kind.wanted}`);
+    }
+    return undefined;
+  };
+
+function lineFrom(field: Fields, number: number, language: Language): ReportLine {
+  const signedAmount = field('amount', MONEY);
+  if (!signedAmount) throw problemWith(number, 'it has no amount');
   const amount = kurus(Math.abs(signedAmount));
-  const rate = field('vatRate', asRate, 'a percentage, such as 20');
-  const vat = kurus(
-    Math.abs(field('vatAmount', asVat, 'in lira, such as 208.42') ?? (rate ? vatWithin(amount, rate) : ZERO)),
-  );
-  if (vat > amount) throw refuse('its vatAmount is more than its amount');
-  const categoryName = field('category', asText) ?? 'other';
+  const rate = field('vatRate', RATE);
+  const vat = kurus(Math.abs(field('vatAmount', VAT) ?? vatWithin(amount, rate ?? 0)));
+  if (vat > amount) throw problemWith(number, 'its vatAmount is more than its amount');
+  const categoryName = field('category', TEXT) ?? 'other';
   const category = CATEGORIES.get(categoryName) ?? CATEGORIES.get(fold(categoryName));
-  const text = (name: string) => field(name, asText) ?? '';
-  const choice = <Value extends string>(name: string, options: z.ZodType<Value> & { options: Value[] }) =>
-    field(name, oneOf(options), `one of ${options.options.join(', ')}`);
 
   return {
     number,
@@ -92,27 +65,22 @@ function lineFrom(entry: unknown, number: number, language: Language): ReportLin
       amount,
       vatAmount: vat,
       vatLines: rate === undefined ? [] : [{ rate, amount, vat }],
-      kind: signedAmount < 0 ? 'refund' : (choice('kind', DocumentKind) ?? 'purchase'),
-      date:
-        field(
-          'date',
-          (typed) => parseDay(typed.replace(/[T ]\d\d?:\d\d.*/, '')) ?? undefined,
-          'a day, such as 2026-05-14 or 14.05.2026',
-        ) ?? null,
-      merchant: text('merchant'),
+      kind: signedAmount < 0 ? 'refund' : (field('kind', KIND) ?? 'purchase'),
+      date: field('date', DAY) ?? null,
+      merchant: field('merchant', TEXT) ?? '',
       category: category ?? 'other',
-      note: text('note'),
-      paidFrom: choice('paidFrom', PaidFrom) ?? 'advance',
-      documentType: choice('documentType', DocumentType) ?? 'receipt',
-      documentNumber: text('documentNumber') || text('receiptNo'),
-      sellerTaxId: text('sellerTaxId'),
+      note: field('note', TEXT) ?? '',
+      paidFrom: field('paidFrom', PAID_FROM) ?? 'advance',
+      documentType: field('documentType', DOCUMENT_TYPE) ?? 'receipt',
+      documentNumber: field('documentNumber', TEXT) ?? field('receiptNo', TEXT) ?? '',
+      sellerTaxId: field('sellerTaxId', TEXT) ?? '',
     },
-    project: text('project'),
-    currency: text('currency') || 'TRY',
-    member: text('member'),
+    project: field('project', TEXT) ?? '',
+    currency: field('currency', TEXT)?.toUpperCase().replace('TL', 'TRY') ?? 'TRY',
+    member: field('member', TEXT) ?? '',
     category: category ? DEFAULT_CATEGORY_LABELS[category][language] : categoryName,
-    episode: text('episode'),
-    department: text('department'),
+    episode: field('episode', TEXT) ?? '',
+    department: field('department', TEXT) ?? '',
   };
 }
 
@@ -128,9 +96,13 @@ function entriesIn(json: string): unknown[] {
 /** Lines from an array in the receipt reader's shape, in the order given. */
 export function readExpenses(json: string, language: Language): ReportLine[] {
   if (json.includes('\uFFFD')) throw new InputProblem('The expenses are not in UTF-8. Save the file again as UTF-8.');
-  const entries = entriesIn(json);
+  const entries = entriesIn(json).map((entry, index) => {
+    if (typeof entry === 'object' && entry !== null) return entry;
+    throw problemWith(index + 1, 'it must be an object, such as {"amount": 120}');
+  });
   if (entries.length > MAX_REPORT_LINES) throw new WorkbookRefusal('too_many_lines');
-  const lines = entries.map((entry, index) => lineFrom(entry, index + 1, language));
+  const spellings = spellingsIn(entries);
+  const lines = entries.map((entry, index) => lineFrom(fieldsOf(entry, index + 1, spellings), index + 1, language));
   const foreign = lines.find(({ currency }) => currency !== lines[0]?.currency);
   if (foreign)
     throw new InputProblem(

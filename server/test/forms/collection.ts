@@ -29,3 +29,11 @@ export function asDrawn(mapping) {
   const columns = fields(uses.filter(([, use]) => use.categories.length === 0));
   return { sheet, startRow, lastRow, columns, categories, cells: fields(Object.entries(mapping.cells)) };
 }
+
+/** What a form's total cells hold once it has this many lines. */
+export function totalsOn(book, { sheet, startRow, lastRow, cells }, lineCount) {
+  const added = Math.max(0, lineCount - (lastRow - startRow + 1));
+  const moved = (address) => address.replace(/\d+/, (row) => (lastRow && row > lastRow ? Number(row) + added : row));
+  const addresses = Object.keys(cells).filter((address) => cells[address] === 'total');
+  return addresses.map((address) => Number(book.sheet(sheet).value(moved(address))));
+}

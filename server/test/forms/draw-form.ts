@@ -1,6 +1,7 @@
 import { DefaultCategory } from '@set-defteri/domain/categories';
 import { addressOf, columnLetter } from '@set-defteri/domain/templates';
 import { buildWorkbook, DAY_FORMAT, MONEY_FORMAT } from '../../src/core/workbook';
+import { serialOf } from './read-xlsx';
 
 /*
  * A form drawn as text, a row to a line, with `|` before each cell. What stands before the first `|` is the row's kind:
@@ -16,7 +17,7 @@ const LINE = '9AA8B2';
 
 function contentOf(text) {
   if (text.startsWith('=')) return { formula: text.slice(1) };
-  if (/^\d{4}-\d\d-\d\d$/.test(text)) return { value: Date.parse(text) / 86_400_000 + 25_569, format: DAY_FORMAT };
+  if (/^\d{4}-\d\d-\d\d$/.test(text)) return { value: serialOf(text), format: DAY_FORMAT };
   return { value: /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : text.replaceAll('\\n', '\n') || null };
 }
 

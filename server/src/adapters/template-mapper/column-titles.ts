@@ -1,19 +1,16 @@
-import { DefaultCategory } from '@set-defteri/domain/categories';
 import { LineField } from '@set-defteri/domain/templates';
-import { fold } from '@set-defteri/domain/text';
+import { categoriesIn, type NamesCategories } from './categories';
 import type { Title } from './headers';
 import { fits, says, type Pattern, type Sense } from './meanings';
 import type { SheetView } from './sheet-view';
 import type { Meaning } from './vocabulary';
 
 /** What a column's title suggests. Of two columns that suggest one field, the higher score takes it. */
-export interface Guess {
+export interface Guess extends NamesCategories {
   column: number;
   sense: Sense;
   field: LineField | null;
   score: number;
-  /** The categories that it names, each with how squarely. */
-  categories: [DefaultCategory, number][];
 }
 
 const MONEY: Meaning[] = ['amount', 'total', 'price', 'measure', 'lira', 'sign'];
@@ -121,25 +118,6 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['expense'], 'note', 0.5],
 ];
 
-const CATEGORY_WORDS: [Meaning, DefaultCategory, score: number][] = [
-  ...DefaultCategory.options.map((category): [Meaning, DefaultCategory, number] => [category, category, 1]),
-  ['vehicle', 'transport', 0.8],
-  ['fare', 'transport', 0.6],
-];
-
-/** With any of these, `Hotel` or `Araç` is no column of amounts. */
-const NOT_MONEY: Meaning[] = [
-  'date',
-  'name',
-  'number',
-  'description',
-  'purpose',
-  'merchant',
-  'kind',
-  'remark',
-  'vat',
-  'place',
-];
 /** All that an aside in brackets can add to a title. */
 const QUALIFIERS: Meaning[] = ['gross', 'net', 'rate', 'lira', 'sign', 'taxi', 'foreign'];
 /** All that a title over several columns can add to each. */
@@ -155,18 +133,6 @@ const GROUPS: Meaning[] = [
   'approval',
   'date',
 ];
-
-function categoriesIn(sense: Sense, text: string): Guess['categories'] {
-  if (says(sense, ...NOT_MONEY) && !says(sense, 'gross', 'net')) return [];
-  // A phone column is a number to call, except among categories.
-  if (says(sense, 'unrelated')) return /phone|telefon/i.test(fold(text)) ? [['communication', 0.8]] : [];
-  const named = CATEGORY_WORDS.filter(([meaning]) => says(sense, meaning)).map(([, ...rest]) => rest);
-  // "Other travel" is travel, and takes second place.
-  const specific = named.filter(([category]) => category !== 'other');
-  return says(sense, 'other') && specific.length > 0
-    ? specific.map(([category, score]) => [category, score / 2])
-    : named;
-}
 
 function joined(own: Sense, more: Sense, only?: Meaning[]): Sense {
   const added = [...more.meanings].filter((meaning) => only?.includes(meaning) ?? true);

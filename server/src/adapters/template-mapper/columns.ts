@@ -1,62 +1,19 @@
-import { DefaultCategory } from '@set-defteri/domain/categories';
 import { SURE } from '@set-defteri/domain/scans';
-import { LINE_FIELDS, span, type ColumnUse, type DumpCell, type LineField } from '@set-defteri/domain/templates';
-import { guessFrom, isKnownTitle, type Guess } from './column-titles';
+import { LINE_FIELDS, type ColumnUse, type LineField } from '@set-defteri/domain/templates';
+import { become, candidatesUnder, holding, type Candidate } from './candidates';
+import { categoriesTakenBy, ownCategoryNames } from './categories';
+import { isKnownTitle } from './column-titles';
 import type { Header } from './headers';
 import { says } from './meanings';
 import { holdsFigure, holdsWords, readsColumn, type SheetView } from './sheet-view';
+import { tellNetFromGross, tellRateFromVat } from './vat-columns';
 
 export interface MappedColumn extends ColumnUse {
   column: number;
   score: number;
 }
 
-/** A guess, with what the cells under its title show. */
-interface Candidate extends Guess {
-  first: DumpCell | undefined;
-  samples: DumpCell[];
-  holdsMoney: boolean;
-  width: number;
-  /** Its formula builds on the row above, as a running total does. */
-  runs: boolean;
-}
-
-const SAMPLED_ROWS = 3;
-const BY_LAYOUT = 0.5;
 const WIDE = 1.3;
-const USUAL_RATES = [1, 8, 10, 18, 20];
-
-function candidatesUnder(view: SheetView, header: Header, startRow: number): Candidate[] {
-  const sums = view.dump.cells
-    .filter(({ formula }) => formula && /SUM\(|SUBTOTAL\(/i.test(formula))
-    .flatMap(({ reads = [] }) => reads);
-  return header.titles.map((title) => {
-    const { column } = title;
-    const cells = span(startRow, startRow + SAMPLED_ROWS - 1).map((row) => view.at(row, column));
-    const [first, second] = cells;
-    const box = view.box({ row: startRow, column });
-    const isSummed = sums.some(
-      ({ top, bottom, left, right }) => left === column && right <= box.right && top <= startRow && bottom > startRow,
-    );
-    return {
-      ...guessFrom(view, title),
-      first,
-      samples: first?.text ? cells.flatMap((cell) => (cell?.text && !cell.formula ? cell : [])) : [],
-      width: view.dump.widths.slice(column - 1, box.right).reduce((sum, width) => sum + width, 0),
-      holdsMoney: box.left === column && (isSummed || first?.format === 'decimal'),
-      runs:
-        first?.formula !== undefined &&
-        (second?.reads?.some(({ top }) => top === startRow) ?? false) &&
-        (second?.reads?.some(({ bottom }) => bottom === startRow + 1) ?? false),
-    };
-  });
-}
-
-const become = (candidate: Candidate | undefined, field: LineField | null, score = BY_LAYOUT) =>
-  candidate && Object.assign(candidate, { field, score });
-
-const holding = (candidates: Candidate[], ...fields: LineField[]) =>
-  candidates.filter(({ field }) => field && fields.includes(field)).sort((a, b) => b.score - a.score);
 
 /** One column of that name could be anything. Several in a row, or ones that are added up, are amounts. */
 function findCategoryColumns(candidates: Candidate[]): void {
@@ -70,77 +27,6 @@ function findCategoryColumns(candidates: Candidate[]): void {
   for (const candidate of added.length >= 2 ? added : isByCategory ? named : []) become(candidate, 'categoryAmount', 1);
 }
 
-/** A bare `KDV` is the rate or the amount, and a bare `%` may be neither. */
-function tellRateFromVat(candidates: Candidate[]): void {
-  for (const part of ['vat', 'net'] as const) {
-    const [only, another] = holding(candidates, `${part}1`, `${part}10`, `${part}20`);
-    if (!another) become(only, `${part}Amount`, 0.85);
-  }
-  const looksLikeRate = ({ first, samples, holdsMoney, column }: Candidate) =>
-    first?.format === 'percent' ||
-    (!first?.formula &&
-      !holdsMoney &&
-      samples.length > 0 &&
-      samples.every(({ number = 0, text }) => USUAL_RATES.includes(number) || text.includes('%'))) ||
-    (!first?.formula &&
-      candidates.some((other) => readsColumn(other.first, column) && /100|1\+|\+1\b/.test(other.first?.formula ?? '')));
-  for (const rate of holding(candidates, 'vatRate')) {
-    if (USUAL_RATES.includes(Number(rate.sense.numbers.join())) && !looksLikeRate(rate))
-      become(rate, 'vatAmount', 0.85);
-  }
-  const bare = holding(candidates, 'vatAmount').filter(({ score }) => score <= 0.8);
-  const isOneOfTwo = holding(candidates, 'vatAmount').length > 1;
-  if (!holding(candidates, 'vatRate').some(({ sense }) => says(sense, 'vat'))) {
-    become(bare.find(looksLikeRate) ?? (isOneOfTwo ? bare[0] : undefined), 'vatRate', 0.8);
-  }
-  for (const rate of holding(candidates, 'vatRate').filter(({ sense }) => !says(sense, 'vat'))) {
-    const besideVat = holding(candidates, 'vatAmount').some(({ column }) => Math.abs(column - rate.column) === 1);
-    if (!besideVat)
-      become(
-        rate,
-        holding(candidates, 'quantity')[0] ? 'unitPrice' : holding(candidates, 'currency')[0] ? 'exchangeRate' : null,
-      );
-  }
-}
-
-/** `Tutar` beside `KDV` and `Toplam` is the net amount. Beside `Adet` or `Kur`, it is what the total is worked out from. */
-function tellNetFromGross(candidates: Candidate[]): void {
-  const [best, second] = holding(candidates, 'amount');
-  const vatColumn = holding(candidates, 'vatAmount')[0]?.column ?? 0;
-  const comesBeforeVat = best && best.column < vatColumn && !says(best.sense, 'gross', 'total');
-  if (comesBeforeVat && second && second.column > vatColumn && second.score > SURE) become(second, 'amount', 1);
-
-  const [gross, ...others] = holding(candidates, 'amount').sort(
-    (a, b) =>
-      Number(readsColumn(b.first, a.column) && b.score >= SURE + 0.1) -
-        Number(readsColumn(a.first, b.column) && a.score >= SURE + 0.1) ||
-      b.score - a.score ||
-      b.column - a.column,
-  );
-  const hasVat = holding(candidates, 'vatAmount', 'vatRate', 'vat20').length > 0;
-  const factors = holding(candidates, 'quantity', 'exchangeRate');
-  const isMultiplied = ({ column }: Candidate) =>
-    candidates.some(
-      ({ first }) => readsColumn(first, column) && factors.some((factor) => readsColumn(first, factor.column)),
-    );
-  for (const other of others) {
-    if (isMultiplied(other)) become(other, 'unitPrice', other.score);
-    else if (says(other.sense, 'foreign', 'currency', 'gross')) become(other, null);
-    else if (hasVat && !holding(candidates, 'netAmount')[0]) become(other, 'netAmount', 0.8);
-    else
-      become(
-        other,
-        readsColumn(gross?.first, other.column) && !holding(candidates, 'categoryAmount')[0] ? 'unitPrice' : null,
-      );
-  }
-  if (!gross && !hasVat) become(holding(candidates, 'netAmount')[0], 'amount');
-
-  const addsVat = holding(candidates, 'vatAmount', 'vatRate').some(({ column }) => readsColumn(gross?.first, column));
-  if (!addsVat) return;
-  for (const price of holding(candidates, 'unitPrice')) price.field = 'netUnitPrice';
-  for (const category of holding(candidates, 'categoryAmount')) category.field = 'categoryNet';
-}
-
 /** Where a title is vague or unknown, the cells under it may still tell. */
 function useLayout(candidates: Candidate[]): void {
   const lacks = (...fields: LineField[]) => holding(candidates, ...fields).length === 0;
@@ -152,8 +38,9 @@ function useLayout(candidates: Candidate[]): void {
     samples.length >= 2 && samples.every(({ text }, index) => text.replace(/[.)-]$/, '') === String(index + 1));
 
   for (const candidate of candidates) {
-    const { field, runs, sense, column } = candidate;
-    if (runs && field && LINE_FIELDS[field].kind === 'money') become(candidate, null);
+    const { field, runs, sense, column, first, score } = candidate;
+    const kind = field && LINE_FIELDS[field].kind;
+    if ((runs && kind === 'money') || (first?.formula && kind === 'text' && score <= SURE)) become(candidate, null);
     // A bare "No" counts the lines where it comes first, and is the document's anywhere else.
     const isBareNumber = field === 'rowNo' && !says(sense, 'sequence');
     if (isBareNumber && column > (candidates[0]?.column ?? 0) && !isNumbered(candidate))
@@ -218,16 +105,6 @@ function findTextColumns(candidates: Candidate[]): void {
     );
 }
 
-function categoriesOf(candidate: Candidate, all: Candidate[]): DefaultCategory[] {
-  const scoreOf = ({ categories }: Candidate, wanted: DefaultCategory) =>
-    Math.max(0, ...categories.map(([category, score]) => (category === wanted ? score : 0)));
-  const homeOf = (category: DefaultCategory) =>
-    all.filter((each) => scoreOf(each, category) > 0).sort((a, b) => scoreOf(b, category) - scoreOf(a, category))[0];
-  return DefaultCategory.options.filter(
-    (category) => (homeOf(category) ?? (category === 'taxi' && homeOf('transport'))) === candidate,
-  );
-}
-
 /** These hold nothing of the expense's own, and are filled only for a formula that needs them. */
 const ONLY_AS_INPUT: LineField[] = ['quantity', 'unitPrice', 'netUnitPrice', 'exchangeRate'];
 
@@ -247,11 +124,13 @@ export function mapColumns(view: SheetView, header: Header, startRow: number): M
       if ((field === 'cashAmount' || field === 'companyAmount') && !holdsMoney && !isRead(candidate)) return [];
       const mapped = { column, field, score, categories: [], unsure: score < SURE };
       if (byCategory.includes(candidate)) {
-        const categories = categoriesOf(candidate, byCategory);
+        const categories = categoriesTakenBy(candidate, byCategory);
         return categories.length > 0 ? { ...mapped, categories } : [];
       }
       const [best, next] = holding(candidates, field);
-      if (best === candidate) return { ...mapped, unsure: mapped.unsure || next?.score === score };
+      const names = field === 'category' ? ownCategoryNames(view, { row: startRow, column }) : [];
+      if (best === candidate)
+        return { ...mapped, ...(names.length > 0 && { names }), unsure: mapped.unsure || next?.score === score };
       // An accounting voucher has a date of its own beside the document's.
       return field === 'date' && says(sense, 'receipt', 'document') ? { ...mapped, unsure: true } : [];
     });

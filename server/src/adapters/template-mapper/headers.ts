@@ -14,6 +14,7 @@ export interface Header extends Area {
   titles: Title[];
 }
 
+const MAX_HEADERS = 25;
 const MAX_HEADER_ROWS = 6;
 const LONG_TITLE_WORDS = 8;
 /** A wider gap between titles parts two tables that stand side by side. */
@@ -106,6 +107,7 @@ const hasMoney = (view: SheetView, { titles }: Header) =>
 export function possibleHeaders(view: SheetView): Header[] {
   const bands = new Map<string, Area>();
   for (const row of view.rowsFrom(1)) {
+    if (bands.size === MAX_HEADERS) break;
     const known = view.row(row).filter((cell) => holdsWords(cell) && view.sense(cell.text).meanings.size > 0);
     const band = known[0] && known.length >= 2 && bandAround(view, known[0]);
     if (band) bands.set(`${band.top} ${band.bottom}`, band);

@@ -109,9 +109,7 @@ function mappingOf(table: Table): Mapping {
     startRow,
     lastRow,
     rowsUnsure,
-    columns: Object.fromEntries(
-      columns.map(({ column, field, categories, unsure }) => [columnLetter(column), { field, categories, unsure }]),
-    ),
+    columns: Object.fromEntries(columns.map(({ column, score: _score, ...use }) => [columnLetter(column), use])),
     cells,
   };
 }

@@ -168,6 +168,8 @@ function blankOf(view: SheetView, label: DumpCell, table: Area, amountColumn: nu
 
   const figure = isMoney && figureFor(view, label, row > table.bottom ? amountColumn : undefined);
   const blank = figure ? { ...figure, unsure: false } : blankFor(view, label, table);
+  const isOffThePage = !blank || (blank.column > table.right && !view.at(blank.row, blank.column));
+  if (isOffThePage && view.box(label).right > column && /:\s*$/.test(text)) return { row, column, field, unsure: true };
   if (!blank || contains(table, blank)) return undefined;
   if (isMoney && view.at(blank.row, blank.column)?.formula) return { ...blank, field };
   // Who owes whom is for the form's own formula to say.
@@ -177,7 +179,8 @@ function blankOf(view: SheetView, label: DumpCell, table: Area, amountColumn: nu
     !figure &&
     !view.at(blank.row, blank.column) &&
     (isMoney ? row < table.top : view.box(label).right >= table.right && blank.row === row);
-  if ((sense.unknownWords > 0 || isHeading) && !text.includes(':')) return undefined;
+  const isDoubtful = sense.unknownWords > 0 && view.at(blank.row, blank.column)?.text !== '';
+  if ((isDoubtful || isHeading) && !text.includes(':')) return undefined;
   return { ...blank, field, unsure: blank.unsure || sense.unknownWords > 0 || says(sense, 'purpose') };
 }
 

@@ -63,6 +63,7 @@ function wordsIn(text: string): string[] {
     .replace(/['’`]/g, '')
     .replace(/№|n[°º]/g, ' no ')
     .replace(/\+ ?(?:kdv|vat|tax)/, ' gross ')
+    .replace(/\bin\s*$/, ' income ')
     // K.D.V. and T A R İ H
     .replace(/\b[a-z](?:(?:[./]| )[a-z]\b)+/g, (letters) => letters.replace(/[^a-z]/g, ''));
   return spaced.match(/[a-z]+|\d+|[%#₺$€£]/g) ?? [];

@@ -106,13 +106,20 @@ export function withTotals(view: SheetView, lines: Area, columns: MappedColumn[]
     places.flatMap((at) =>
       at ? { row: at.row, column: at.column, field, unsure: 'unsure' in at && at.unsure === true } : [],
     );
+  // Whatever it is called, a subtraction that reads the advance is the balance.
+  const [advance] = labelledAs('advance');
+  const balance = view.dump.cells.find(
+    (cell) =>
+      advance &&
+      cell.formula?.includes('-') &&
+      !contains(lines, cell) &&
+      cell.reads?.some((area) => contains(area, advance)),
+  );
+  const others = [...as('balance', [balance]), ...labelled.filter(({ field }) => !TOTAL_FIELDS.includes(field))];
   return [
     ...as('total', [gross, ...typedGross]),
     ...as('netTotal', [net, ...typedNet, ...inTotalsRow('netAmount')]),
     ...as('vatTotal', [vat, ...(typed('vatTotal').length === 1 ? typed('vatTotal') : []), ...inTotalsRow('vatAmount')]),
-    ...labelled.filter(
-      ({ field }, index) =>
-        !TOTAL_FIELDS.includes(field) && labelled.findIndex((other) => other.field === field) === index,
-    ),
+    ...others.filter(({ field }, index) => others.findIndex((other) => other.field === field) === index),
   ];
 }

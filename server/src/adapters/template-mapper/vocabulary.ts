@@ -11,10 +11,10 @@ export const VOCABULARY = {
   start: { tr: 'başlangıç başlama başı ilk gidiş', en: 'start starting begin beginning from first commencing' },
   end: { tr: 'bitiş son sonu dönüş', en: 'end ending ended until through last' },
   number: { tr: 'no nosu nu numara sayı referans', en: '# nr num number id ref reference' },
-  code: { tr: 'kod kodu', en: 'code coding gl' },
-  sequence: { tr: 'sıra s sn satır', en: 'line ln row sr sl serial seq entry' },
+  code: { tr: 'kod kodu', en: 'code coding gl charge-to charged-to' },
+  sequence: { tr: 'sıra s sn satır', en: 'line ln row sr sl serial seq entry index' },
   receipt: { tr: 'fiş fişi fişin makbuz dekont', en: 'receipt rcpt voucher slip ticket docket' },
-  document: { tr: 'belge evrak evrağın fatura ft fat ftr vesika', en: 'document doc invoice inv bill' },
+  document: { tr: 'belge seri-sıra evrak evrağın fatura ft fat ftr vesika', en: 'document doc invoice inv bill' },
   taxId: { tr: 'vkn tckn vn tc kimlik', en: 'tin ein abn reg registration' },
 
   amount: {
@@ -24,21 +24,22 @@ export const VOCABULARY = {
   price: { tr: 'fiyat fiat', en: 'price' },
   total: { tr: 'toplam top yekün', en: 'total tot' },
   gross: {
-    tr: 'dahil dhl kdvli vergili brüt',
-    en: 'gross inc incl including included inclusive with-vat with-tax after-tax',
+    tr: 'dahil dhl kdvli vergili kdv-li kdv-ile brüt',
+    en: 'gross inc incl including included inclusive with-vat with-tax w-tax w-vat after-tax',
   },
   net: {
-    tr: 'hariç hrç kdvsiz vergisiz matrah öncesi',
-    en: 'net nett ex exc excl excluding excluded exclusive before pre-tax pre-vat pretax without taxable base',
+    tr: 'hariç hrç kdvsiz vergisiz kdv-siz matrah öncesi',
+    en: `net nett ex exc excl excluding excluded exclusive before pre-tax pre-vat pretax without wo less-vat less-tax
+      taxable base`,
   },
   subtotal: { tr: 'ara-toplam aratoplam', en: 'subtotal sub-total' },
-  vat: { tr: 'kdv kdvsi vergi katma-değer', en: 'vat tax taxes gst hst' },
-  rate: { tr: 'oran yüzde', en: '% rate percent percentage pct' },
+  vat: { tr: 'kdv kdvsi vergi katma-değer', en: 'vat tax taxes gst hst vat-included-in tax-included-in' },
+  rate: { tr: 'oran yüzde dilim', en: '% rate percent percentage pct' },
   paid: {
     tr: 'ödenen ödenecek harcanan talep',
     en: 'paid spent spend claimed claim payable requested reimbursable reimbursement',
   },
-  payment: { tr: 'ödeme', en: 'payment pay pmt paid-by paid-with paid-from paid-via how-paid tender' },
+  payment: { tr: 'ödeme', en: 'payment pmt paid-by paid-with paid-from paid-via how-paid tender' },
   lira: { tr: 'tl try ₺ lira', en: '' },
   sign: { tr: 'dolar', en: '$ € £ usd eur euro gbp cad aud dollar' },
   currency: { tr: 'para-birim para-cinsi döviz-cinsi döviz-türü pb', en: 'currency curr cur ccy' },
@@ -50,7 +51,7 @@ export const VOCABULARY = {
   debit: { tr: 'borç çıkan çıkış tediye', en: 'debit dr out outflow outgoing withdrawal disbursement disbursed' },
   income: {
     tr: 'alacak giren giriş gelen gelir tahsilat',
-    en: 'credit cr income inflow deposit received money-in cash-in paid-in amount-in top-up',
+    en: 'credit cr income inflow deposit received money-in cash-in paid-in top-up',
   },
   cash: { tr: 'nakit nakden peşin cepten', en: 'cash out-of-pocket' },
   card: { tr: 'kart kk havale eft', en: 'card credit-card debit-card cc company-paid' },
@@ -64,20 +65,24 @@ export const VOCABULARY = {
     en: 'expense exp expenditure purchase transaction txn trans',
   },
   merchant: {
-    tr: `firma satıcı satan işyeri iş-yeri işletme mağaza dükkan tedarikçi ünvan cari kurum kuruluş müessese esnaf kimden
-      kime nereden nereye alındığı alınan-yer alacaklı lehtar karşı-taraf muhatap kesen istasyon market bayi sağlayıcı yüklenici taşeron hizmet-veren hak-sahibi ödenen-kişi ödeme-yapılan`,
-    en: `merchant vendor supplier payee seller store shop retailer provider establishment outlet trader counterparty firm
-      party paid-to payable-to to-whom bought-from purchased-from business-name contractor beneficiary recipient organisation organization creditor issuer`,
+    tr: `firma satıcı satan işyeri iş-yeri işletme mağaza dükkan tedarikçi ünvan cari kurum kuruluş müessese esnaf
+      kimden kime nereden nereye alındığı alınan-yer alacaklı lehtar karşı-taraf muhatap kesen istasyon market
+      bayi sağlayıcı yüklenici taşeron hizmet-veren hak-sahibi belge-sahibi mükellef satış-noktası ödeme-alan
+      mekan-adı ödenen-kişi ödeme-yapılan`,
+    en: `merchant vendor supplier payee seller store shop retailer provider establishment outlet trader counterparty
+      firm party paid-to payable-to to-whom bought-from purchased-from business-name contractor beneficiary
+      recipient organisation organization creditor issuer entity sold-by billed-by issued-by purchased-at
+      receipt-from`,
   },
-  company: { tr: 'şirket', en: 'company' },
+  company: { tr: 'şirket', en: 'company business contact' },
   place: { tr: 'yer yeri nerede', en: 'where place' },
   description: {
-    tr: 'açıklama açık açk izahat izah detay ayrıntı konu içerik içeriği mahiyet tanım',
-    en: 'description desc descr detail detailed particulars explanation narrative narration',
+    tr: 'açıklama açık açk izahat izah detay ayrıntı konu içerik içeriği mahiyet tanım bilgi',
+    en: 'description desc descr detail detailed particulars explanation narrative narration subject text',
   },
   purpose: {
     tr: 'amaç amacı neden sebep sebebi gerekçe niçin ne-için ne-alındı',
-    en: 'purpose reason what why justification',
+    en: 'purpose reason what why justification activity used-for',
   },
   goods: {
     tr: 'ürün malzeme mal malın hizmet yapılan-iş yapılan-işin işin-nevi işin-cinsi',
@@ -85,27 +90,29 @@ export const VOCABULARY = {
   },
   remark: { tr: 'not notu notlar düşünce yorum', en: 'note remark comment memo' },
   category: {
-    tr: 'kategori kalem grup grubu sınıf başlık başlığı fasıl',
-    en: 'category categories cat class classification head heading group',
+    tr: 'kategori kalem grup grubu sınıf başlık başlığı fasıl sektör',
+    en: 'category categories cat class classification head heading group tag cost-item spend-type',
   },
   kind: { tr: 'tür türü türleri tip tipi cins çeşit çeşidi nevi nitelik niteliği', en: 'type kind nature' },
   method: { tr: 'şekil şekli yöntem biçim kaynak kaynağı', en: 'method mode source' },
   account: { tr: 'hesap hesabı bütçe muhasebe', en: 'account acct acc nominal ledger budget' },
 
   person: {
-    tr: 'personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen ekip-üyesi kullanan şoför sürücü beyan-eden',
-    en: `employee staff claimant member person crew who requestor requester traveler traveller purchaser buyer custodian
-      cardholder holder driver check-payable cheque-payable spender surname spent-by submitted-by requested-by claimed-by purchased-by incurred-by`,
+    tr: `personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen
+      ekip-üyesi kullanan kullanıcı şoför sürücü beyan-eden`,
+    en: `employee staff claimant member person crew who requestor requester traveler traveller purchaser buyer
+      custodian cardholder holder user driver check-payable cheque-payable spender surname spent-by submitted-by
+      requested-by claimed-by purchased-by incurred-by`,
   },
   author: { tr: 'hazırlayan düzenleyen dolduran teslim-eden', en: 'prepared completed' },
   name: { tr: 'ad adı isim ismi', en: 'name' },
   department: {
     tr: 'departman dpt dep ekip ekibi masraf-merkezi',
-    en: 'department dept division team cost-centre cost-center',
+    en: 'department dept division team cost-centre cost-center business-unit',
   },
   episode: { tr: 'bölüm böl blm', en: 'episode ep epi eps' },
   project: {
-    tr: 'proje yapım film dizi prodüksiyon işin',
+    tr: 'proje yapım film dizi prodüksiyon işin iş-adı',
     en: 'project production show job picture series charge-these',
   },
   approval: {
@@ -119,15 +126,17 @@ export const VOCABULARY = {
   },
   /** Things that forms ask for and that the books do not hold. */
   unrelated: {
-    tr: `km kilometre litre plaka saat daire vd durum adres telefon tel iban banka sicil görev stopaj tevkifat iskonto
-      indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa kuruş krş`,
-    en: `mile mileage distance odometer hours time status address phone email bank position discount withholding planned
-      estimated budgeted variance client customer city country page attached billable points count required yn`,
+    tr: `km kilometre litre plaka saat daire vd durum adres telefon tel iban banka sicil görev stopaj tevkifat
+      iskonto indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa kuruş krş`,
+    en: `mile mileage distance odometer hours time status address phone email bank position discount withholding
+      planned estimated budgeted variance client customer city country page attached billable points count
+      required yn`,
   },
   /** Words that change nothing. */
   filler: {
-    tr: 've veya ile seri kaç olduğu teslim-alınan teslim-edilen ait ilgili yapılan yapıldığı edilen alınan verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e',
-    en: `of the and or for to in by on at a this full your grand less business overall actual incurred purchased bought
+    tr: `ve veya ile kasa seri kaç olduğu teslim-alınan teslim-edilen ait ilgili yapılan yapıldığı edilen alınan
+      verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e`,
+    en: `of the and or for to in by on at a this full your grand less taken overall actual incurred purchased bought
       title covered submitted submission sales petty dd mm yy`,
   },
 

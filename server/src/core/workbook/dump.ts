@@ -1,13 +1,23 @@
-import { span, type CellDump, type DumpCell, type SheetDump } from '@set-defteri/domain/templates';
+import { span, TEMPLATE_LIMITS, type CellDump, type DumpCell, type SheetDump } from '@set-defteri/domain/templates';
 import { storable } from '@set-defteri/domain/text';
+import { choicesIn } from './choices';
 import { CellError, cellsOf, isFilled, type Cell } from './file/cell';
 import { columnWidth, mergesOf, tableBody, type Sheet } from './file/sheet';
 import { shown, type Look } from './file/styles';
 import { openWorkbook, type Workbook } from './file/workbook';
 import { targetsOf, type Place } from './formulas/targets';
+import { orDamaged } from './refusal';
 
 // A dump travels to a phone, so it keeps a long sheet's top, where the header is, and its end, where the totals are.
-const LIMITS = { sheets: 40, columns: 64, topRows: 150, endRows: 50, textLength: 200, formulaLength: 500 };
+const LIMITS = {
+  ...TEMPLATE_LIMITS,
+  sheets: 40,
+  dumpedCells: 30_000,
+  topRows: 150,
+  endRows: 50,
+  textLength: 200,
+  formulaLength: 500,
+};
 
 function textOf({ value }: Cell, look: Look): string {
   if (typeof value === 'number') return shown(value, look);
@@ -30,7 +40,7 @@ function dumpCell(cell: Cell, place: Place): DumpCell {
   return dumped;
 }
 
-function dumpSheet(workbook: Workbook, sheet: Sheet): SheetDump {
+function dumpSheet(workbook: Workbook, sheet: Sheet): Omit<SheetDump, 'choices'> {
   const isDrawn = (look: Look) => look.bordered || formatOf(look) !== undefined;
   const isWorthShowing = (cell: Cell) => isFilled(cell) || isDrawn(workbook.styles.look(cell.style));
 
@@ -70,8 +80,14 @@ function dumpSheet(workbook: Workbook, sheet: Sheet): SheetDump {
 }
 
 /** Throws a `WorkbookRefusal` that names what is wrong with the file. */
-export function dumpWorkbook(file: Uint8Array): CellDump {
-  const workbook = openWorkbook(file);
-  const visible = workbook.sheets.filter((sheet) => !sheet.hidden).slice(0, LIMITS.sheets);
-  return { sheets: visible.map((sheet) => dumpSheet(workbook, sheet)) };
-}
+export const dumpWorkbook = (file: Uint8Array): CellDump =>
+  orDamaged(() => {
+    const workbook = openWorkbook(file);
+    const choicesOn = choicesIn(workbook);
+    const sheets: SheetDump[] = [];
+    for (const sheet of workbook.sheets.filter(({ hidden }) => !hidden).slice(0, LIMITS.sheets)) {
+      if (sheets.reduce((count, { cells }) => count + cells.length, 0) > LIMITS.dumpedCells) break;
+      sheets.push({ ...dumpSheet(workbook, sheet), choices: choicesOn(sheet) });
+    }
+    return { sheets };
+  });

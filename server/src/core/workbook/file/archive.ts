@@ -32,7 +32,7 @@ export type Content = Uint8Array | Iterable<string>;
 
 const CHUNK_LENGTH = 128 * 1024;
 const DEFLATE = 8;
-const FAST = { level: 2, finishFlush: constants.Z_SYNC_FLUSH };
+const FAST = { level: 1, finishFlush: constants.Z_SYNC_FLUSH };
 /** Excel's own stamp on every entry. With it, the same report is always the same bytes. */
 const NO_TIME = new Date(1980, 0, 1);
 

@@ -1,37 +1,48 @@
-import { addressOf } from '@set-defteri/domain/templates';
+import { columnLetter } from '@set-defteri/domain/templates';
 import { CellError, inOrder, UNKNOWN, type Cell, type Row, type Scalar } from './cell';
 import type { SharedStrings } from './strings';
-import { attributesXml, escapeText, escapeXml } from './xml';
+import { attributesXml, escapeContent, escapeText } from './xml';
 
 export type RowWriter = ReturnType<typeof rowWriter>;
 
 /** Writes a sheet's rows as XML. `prefix` is that of the sheet's own elements, with its colon. */
 export function rowWriter(prefix: string, strings: SharedStrings) {
-  const [openCell, closeCell] = [`<${prefix}c r="`, `</${prefix}c>`];
+  const [openFormula, closeFormula, closeCell] = [`<${prefix}f`, `</${prefix}f>`, `</${prefix}c>`];
   const [openValue, closeValue] = [`<${prefix}v>`, `</${prefix}v>${closeCell}`];
+  const [openNumber, openText] = [`>${openValue}`, ` t="s">${openValue}`];
+  const starts: string[] = [];
+  const styles: string[] = [];
 
-  function rest(value: Scalar, formula: string): string {
+  function withResult(formula: string, value: Scalar): string {
     if (typeof value === 'number') return `>${formula}${openValue}${value}${closeValue}`;
-    if (value === null || value === UNKNOWN) return formula ? `>${formula}${closeCell}` : '/>';
+    if (value === null || value === UNKNOWN) return `>${formula}${closeCell}`;
     if (typeof value === 'boolean') return ` t="b">${formula}${openValue}${Number(value)}${closeValue}`;
-    if (value instanceof CellError) return ` t="e">${formula}${openValue}${escapeXml(value.message)}${closeValue}`;
-    if (formula) return ` t="str">${formula}${openValue}${escapeText(value)}${closeValue}`;
-    // Text is stored as text, so nothing that a person typed can run as a formula.
-    return ` t="s">${openValue}${strings.numberOf(value)}${closeValue}`;
+    if (value instanceof CellError) return ` t="e">${formula}${openValue}${escapeContent(value.message)}${closeValue}`;
+    return ` t="str">${formula}${openValue}${escapeText(value)}${closeValue}`;
   }
 
-  function cell(address: string, { style, value, formula, array, source }: Cell): string {
-    const start = `${openCell}${address}" s="${style}"`;
-    if (formula === undefined) return start + (source ?? rest(value, ''));
-    const formulaXml = `<${prefix}f${array ? attributesXml(array.formula) : ''}>${escapeXml(formula)}</${prefix}f>`;
-    return start + (array ? attributesXml(array.cell) : '') + rest(value, formulaXml);
+  function content({ value, formula, array, source }: Cell): string {
+    if (formula !== undefined) {
+      const xml = `${openFormula}${array ? attributesXml(array.formula) : ''}>${escapeContent(formula)}${closeFormula}`;
+      return (array ? attributesXml(array.cell) : '') + withResult(xml, value);
+    }
+    if (source !== undefined) return source;
+    if (typeof value === 'number') return openNumber + value + closeValue;
+    // Text is stored as text, so nothing that a person typed can run as a formula.
+    return typeof value === 'string' ? openText + strings.numberOf(value) + closeValue : '/>';
   }
+
+  const cell = (row: string, column: number, written: Cell) =>
+    (starts[column] ??= `<${prefix}c r="${columnLetter(column)}`) +
+    row +
+    (styles[written.style] ??= `" s="${written.style}"`) +
+    content(written);
 
   const around = (row: number, attributes: string, cells: string) =>
     `<${prefix}row r="${row}"${attributes}>${cells}</${prefix}row>`;
 
   function whole([row, { attributes, cells }]: [number, Row]): string {
-    const cellsXml = inOrder(cells).map(([column, content]) => cell(addressOf({ row, column }), content));
+    const cellsXml = inOrder(cells).map(([column, written]) => cell(String(row), column, written));
     return around(row, attributesXml(attributes), cellsXml.join(''));
   }
 

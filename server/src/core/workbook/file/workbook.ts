@@ -18,12 +18,14 @@ export interface Workbook {
   styles: Styles;
   strings: SharedStrings;
   stringsPath: string;
+  /** As old Macs did. */
+  countsFrom1904: boolean;
   /** A day as the number that this workbook stores for it. */
   serialOf: (day: Day) => number;
 }
 
-function dayCounter(root: Element): Workbook['serialOf'] {
-  const dayZero = Day.parse(isOn(attribute(child(root, 'workbookPr'), 'date1904')) ? '1904-01-01' : '1899-12-30');
+function dayCounter(from1904: boolean): Workbook['serialOf'] {
+  const dayZero = Day.parse(from1904 ? '1904-01-01' : '1899-12-30');
   const serials = new Map<Day, number>();
   return (day) => {
     let serial = serials.get(day);
@@ -82,7 +84,18 @@ export const openWorkbook = (file: Uint8Array): Workbook =>
     const strings = new SharedStrings(parts.text(stringsPath));
     const sheets = readSheets(parts, path, strings.own);
     if (sheets.length === 0) throw new WorkbookRefusal('template_damaged');
-    return { parts, path, root, sheets, styles, strings, stringsPath, serialOf: dayCounter(root) };
+    const countsFrom1904 = isOn(attribute(child(root, 'workbookPr'), 'date1904'));
+    return {
+      parts,
+      path,
+      root,
+      sheets,
+      styles,
+      strings,
+      stringsPath,
+      countsFrom1904,
+      serialOf: dayCounter(countsFrom1904),
+    };
   });
 
 export const definedNames = ({ root }: Workbook): Element[] => children(child(root, 'definedNames'), 'definedName');

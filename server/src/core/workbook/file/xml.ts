@@ -66,7 +66,12 @@ export const copyOf = (element: Element): Element => element.cloneNode(true) as 
 
 const ENTITIES: Attributes = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
-export const escapeXml = (text: string): string => text.replace(/[&<>"]/g, (mark) => ENTITIES[mark] ?? mark);
+const entityFor = (mark: string) => ENTITIES[mark] ?? mark;
+
+export const escapeXml = (text: string): string => text.replace(/[&<>"]/g, entityFor);
+
+/** Between tags a quotation mark may stand, which spares work on every formula. */
+export const escapeContent = (text: string): string => text.replace(/[&<>]/g, entityFor);
 
 export const attributesXml = (attributes: Attributes): string =>
   Object.entries(attributes)

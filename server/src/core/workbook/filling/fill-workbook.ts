@@ -1,6 +1,6 @@
-import { contains, LAST_ROW, MAX_REPORT_LINES, overlap, type Area } from '@set-defteri/domain/templates';
+import { contains, LAST_ROW, overlap, type Area } from '@set-defteri/domain/templates';
 import { cellsOf } from '../file/cell';
-import type { Sheet } from '../file/sheet';
+import { widthOf, type Sheet } from '../file/sheet';
 import type { Workbook } from '../file/workbook';
 import { targetsOf } from '../formulas/targets';
 import { WorkbookRefusal } from '../refusal';
@@ -8,10 +8,10 @@ import { growDrawings, refreshCharts } from './drawings';
 import type { Filling } from './filling';
 import { growSheets } from './grow-sheets';
 import { movedRow, type Growth } from './growth';
-import { clearSamples, lineBlock, showAllRows, splitMerges } from './line-block';
+import { clearSamples, lineBlock, showAllRows, splitMerges, sumsInParts } from './line-block';
 import { lineRows } from './line-rows';
 import { LineValues } from './line-values';
-import { printOverPages } from './printing';
+import { keepOnePageWide, printOverPages } from './printing';
 import { saveWorkbook } from './save';
 import { fillSingleCells, verifyTotal } from './single-cells';
 import { makeRoomForFigures, makeRoomForLines, type Figure } from './widths';
@@ -30,6 +30,7 @@ function makeRoom<Line>(workbook: Workbook, sheet: Sheet, block: Area, filling: 
     block,
     added: Math.max(0, lines.length - (block.bottom - block.top + 1)),
     moneyColumns: columns.filter(({ kind }) => kind === 'money').map(({ column }) => column),
+    sumsInParts: sumsInParts(sheet, block),
   };
   growSheets(growth, workbook, sheet);
   growDrawings(growth, workbook, sheet);
@@ -71,9 +72,10 @@ export function fillWorkbook<Line>(workbook: Workbook, filling: Filling<Line>): 
   const { lines, ledger, startRow } = filling;
   const sheet = workbook.sheets.find(({ name }) => name === filling.sheet);
   if (!sheet) throw new WorkbookRefusal('mapping_unusable');
-  if (lines.length > Math.min(MAX_REPORT_LINES, LAST_ROW - startRow)) throw new WorkbookRefusal('too_many_lines');
+  if (lines.length > LAST_ROW - startRow) throw new WorkbookRefusal('too_many_lines');
 
   const block = lineBlock(sheet, filling);
+  const widthBefore = widthOf(sheet, { ...block, left: 1 });
   const growth = makeRoom(workbook, sheet, block, filling);
   const values = new LineValues(workbook, sheet, block, filling);
   const cells = filling.cells.map((cell) =>
@@ -84,6 +86,7 @@ export function fillWorkbook<Line>(workbook: Workbook, filling: Filling<Line>): 
   verifyPlainSums(workbook, values, filling);
   refreshCharts(workbook, sheet, values.calculator);
   makeRoomForLines(values, workbook.styles);
+  if (widthOf(sheet, { ...block, left: 1 }) > widthBefore) keepOnePageWide(sheet, widthBefore);
 
   let writtenKurus = 0;
   const file = saveWorkbook(workbook, {

@@ -1,4 +1,4 @@
-import { LAST_ROW, span, type Area } from '@set-defteri/domain/templates';
+import { LAST_ROW, overlap, span, type Area } from '@set-defteri/domain/templates';
 import { referencesIn, rewriteReferences, sameName, withRows, type Reference } from '../formulas/references';
 
 /** Rows added under a form's last line row. This file says what that does to references. */
@@ -8,6 +8,8 @@ export interface Growth {
   block: Area;
   added: number;
   moneyColumns: number[];
+  /** The form adds its lines up in parts, such as week by week. */
+  sumsInParts: boolean;
 }
 
 export const movedRow = ({ block, added }: Growth, row: number): number =>
@@ -29,11 +31,10 @@ export function grownArea(growth: Growth, area: Area): Area {
 }
 
 /** Whether a range runs down the lines. One that stops short of the last is its author's slip, and would miss lines. */
-const runsDownLines = ({ block }: Growth, area: Area) =>
-  sharesColumns(area, block) &&
+const runsDownLines = ({ block, sumsInParts }: Growth, area: Area) =>
+  overlap(area, block) &&
   (area.top < area.bottom || block.top === block.bottom) &&
-  area.bottom >= block.top &&
-  (area.top <= block.top ? area.bottom <= block.bottom : area.bottom === block.bottom);
+  (area.bottom === block.bottom || (!sumsInParts && area.top <= block.top && area.bottom < block.bottom));
 
 const toLastLine = (growth: Growth, reference: Reference) =>
   withRows(reference, { top: reference.area.top, bottom: growth.block.bottom + growth.added });

@@ -1,8 +1,8 @@
-import { contains, LAST_COLUMN, mergeAt, overlap, span, type Area } from '@set-defteri/domain/templates';
+import { contains, mergeAt, overlap, span, TEMPLATE_LIMITS, type Area } from '@set-defteri/domain/templates';
 import { cellsOf, isFilled, type Cell } from '../file/cell';
 import { areaOf, cellAt, mergeElements, mergesOf, tableBody, type Sheet } from '../file/sheet';
 import { append, child, children, descendants, remove } from '../file/xml';
-import { areaText } from '../formulas/references';
+import { areaText, referencesIn, type Reference } from '../formulas/references';
 import type { Filling } from './filling';
 
 /** `=120+35` and `=TODAY()-30` are things that someone typed, and no part of the form's own workings. */
@@ -29,7 +29,7 @@ function tableColumns<Line>(sheet: Sheet, { headerRow, startRow, lastRow, column
       [startRow, lastRow ?? startRow + 1].every((row) => isComputed(cellAt(sheet, { row, column }))));
   let [left, right] = [Math.min(...mapped), Math.max(...mapped)];
   while (left > 1 && isPart(left - 1)) left--;
-  while (right < LAST_COLUMN && isPart(right + 1)) right++;
+  while (right < TEMPLATE_LIMITS.columns && isPart(right + 1)) right++;
   return { left, right: mergeAt(merges, { row: startRow, column: right }).right };
 }
 
@@ -52,6 +52,14 @@ function endOfList(sheet: Sheet, { top, left, right }: Omit<Area, 'bottom'>): nu
 export function lineBlock<Line>(sheet: Sheet, filling: Filling<Line>): Area {
   const start = { top: filling.startRow, ...tableColumns(sheet, filling) };
   return { ...start, bottom: filling.lastRow ?? endOfList(sheet, start) };
+}
+
+export function sumsInParts(sheet: Sheet, block: Area): boolean {
+  const isLaterPart = ({ area }: Reference) => overlap(area, block) && block.top < area.top && area.top < area.bottom;
+  for (const { row, column, cell } of cellsOf(sheet.rows)) {
+    if (cell.formula && !contains(block, { row, column }) && referencesIn(cell.formula).some(isLaterPart)) return true;
+  }
+  return false;
 }
 
 /** Empties the rows that hold examples or an earlier report. What a blank row has, such as its number or `TL`, stays. */

@@ -1,4 +1,4 @@
-import { columnLetter, span, type Area } from '@set-defteri/domain/templates';
+import { span, TEMPLATE_LIMITS, type Area } from '@set-defteri/domain/templates';
 import type { Cell } from '../file/cell';
 import type { RowWriter } from '../file/row-writer';
 import { cellAt, columnWidth, mergesOf, styleAt, type Sheet } from '../file/sheet';
@@ -11,7 +11,7 @@ import { fontScale, textWidth } from './widths';
 /** How one cell of a line looks. */
 interface Slot {
   column: number;
-  letter: string;
+
   style: number;
   /** How wide a text fits on one line. */
   room: number;
@@ -66,7 +66,7 @@ function patternReader<Line>(values: LineValues<Line>, block: Area, styles: Styl
       const ownStyle = styleAt(sheet, { row, column });
       const style = feeds[column]?.style(ownStyle) ?? ownStyle;
       const width = widths.slice(column, (mergeEnds.get(`${row} ${column}`) ?? column) + 1).reduce((a, b) => a + b, 0);
-      return { column, letter: columnLetter(column), style, room: width / fontScale(styles, style) || Infinity };
+      return { column, style, room: width / fontScale(styles, style) || Infinity };
     });
 
     const plain = attributesXml(own?.attributes ?? {});
@@ -105,7 +105,9 @@ export function* lineRows<Line>(
     const { slots, attributes } = lastPatterns.get(patternRowOf(row)) ?? readPattern(row);
     const number = String(row);
     let [xml, textLines] = ['', 1];
-    for (const { column, letter, style, room } of slots) {
+    for (const { column, style, room } of slots) {
+      // Some forms style a row out to the sheet's far edge.
+      if (row > block.bottom && column > TEMPLATE_LIMITS.columns) break;
       const isBeside = column < area.left || column > area.right;
       const cell = isBeside
         ? (cellAt(sheet, { row, column }) ?? { style, value: null })
@@ -116,7 +118,7 @@ export function* lineRows<Line>(
         if (overflow > 1 || quoted) cell.style = styles.variant(style, { wrap: overflow > 1, quoted });
       }
       if (feeds[column]) onCell(column, cell);
-      xml += write.cell(letter + number, cell);
+      xml += write.cell(number, column, cell);
     }
     yield write.around(row, attributes(textLines), xml);
   }

@@ -2,9 +2,10 @@ import { LAST_COLUMN, LAST_ROW, overlap, type Area } from '@set-defteri/domain/t
 import { cellsOf, UNKNOWN, type Cell, type Scalar } from '../file/cell';
 import { cellAt, type Sheet } from '../file/sheet';
 import type { Workbook } from '../file/workbook';
+import { attribute, child, isOn } from '../file/xml';
 import { compileFormula, type Formula, type Reader } from './compile';
 import { targetsOf, type Place, type Target } from './targets';
-import { Grid } from './values';
+import { Grid, WRONG_TYPE } from './values';
 
 /** The written lines, which are too many to keep as cells. */
 export interface Lines {
@@ -48,7 +49,13 @@ export class Calculator {
 
   compile(formula: string, sheet: Sheet, row: number, column: number): Formula {
     const reader = this.#isLine(sheet, row, column) ? this.#readers.lines : this.#readers.others;
-    return compileFormula(formula, { workbook: this.#workbook, sheet, row, column }, reader);
+    const place = { workbook: this.#workbook, sheet, row, column };
+    const strict = compileFormula(formula, place, reader);
+    if (!isOn(attribute(child(sheet.frame, 'sheetPr'), 'transitionEvaluation'))) return strict;
+    // A sheet that keeps Lotus 1-2-3's rules counts text as zero.
+    const cell: Reader['cell'] = (...at) => (typeof reader.cell(...at) === 'string' ? 0 : reader.cell(...at));
+    const lenient = compileFormula(formula, place, { ...reader, cell });
+    return (down) => (strict(down) === WRONG_TYPE ? lenient : strict)(down);
   }
 
   valueAt(sheet: Sheet, row: number, column: number): Scalar {

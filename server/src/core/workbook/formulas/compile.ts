@@ -71,7 +71,10 @@ function compileExpression(formula: string, place: Place, reader: Reader): Step 
   }
 
   function apply(operate: Operation | undefined, steps: Step[]): Step {
-    return operate ? (down) => operate(...steps.map((step) => step(down))) : unknown;
+    if (!operate) return unknown;
+    const [first, second, third] = steps;
+    if (first && second && !third) return (down) => operate(first(down), second(down));
+    return (down) => operate(...steps.map((step) => step(down)));
   }
 
   function call({ callee, arguments: nodes }: CallExpression): Step {
@@ -83,6 +86,9 @@ function compileExpression(formula: string, place: Place, reader: Reader): Step 
     if (operate && join && target && !target.moves.top && target.moves.bottom) {
       return running(target, (known, gained) => join(operate, known, gained));
     }
+
+    // The library counts days from 1900 only.
+    if (place.workbook.countsFrom1904 && /^(YEAR|MONTH|DAY|TEXT)$/.test(name)) return unknown;
 
     switch (name) {
       case 'IF':

@@ -1,4 +1,4 @@
-import { format, isValidFormat } from 'numfmt';
+import { dateFromSerial, format, isValidFormat } from 'numfmt';
 import { CellError, UNKNOWN, type Scalar } from '../file/cell';
 import { AGGREGATES } from './aggregates';
 import {
@@ -38,6 +38,8 @@ export const SIGNS: Record<string, Operation> = {
 
 const rounding = (toWhole: (size: number) => number) =>
   numeric((number, digits) => (Math.sign(number) * toWhole(tidy(Math.abs(number) * 10 ** digits))) / 10 ** digits);
+
+const datePart = (index: number) => numeric((serial) => dateFromSerial(serial)[index] ?? 0);
 
 const truths = (ranges: Value[]) =>
   ranges
@@ -89,6 +91,9 @@ export const FUNCTIONS: Record<string, Operation> = {
   MOD: numeric((a, b) => a - b * Math.floor(divide(a, b))),
   N: cellByCell((value) => (typeof value === 'string' ? 0 : toNumber(value))),
   VALUE: numeric((number) => number),
+  YEAR: datePart(0),
+  MONTH: datePart(1),
+  DAY: datePart(2),
   TRUE: () => true,
   FALSE: () => false,
   AND: (...ranges) => truths(ranges).every(Boolean),

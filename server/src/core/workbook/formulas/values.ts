@@ -22,7 +22,9 @@ export const valuesOf = (value: Value = null): Scalar[] => (value instanceof Gri
 /** Excel keeps 15 digits, which hides the dust of binary fractions. */
 export const tidy = (number: number): number => {
   const hundredths = Math.round(number * 100) / 100;
-  return hundredths === number ? number : Number(number.toPrecision(15));
+  return Math.abs(hundredths - number) <= Math.abs(number) * Number.EPSILON * 2
+    ? hundredths
+    : Number(number.toPrecision(15));
 };
 
 export function toNumber(value: Value = null): number {
@@ -86,8 +88,10 @@ export const cellByCell =
     );
   };
 
-export const numeric = (operate: (a: number, b: number) => number): Operation =>
-  cellByCell((a, b) => operate(toNumber(a), toNumber(b)));
+export function numeric(operate: (a: number, b: number) => number): Operation {
+  const onAnything = cellByCell((a, b) => operate(toNumber(a), toNumber(b)));
+  return (a = null, b = 0) => (typeof a === 'number' && typeof b === 'number' ? operate(a, b) : onAnything(a, b));
+}
 
 export function divide(a: number, b: number): number {
   if (b === 0) throw DIVIDED_BY_ZERO;

@@ -1,7 +1,8 @@
 import type { Books, Expense } from '@set-defteri/domain/books';
 import type { Day } from '@set-defteri/domain/calendar';
-import { cellValues, reportLines } from '@set-defteri/domain/templates';
+import { cellValues, MAX_REPORT_LINES, reportLines } from '@set-defteri/domain/templates';
 import type { Language } from '@set-defteri/domain/text';
+import { WorkbookRefusal } from '../../../core/workbook';
 import { fillCompanyForm, type CompanyForm } from './company-form';
 import { defaultWorkbook } from './default-workbook';
 
@@ -18,7 +19,8 @@ export interface ReportOrder {
 
 /** Keeps its thread busy, so it is run off the event loop. Throws a `WorkbookRefusal` rather than give a wrong total. */
 export function writeReport({ books, expenses, language, today, template }: ReportOrder): Uint8Array {
-  if (!template) return defaultWorkbook(books, reportLines(books, expenses, language), language, today);
-  const lines = reportLines(books, expenses, template.mapping.language);
+  const lines = reportLines(books, expenses, template?.mapping.language ?? language);
+  if (lines.length > MAX_REPORT_LINES) throw new WorkbookRefusal('too_many_lines');
+  if (!template) return defaultWorkbook(books, lines, language, today);
   return fillCompanyForm(template, lines, cellValues(books, lines, template.mapping.language, today), today);
 }

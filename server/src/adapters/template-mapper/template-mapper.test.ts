@@ -1,0 +1,36 @@
+import { describe, expect, test } from 'vitest';
+import { mapTemplate } from '.';
+import { asDrawn, FORMS } from '../../../test/forms/collection';
+import { drawForm } from '../../../test/forms/draw-form';
+import { dumpWorkbook } from '../../core/workbook';
+
+const mappingOf = (drawing) => mapTemplate(dumpWorkbook(drawForm(drawing).file));
+
+describe('maps with no correction', () => {
+  test.each(FORMS)('$name', ({ file, right }) => {
+    expect(asDrawn(mapTemplate(dumpWorkbook(file)))).toEqual(right);
+  });
+});
+
+test('what only the layout suggests is marked unsure', () => {
+  const { columns } = mappingOf(`
+    H|Ne vakit|Firma|Açıklama|Hepsi
+    5|~d|||~m
+    B||||=SUM({D})
+  `);
+  expect(columns).toMatchObject({
+    A: { field: 'date', unsure: true },
+    B: { field: 'merchant', unsure: false },
+    D: { field: 'amount', unsure: true },
+  });
+});
+
+test('the total under a thousand blank rows is found', () => {
+  const mapping = mappingOf('H|Tarih|Firma|Tutar\n1000|~d||~m\nB|Toplam||=SUM({C})');
+  expect(mapping).toMatchObject({ startRow: 2, lastRow: 1001, cells: { C1002: { field: 'total' } } });
+});
+
+test('a form has the language of its titles', () => {
+  expect(mappingOf('H|#|Tarih|Firma|Net|KDV %|Tutar\n1|').language).toBe('tr');
+  expect(mappingOf('H|No|Date|Vendor|Amount (TL)|Notes\n1|').language).toBe('en');
+});
