@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import * as accounts from '@set-defteri/domain/accounts';
 import type { Endpoint } from '@set-defteri/domain/api';
 import { applyChanges, emptyBooks, type Books } from '@set-defteri/domain/books';
-import type { Intent } from '@set-defteri/domain/commands';
+import type { Command, Intent } from '@set-defteri/domain/commands';
+import { markNotificationsRead } from '@set-defteri/domain/notifications';
 import type { Language } from '@set-defteri/domain/text';
 import { MAX_COMMANDS, sync, type SyncReply } from '@set-defteri/domain/sync';
 import type { Api, Input, Reply } from './api';
@@ -30,12 +31,10 @@ export async function signUp(api: Api, newcomer: Newcomer) {
     }
   }
 
-  async function exchange(projectId: string, intents: Intent[]): Promise<SyncReply> {
-    // Made at the device's own time of sending, which the server reads as now.
-    const commands = intents.map((intent) => ({ id: randomUUID(), projectId, madeAt: 0, intent }));
+  async function exchange(commands: Command[]): Promise<SyncReply> {
     const reply = await call(sync, { body: { deviceTime: 0, commands, cursors, inboxCursor: null } });
     for (const [index, { refusal }] of reply.results.entries()) {
-      if (refusal) throw new Error(`${intents[index]?.type} was refused: ${refusal}`);
+      if (refusal) throw new Error(`${commands[index]?.intent.type} was refused: ${refusal}`);
     }
     for (const { projectId: id, changes, cursor, restart } of reply.pages) {
       const books = (!restart && projects.get(id)) || (changes.project && emptyBooks(changes.project));
@@ -54,9 +53,10 @@ export async function signUp(api: Api, newcomer: Newcomer) {
 
     /** Throws at a refusal. Answers with the project's books as this person then sees them. */
     async run(projectId: string, intents: Intent[] = []): Promise<Books> {
-      const unsent = [...intents];
+      // Made at the device's own time of sending, which the server reads as now.
+      const unsent = intents.map((intent) => ({ id: randomUUID(), projectId, madeAt: 0, intent }));
       let reply;
-      do reply = await exchange(projectId, unsent.splice(0, MAX_COMMANDS));
+      do reply = await exchange(unsent.splice(0, MAX_COMMANDS));
       while (unsent.length > 0 || reply.pages.some((page) => page.remaining > 0));
       const books = projects.get(projectId);
       if (!books) throw new Error(`${newcomer.name} is not in the project`);
@@ -68,6 +68,11 @@ export async function signUp(api: Api, newcomer: Newcomer) {
       await call(accounts.requestEmailCode);
       const user = await call(accounts.proveEmail, { body: { code: await api.readMail(newcomer.email, /^\d+$/m) } });
       session = { ...session, user };
+    },
+
+    async readInbox(): Promise<void> {
+      const { inbox } = await exchange([]);
+      await call(markNotificationsRead, { body: { ids: inbox?.notifications.map(({ id }) => id) ?? [] } });
     },
 
     grantCredits: (credits: number) => api.grantCredits(newcomer.email, credits),

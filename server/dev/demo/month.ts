@@ -86,6 +86,8 @@ const EVENTS: Record<number, (set: FilmSet, day: ShootingDay) => Promise<unknown
     await buy('zeynep', SHOPS.canteen, day, { paidFrom: 'pocket', note: 'Okuma provası, 6 kişi' });
   },
 
+  25: ({ people }) => Promise.all(people.map((person) => person.readInbox())),
+
   async 26({ buy }, day) {
     await buy('efe', { ...SHOPS.antiques, merchant: 'Hamal', vatRate: 0 }, day, {
       amount: lira(1500),

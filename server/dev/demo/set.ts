@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Expense } from '@set-defteri/domain/books';
 import type { Day } from '@set-defteri/domain/calendar';
 import { kurus, lira } from '@set-defteri/domain/money';
-import { createProject, signUp, type Api, type Member, type Spending } from '../client';
+import { createProject, signUp, type Api, type Member, type Person, type Spending } from '../client';
 import { drawInvoice, drawReceipt, particularsOf } from '../receipts';
 import { dice } from '../receipts/sale';
 import { CAST, DEPARTMENT_OF, DRIVER_WITHOUT_ACCOUNT, PASSWORD, type Shop, type Spender } from './cast';
@@ -21,7 +21,13 @@ export interface ShootingDay {
 export async function buildSet(api: Api) {
   const episodes = listOf(['1. Bölüm', '2. Bölüm', '3. Bölüm', '4. Bölüm', '5. Bölüm', '6. Bölüm']);
   const departments = listOf(Object.values(DEPARTMENT_OF));
-  const hire = (who: keyof typeof CAST) => signUp(api, { ...CAST[who], password: PASSWORD });
+  const people: Person[] = [];
+
+  async function hire(who: keyof typeof CAST): Promise<Person> {
+    const person = await signUp(api, { ...CAST[who], password: PASSWORD });
+    people.push(person);
+    return person;
+  }
 
   const selin = await createProject(await hire('selin'), {
     id: PROJECT_ID,
@@ -83,7 +89,7 @@ export async function buildSet(api: Api) {
     });
   }
 
-  return { crew, latestAdvance, fund, buy };
+  return { people, crew, latestAdvance, fund, buy };
 }
 
 export type FilmSet = Awaited<ReturnType<typeof buildSet>>;

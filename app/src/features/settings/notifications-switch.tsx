@@ -1,11 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { Linking, Platform } from 'react-native';
 import { useStrings } from '../../core/i18n';
 import { useServices } from '../../core/services';
 import { usePorts } from '../../core/shell';
-import { Switch, useFeedback } from '../../ui';
+import { ListRow, Switch, Text, useFeedback } from '../../ui';
 import { notificationChoice } from './notification-choice';
 import { strings } from './strings';
+
+// A page cannot open its browser's settings.
+const TO_SYSTEM_SETTINGS = Platform.OS !== 'web' && { chevron: true, onPress: () => Linking.openSettings() };
 
 export function NotificationsSwitch() {
   const t = useStrings(strings);
@@ -20,21 +24,23 @@ export function NotificationsSwitch() {
       wanted: await notificationChoice(workspace()).isOn(),
     }),
   });
-  const blocked = data?.permission === 'denied';
 
   async function choose(on: boolean) {
-    if (on) await (blocked ? Linking.openSettings() : notifications.requestPermission());
+    if (on) await notifications.requestPermission();
     await notificationChoice(workspace()).set(on);
     await refetch();
   }
 
-  return (
+  return data?.permission === 'denied' ? (
+    <ListRow icon={BellOff} title={t('notifications')} {...TO_SYSTEM_SETTINGS}>
+      <Text variant="caption">{t('notificationsBlocked')}</Text>
+    </ListRow>
+  ) : (
     <Switch
       label={t('notifications')}
-      hint={t(blocked ? 'notificationsBlocked' : 'notificationsHint')}
+      hint={t('notificationsHint')}
       value={data?.permission === 'granted' && data.wanted}
-      // A page cannot open its browser's settings.
-      disabled={!data || (blocked && Platform.OS === 'web')}
+      disabled={!data}
       onChange={(on) => void choose(on).catch(showFailure)}
     />
   );
