@@ -10,11 +10,18 @@ const NEEDS_PASSWORD = `PostgreSQL wants the right password. Set ${EXAMPLE}`;
 const FIXES: Record<string, string> = {
   ENOENT: NO_SERVER,
   ENOTFOUND: NO_SERVER,
+  EAI_AGAIN: NO_SERVER,
+  ETIMEDOUT: NO_SERVER,
   ECONNREFUSED: NO_SERVER,
   '28P01': NEEDS_PASSWORD,
   '28000': 'PostgreSQL has no role ROLE. Run: sudo -u postgres createuser --createdb ROLE',
   '42501': `ROLE may not create a database. Run: sudo -u postgres psql -c 'alter role "ROLE" createdb'`,
 };
+
+if (process.env.DATABASE_URL && !URL.parse(process.env.DATABASE_URL)?.protocol.startsWith('postgres')) {
+  console.error(`DATABASE_URL is not a PostgreSQL address. Set it like ${EXAMPLE}`);
+  process.exit(1);
+}
 
 /** The one line that tells a newcomer what to do, where the error is one of PostgreSQL's set-up. */
 export function fixFor(error: unknown): string | undefined {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { serveDeletionPage } from '../src/site/account-deletion';
 import { freeAddress } from './address';
@@ -26,7 +27,8 @@ await server.http.register(liveApp);
 serveDeletionPage(server.http);
 await Promise.all([server.http.listen({ host, port }), server.workers.start()]);
 await seedDemo(server.db, apiAt(url), clock).catch(giveUp);
-stopOnSignal(() => server.close());
+// A long job is not waited for: it runs again at the next start.
+stopOnSignal(() => Promise.race([server.close(), setTimeout(3000)]));
 
 console.log(`
   Set Defteri   ${url}/app/

@@ -6,14 +6,11 @@ export function giveUp(error: unknown): never {
   process.exit(1);
 }
 
-const PATIENCE_MS = 5000;
-
 export function stopOnSignal(stop: () => Promise<unknown>): void {
   // Ctrl-C arrives more than once, since npm and tsx each pass it on.
   let stopping: Promise<unknown> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(), PATIENCE_MS);
       stopping ??= stop().finally(() => process.exit());
     });
   }

@@ -80,7 +80,8 @@ test('a forgotten password is reset by the mailed link, which works once', async
   await signIn(page, { email, password: 'unuttum' });
   await expect(page.getByRole('alert')).toContainText('E-posta ya da şifre yanlış');
   await button(page, 'Şifremi unuttum').click();
-  await button(page, 'Bağlantı gönder').click();
+  await expect(title(page)).toHaveText('Şifremi unuttum');
+  await field(page, 'E-posta').press('Enter');
   await expect(title(page)).toHaveText('E-postanıza bakın');
 
   async function followLink(device, password) {
@@ -118,6 +119,7 @@ test('a refused refresh opens Sign in', async ({ newPerson, browserConsole }) =>
   const page = await selin.open();
   await selin.call(changePassword, { body: { currentPassword: selin.password, password: 'yeni şifrem' } });
   await expect(title(page)).toHaveText('Giriş yap');
+  await expect(page.getByText('Oturumunuz sona erdi')).toBeVisible();
 });
 
 const NETWORK_FAILURES = {

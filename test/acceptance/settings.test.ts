@@ -45,6 +45,20 @@ test('after changing the password and signing out, the new one signs in', async 
   await expect(title(page)).toHaveText('Projeler');
 });
 
+test('Google Drive is connected through its consent page, and disconnected', async ({ newPerson }) => {
+  const selin = await newPerson({ size: 'desk' });
+  const page = await selin.open('/settings');
+  await button(page, 'Google Drive’a bağlan').click();
+  await page.getByLabel('Account').fill(`drive-${selin.email}`);
+  await button(page, 'Allow').click();
+  await expect(page.getByText(`drive-${selin.email}`)).toBeVisible();
+  await expect(page).toHaveURL('/app/settings');
+
+  await button(page, 'Bağlantıyı kes').click();
+  await button(page.getByRole('dialog'), 'Bağlantıyı kes').click();
+  await expect(page.getByText('Bağlı değil')).toBeVisible();
+});
+
 test('notifications stay off once they are turned off', async ({ newPerson }) => {
   const page = await (await newPerson({ size: 'desk', permissions: ['notifications'] })).open('/settings');
   const notifications = page.getByRole('switch', { name: 'Bildirimler' });

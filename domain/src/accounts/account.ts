@@ -4,7 +4,8 @@ import { Id, Language } from '../text';
 export const MIN_PASSWORD_LENGTH = 8;
 export const EMAIL_CODE_LENGTH = 6;
 
-export const Password = z.string().min(MIN_PASSWORD_LENGTH, 'password_too_short').max(200, 'too_long');
+/** One keyboard sends ş as a letter, and another as s and a cedilla. */
+export const Password = z.string().normalize().min(MIN_PASSWORD_LENGTH, 'password_too_short').max(200, 'too_long');
 
 export const User = z.object({
   id: Id,

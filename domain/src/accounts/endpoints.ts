@@ -14,7 +14,7 @@ export type AccountFailure =
   | 'too_many_wrong_codes'
   | 'hand_over_first';
 
-const Secret = z.string().min(1, 'required').max(1000, 'too_long');
+const Secret = z.string().normalize().min(1, 'required').max(1000, 'too_long');
 
 /** A browser asks for its refresh token as an httpOnly cookie, which no script can read. */
 const TokenPlace = z.object({ cookie: z.boolean().default(false) });

@@ -12,7 +12,7 @@ import { devPages } from '../pages';
 
 const clock = createClock();
 const { db, http, mail, workers } = await startTestServer({ now: clock.now });
-await http.register(devPages, { db, outbox: mail });
+await http.register(devPages, { db, outbox: mail, mounted: {} });
 const api = apiAt(await http.listen({ host: '127.0.0.1', port: 0 }));
 await workers.start();
 

@@ -1,48 +1,20 @@
 import { LANGUAGE_NAMES } from '@set-defteri/domain/text';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
-import { useLanguage, useStrings } from '../../core/i18n';
+import { useLanguage } from '../../core/i18n';
 import { useApp } from '../../core/shell';
 import { APP_NAME } from '../../core/shell/strings';
-import { Button, Divider, Frame, Icon, Logo, Row, Screen, Stack, Text, useWide } from '../../ui';
-import { strings } from './strings';
+import { Button, Divider, Logo, Row, Screen, Stack, Text, useWide } from '../../ui';
+import { Pitch } from './pitch';
 
-const COLUMN = 400;
-
-const POINTS = [
-  ['pitchScan', ScanLine],
-  ['pitchOffline', CloudOff],
-  ['pitchReport', FileSpreadsheet],
-] as const;
-
-function Pitch() {
-  const t = useStrings(strings);
-  return (
-    <Frame mark={20} pad={32} gap={24} width={COLUMN} justify="center" style={{ flexShrink: 1 }}>
-      <Text variant="title">{t('slogan')}</Text>
-      <Divider />
-      {POINTS.map(([point, icon]) => (
-        <Row key={point} gap={16} align="start">
-          <Icon icon={icon} size={24} tone="accent" />
-          <Stack gap={2} grow>
-            <Text variant="strong">{t(point)}</Text>
-            <Text variant="caption">{t(`${point}Detail`)}</Text>
-          </Stack>
-        </Row>
-      ))}
-    </Frame>
-  );
-}
+const DESK_COLUMN = { width: 400, flexShrink: 1, marginHorizontal: 32 };
 
 function Masthead() {
   const { i18n } = useApp();
   const other = useLanguage() === 'tr' ? 'en' : 'tr';
   return (
-    <Row gap={12}>
-      <Logo size={32} />
-      <Text variant="title" grow>
+    <Row gap={12} style={{ marginTop: 12, marginRight: -8 }}>
+      <Logo />
+      <Text variant="strong" grow>
         {APP_NAME}
       </Text>
       <Button kind="quiet" label={LANGUAGE_NAMES[other]} onPress={() => void i18n.changeLanguage(other)} />
@@ -53,20 +25,26 @@ function Masthead() {
 interface GuestScreenProps {
   title: string;
   lead?: string;
+  /** A desk always has room for the pitch, and a phone only on the first screen. */
+  isFirst?: boolean;
   /** The way to another of these screens, under the form. */
   elsewhere: { question?: string; label: string; onPress: () => void };
   children: ReactNode;
 }
 
 /** The screens before signing in. Their fields stand in a real form, which is what a password manager looks for. */
-export function GuestScreen({ title, lead, elsewhere: { question, ...way }, children }: GuestScreenProps) {
+export function GuestScreen({ title, lead, isFirst, elsewhere: { question, ...way }, children }: GuestScreenProps) {
   const wide = useWide();
   return (
-    <Screen title={title} layout={wide ? 'page' : 'form'} bare>
-      <Row gap={48} align="stretch" justify="center">
-        {wide && <Pitch />}
-        <Stack gap={32} padY={16} width={wide ? COLUMN : '100%'}>
-          <Masthead />
+    <Screen title={title} layout={wide ? 'page' : 'form'} bare toolbar={<Masthead />}>
+      <Row justify="center">
+        {wide && (
+          <Stack style={DESK_COLUMN}>
+            <Pitch />
+          </Stack>
+        )}
+        <Stack gap={24} grow={!wide} style={wide && DESK_COLUMN}>
+          {!wide && isFirst && <Pitch />}
           <Stack role="form" gap={16}>
             <Stack gap={4}>
               <Text variant="title" heading={1}>

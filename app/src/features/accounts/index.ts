@@ -1,5 +1,16 @@
-import type { Feature } from '../../core/shell';
+import type { App, Feature } from '../../core/shell';
 import { CODES } from './codes';
+
+/** Someone who did not ask to leave is told why Sign in has opened, and that their entries are safe. */
+function explainEndedSessions({ services: { session, state }, feedback }: App): void {
+  let askedToLeave = false;
+  session.beforeSignOut(async () => (askedToLeave = true));
+  state.subscribe(({ user }, { user: before }) => {
+    if (user || !before) return;
+    if (!askedToLeave) feedback.showFailure('session_expired');
+    askedToLeave = false;
+  });
+}
 
 export const accounts: Feature = {
   screens: {
@@ -9,4 +20,5 @@ export const accounts: Feature = {
     resetPassword: () => import('./reset-password-screen'),
   },
   codes: CODES,
+  start: explainEndedSessions,
 };

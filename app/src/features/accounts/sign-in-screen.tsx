@@ -3,7 +3,7 @@ import { useStrings } from '../../core/i18n';
 import type { Route } from '../../core/routes';
 import { useServices } from '../../core/services';
 import { useNavigation } from '../../core/shell';
-import { Button, FormText, SubmitButton, useForm, useWide } from '../../ui';
+import { Button, FormText, SubmitButton, useForm } from '../../ui';
 import { GuestScreen } from './guest-screen';
 import { strings } from './strings';
 
@@ -16,12 +16,12 @@ export default function SignInScreen({ email = '', invitation }: Route<'signIn'>
     defaults: { email, password: '' },
     onSubmit: session.signIn,
   });
-  const slogan = useWide() ? undefined : t('slogan');
 
   return (
     <GuestScreen
       title={t('signIn')}
-      lead={invitation ? t('invitedToSignIn') : slogan}
+      lead={invitation ? t('invitedToSignIn') : undefined}
+      isFirst
       elsewhere={{
         question: t('noAccount'),
         label: t('signUp'),
@@ -29,7 +29,7 @@ export default function SignInScreen({ email = '', invitation }: Route<'signIn'>
           navigation.push({ name: 'signUp', email: invitation ? email : form.getValues('email'), invitation }),
       }}
     >
-      <FormText form={form} name="email" kind="email" autoComplete="username" label={t('email')} />
+      <FormText form={form} name="email" next="password" kind="email" autoComplete="username" label={t('email')} />
       <FormText form={form} name="password" kind="password" enterKeyHint="go" label={t('password')} />
       <SubmitButton form={form} label={t('signIn')} />
       <Button

@@ -34,10 +34,19 @@ export default function SignUpScreen({ email = '', invitation }: Route<'signUp'>
         onPress: () => navigation.switchTo({ name: 'signIn', email: invitation ? email : typedEmail, invitation }),
       }}
     >
-      <FormText form={form} name="name" kind="name" autoComplete="name" label={t('name')} hint={t('nameHint')} />
+      <FormText
+        form={form}
+        name="name"
+        next="email"
+        kind="name"
+        autoComplete="name"
+        label={t('name')}
+        hint={t('nameHint')}
+      />
       <FormText
         form={form}
         name="email"
+        next="password"
         kind="email"
         autoComplete="username"
         label={t('email')}

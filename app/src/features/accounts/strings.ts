@@ -5,7 +5,7 @@ export const strings = defineStrings({
     slogan: 'Setin bütün fişleri ve avansları tek defterde.',
     pitchScan: 'Fişi çekin, gerisi dolsun',
     pitchScanDetail: 'Tutar, KDV, işyeri ve tarih fotoğraftan okunur.',
-    pitchOffline: 'Çekmeyen sette de çalışır',
+    pitchOffline: 'Telefon çekmese de çalışır',
     pitchOfflineDetail: 'Kayıtlar telefonda bekler, bağlantı gelince gider.',
     pitchReport: 'Rapor, şirketin kendi Excel formunda',
     pitchReportDetail: 'Kimse fişleri yeniden yazmaz.',

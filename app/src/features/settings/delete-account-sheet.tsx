@@ -1,4 +1,4 @@
-import { deleteAccount } from '@set-defteri/domain/accounts';
+import { deleteAccount, type User } from '@set-defteri/domain/accounts';
 import { fateWithout } from '@set-defteri/domain/team';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,6 +19,7 @@ import {
   useFeedback,
   useForm,
 } from '../../ui';
+import { AccountAddress } from '../accounts/account-address';
 import { strings } from './strings';
 
 const FATES = {
@@ -28,20 +29,20 @@ const FATES = {
 } as const;
 
 interface DeleteAccountProps {
-  userId: string;
+  user: User;
   /** How many entries on this device have not reached the server. */
   unsent: number;
   onClose: () => void;
 }
 
-export function DeleteAccountSheet({ userId, unsent, onClose }: DeleteAccountProps) {
+export function DeleteAccountSheet({ user, unsent, onClose }: DeleteAccountProps) {
   const t = useStrings(strings);
   const word = useWording();
   const { api, signOutAndErase } = useServices();
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const credits = useAccount()?.credits ?? 0;
-  const projects = useProjects().map(({ project, books }) => ({ project, fate: fateWithout(books, userId) }));
+  const projects = useProjects().map(({ project, books }) => ({ project, fate: fateWithout(books, user.id) }));
   const mustHandOver = projects.some(({ fate }) => fate === 'needs_owner');
 
   const form = useForm({
@@ -64,6 +65,7 @@ export function DeleteAccountSheet({ userId, unsent, onClose }: DeleteAccountPro
     t('whatGoes'),
     credits > 0 && t('losesCredits', { count: credits }),
     unsent > 0 && t('losesUnsent', { count: unsent }),
+    t('irreversible'),
   ];
 
   return (
@@ -88,7 +90,8 @@ export function DeleteAccountSheet({ userId, unsent, onClose }: DeleteAccountPro
         </Group>
       )}
       {!mustHandOver && (
-        <Stack role="form">
+        <Stack role="form" gap={16}>
+          <AccountAddress email={user.email} />
           <FormText form={form} name="password" kind="password" label={t('password')} />
         </Stack>
       )}

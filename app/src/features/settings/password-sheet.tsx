@@ -38,7 +38,14 @@ export function PasswordSheet({ email, onClose }: { email: string; onClose: () =
     >
       <Stack role="form" gap={16}>
         <AccountAddress email={email} />
-        <FormText form={form} name="currentPassword" kind="password" autoFocus label={t('currentPassword')} />
+        <FormText
+          form={form}
+          name="currentPassword"
+          next="password"
+          kind="password"
+          autoFocus
+          label={t('currentPassword')}
+        />
         <FormText
           form={form}
           name="password"

@@ -69,7 +69,7 @@ export default function SettingsScreen({ drive }: Route<'settings'>) {
 
       {sheet === 'name' && <NameSheet name={user.name} onClose={close} />}
       {sheet === 'password' && <PasswordSheet email={user.email} onClose={close} />}
-      {sheet === 'delete' && <DeleteAccountSheet userId={user.id} unsent={unsent} onClose={close} />}
+      {sheet === 'delete' && <DeleteAccountSheet user={user} unsent={unsent} onClose={close} />}
     </Screen>
   );
 }

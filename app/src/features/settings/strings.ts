@@ -44,8 +44,8 @@ export const strings = defineStrings({
     whatStays: 'Şirketin defterindeki kayıtlar kalır',
     whatStaysDetail:
       'Başkalarının da olduğu projelerde harcamalarınız, fişleriniz ve avanslarınız adınızla birlikte durur.',
-    whatGoes:
-      'Girişiniz, e-posta adresiniz, taslaklarınız ve yalnızca sizin kullandığınız projeler silinir. Geri alınamaz.',
+    whatGoes: 'Giriş bilgileriniz, e-posta adresiniz, taslaklarınız ve yalnızca sizin kullandığınız projeler silinir.',
+    irreversible: 'Bu işlem geri alınamaz.',
     losesCredits: '{{count}} krediniz de silinir.',
     losesUnsent: 'Bu cihazda gönderilmemiş {{count}} kayıt da silinir.',
     kept: 'Kalır',
@@ -98,8 +98,8 @@ export const strings = defineStrings({
     deleteAccount: 'Delete account',
     whatStays: "Entries in a company's books stay",
     whatStaysDetail: 'In projects that others are in, your expenses, receipts and advances remain, with your name.',
-    whatGoes:
-      'Your login, e-mail address and drafts are deleted, with the projects that only you use. It cannot be undone.',
+    whatGoes: 'Your login, e-mail address and drafts are deleted, with the projects that only you use.',
+    irreversible: 'This cannot be undone.',
     losesCredits: 'Your {{count}} credits go too.',
     losesCredits_one: 'Your one credit goes too.',
     losesUnsent: '{{count}} unsent entries on this device go too.',

@@ -14,7 +14,7 @@ const tryPassword = (email, password, remoteAddress) =>
   server.http.inject({ method: 'POST', url: signIn.path, payload: { email, password }, remoteAddress });
 
 describe('signing up and in', () => {
-  test('an address is one account however it is typed, and only hashes are stored', async () => {
+  test('an address and a password are the same on any keyboard, and only hashes are stored', async () => {
     const password = 'klaket şak 1';
     const { body: session } = await server.call(signUp, { body: { email: ' İPEK@Example.com ', password } });
     expect(session.user).toEqual({
@@ -27,7 +27,7 @@ describe('signing up and in', () => {
     expect((await server.call(signUp, { body: { email: 'ıpek@example.com', password } })).body.code).toBe(
       'email_taken',
     );
-    expect(await opensDoors((await tryPassword('IPEK@example.com', password)).json())).toBe(true);
+    expect(await opensDoors((await tryPassword('IPEK@example.com', password.normalize('NFD'))).json())).toBe(true);
 
     const stored = JSON.stringify(await server.db.selectFrom(['users', 'sessions']).selectAll().execute());
     expect(stored).toContain('$argon2id$');
