@@ -43,9 +43,10 @@ export function apiAt(url: string) {
     },
 
     /** Waits for a mail whose text has `pattern`, and answers with what matched in the newest such. */
-    async readMail(address: string, pattern: RegExp): Promise<string> {
+    async readMail(address: string, pattern: RegExp, { skip = 0 } = {}): Promise<string> {
       for (const deadline = Date.now() + MAIL_PATIENCE_MS; Date.now() < deadline; await setTimeout(25)) {
-        const found = (await mailsTo(address)).map(({ text }) => pattern.exec(text)?.[0]).findLast(Boolean);
+        const mails = (await mailsTo(address)).slice(skip);
+        const found = mails.map(({ text }) => pattern.exec(text)?.[0]).findLast(Boolean);
         if (found) return found;
       }
       throw new Error(`No mail to ${address} has ${pattern.source}`);

@@ -65,8 +65,10 @@ export async function signUp(api: Api, newcomer: Newcomer) {
 
     async proveEmail(): Promise<void> {
       if (session.user.emailProved) return;
+      const earlier = await api.mailsTo(newcomer.email);
       await call(accounts.requestEmailCode);
-      const user = await call(accounts.proveEmail, { body: { code: await api.readMail(newcomer.email, /^\d+$/m) } });
+      const code = await api.readMail(newcomer.email, /^\d+$/m, { skip: earlier.length });
+      const user = await call(accounts.proveEmail, { body: { code } });
       session = { ...session, user };
     },
 

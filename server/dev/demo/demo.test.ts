@@ -17,8 +17,11 @@ const api = apiAt(await http.listen({ host: '127.0.0.1', port: 0 }));
 await workers.start();
 
 test('the demo is made once, whole even after an interruption, and shows every state', async () => {
-  const failingAtTheEnd = { ...api, grantCredits: () => Promise.reject(new Error('Interrupted')) };
-  await expect(seedDemo(db, failingAtTheEnd, clock)).rejects.toThrow('Interrupted');
+  const callUntilClosing = (endpoint, input, token) =>
+    input?.body?.commands?.[0]?.intent.type === 'closing.close'
+      ? Promise.reject(new Error('Interrupted'))
+      : api.call(endpoint, input, token);
+  await expect(seedDemo(db, { ...api, call: callUntilClosing }, clock)).rejects.toThrow('Interrupted');
   await seedDemo(db, api, clock);
   const books = await loadBooks(db, PROJECT_ID, 'everything');
   await seedDemo(db, api, clock);

@@ -44,6 +44,7 @@ export async function buildSet(api: Api) {
     },
     episodes,
     departments,
+    driveBackup: true,
   });
   const join = async (who: keyof typeof CAST) => selin.addToCrew(await hire(who));
   const [efe, ipek, can, zeynep] = await Promise.all([join('efe'), join('ipek'), join('can'), join('zeynep')]);
