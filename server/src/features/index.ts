@@ -4,12 +4,14 @@ import type { Authenticate } from '../core/http';
 import { accounts } from './accounts';
 import { credits, creditsOf } from './credits';
 import { driveBackup, driveConnected, endDriveConnection } from './drive';
+import { duplicates } from './duplicates';
 import { health } from './health';
 import { history } from './history';
 import { inboxCursorOf, inboxOf, notifications } from './notifications';
 import { purchases } from './purchases';
 import { remotePush } from './push';
 import { receipts } from './receipts';
+import { scans } from './scans';
 import { optionalServices } from './services';
 import { sync } from './sync';
 
@@ -34,6 +36,8 @@ export function createFeatures(services: Services): { features: Feature[]; authe
       inbox,
       devices,
       receipts(services, books),
+      scans(services),
+      duplicates(services),
       driveBackup(services, books, inbox.notify),
       history(services),
       credits(services),

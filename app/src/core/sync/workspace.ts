@@ -120,6 +120,9 @@ export function openWorkspace({ user, store, photos, api, device, monitor, runti
     /** A feature's own records. A photo stays on the device for as long as `photosOf` names it for any of them. */
     shelf: <Value>(name: string, photosOf: (value: Value) => string[] = () => []) => openShelf(store, name, photosOf),
 
+    /** For a feature's own background work, which it must stop at sign-out. */
+    loop: (round: () => Promise<number | null>) => createLoop(runtime, round),
+
     /** Syncs without waiting out a backoff. Resolves when there is no more to do or a try has failed. */
     syncNow: async () => {
       await rowLoop.wake();

@@ -8,6 +8,9 @@ import { createPictures, openFile } from './pictures';
 import { fileNamed, storeReceipt, type ReceiptName } from './storing';
 import { upkeep } from './upkeep';
 
+export { createPictures } from './pictures';
+export { checkedFileType } from './storing';
+
 /** Where a file waits between being scanned and becoming an expense's receipt. */
 export const scanKeyOf = (userId: string, hash: string): string => `users/${userId}/scans/${hash}`;
 

@@ -26,6 +26,14 @@ export const fileNamed = (db: Database, name: ReceiptName) =>
 
 const sha256 = async (bytes: Uint8Array) => Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
 
+/** Refuses bytes that lack their hash, or are of no type that we take. */
+export async function checkedFileType(bytes: Uint8Array, hash: string): Promise<ReceiptFileType> {
+  if ((await sha256(bytes)) !== hash) throw new Refused<ReceiptFailure>(422, 'receipt_mismatch');
+  const type = receiptFileType(bytes);
+  if (!type) throw new Refused<ReceiptFailure>(415, 'file_type_unsupported');
+  return type;
+}
+
 /** An expense's first file has the plain key, and a replacement has its hash as a suffix. */
 async function claimKey({ db, files }: Stores, name: ReceiptName, { mediaType, extension }: ReceiptFileType) {
   const plain = `${keyPrefixOf(name)}.${extension}`;
@@ -55,11 +63,7 @@ export const markStored = (books: Bookkeeper, name: ReceiptName): Promise<void> 
 
 /** Safe to repeat, from whichever step it was cut at. */
 export async function storeReceipt(stores: Stores, books: Bookkeeper, name: ReceiptName, bytes: Uint8Array) {
-  if ((await sha256(bytes)) !== name.hash) throw new Refused<ReceiptFailure>(422, 'receipt_mismatch');
-  const type = receiptFileType(bytes);
-  if (!type) throw new Refused<ReceiptFailure>(415, 'file_type_unsupported');
-
-  const file = await claimKey(stores, name, type);
+  const file = await claimKey(stores, name, await checkedFileType(bytes, name.hash));
   if (!file) throw new Refused(404, 'not_found');
   if (!file.stored) await stores.files.put(file.key, bytes);
   await markStored(books, name);
