@@ -1,3 +1,4 @@
+import { worksOffline } from '@set-defteri/domain/commands';
 import { settle } from '../../app/test/memory-clock';
 import { DEEDS } from './deeds';
 import { PASSWORD, PROJECT_ID, stateOf, viewOf } from './world';
@@ -14,22 +15,29 @@ async function chooseIntent({ chance, model }, view, workspace) {
   return chance.pick(allowed) ?? (chance.happens(0.9) && chooseIntent({ chance, model }, view, workspace));
 }
 
-async function act({ chance, model, note }, { tab }) {
+/** Cash given from a device whose disk is full is on the server alone, with no copy to outlive a restore. */
+const savedOn = (device, intent, outcome) =>
+  outcome.then(({ ok, code }) => {
+    if (ok) return device.disk.full && !worksOffline(intent) ? 'perhaps' : 'yes';
+    return code === 'offline' ? 'perhaps' : 'no';
+  });
+
+async function act({ chance, model, note }, { tab, device }) {
   if (!viewOf(tab)) return;
   const workspace = tab.workspace();
   const intent = await chooseIntent({ chance, model }, viewOf(tab), workspace);
   if (!intent) return;
   note(intent.type, model.describe(intent));
-  model.tried(intent, workspace.run(PROJECT_ID, intent));
+  model.tried(intent, savedOn(device, intent, workspace.run(PROJECT_ID, intent)));
   if (chance.happens(0.05)) void workspace.run(PROJECT_ID, intent);
 }
 
-function attend({ chance, model, note }, { tab }) {
+function attend({ chance, model, note }, { tab, device }) {
   const { command } = chance.pick(stateOf(tab).attention) ?? {};
   if (!command) return;
   const resends = chance.happens(0.85);
   note(resends ? 'entry resent' : 'entry discarded', model.describe(command.intent));
-  if (resends) model.tried(command.intent, tab.workspace().resend(command.id));
+  if (resends) model.tried(command.intent, savedOn(device, command.intent, tab.workspace().resend(command.id)));
   else model.discarded(command.intent, tab.workspace().discard(command.id));
 }
 

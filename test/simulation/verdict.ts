@@ -45,7 +45,7 @@ function checkDevices(world, tables) {
   if (owner) checkMoneyIsConserved((id) => statementOf(viewOf(owner).books, id).toSettle, tables);
 }
 
-/** A device can tell that a restore lost a row only while its person may see that row. So everyone is let back in. */
+/** A device can tell that the server lacks a row or a photo only while its person may see that row. */
 async function giveAccessBack(world) {
   for (const tab of ownersTab(world) ? [] : tabsOf(world)) {
     const offer = stateOf(tab).attention.find(({ command }) => command.intent.type === 'project.create');
@@ -65,8 +65,11 @@ async function giveAccessBack(world) {
 export async function judge(world) {
   const { server, model } = world;
   await endFaults(world);
-  checkDevices(world, await comeToRest(world));
-  if (model.wasRestored) await giveAccessBack(world);
+  const atRest = await comeToRest(world);
+  checkDevices(world, atRest);
+  if (!model.wasRestored) model.checkNothingIsLost(waitingIn(world));
+  const awaitsPhoto = atRest.expenses.some(({ receipt_state, deleted }) => receipt_state === 'awaited' && !deleted);
+  if (model.wasRestored || awaitsPhoto) await giveAccessBack(world);
 
   // What is on disk must be as right as what was in memory.
   const tables = await tablesOf(world);

@@ -30,8 +30,13 @@ export function createWorld(server, clock, seed, note) {
 
   async function answer(request) {
     const reply = await server.answer(request);
+    if (request.method === 'PUT') note('photo answered', `${request.address}: ${reply.status}`);
     const { commands = [] } = request.address.endsWith('/sync') ? JSON.parse(request.body) : {};
-    if (commands.length > 0) model.sawRequest(commands, await server.read('expenses', 'advances'));
+    if (commands.length === 0 || reply.status !== 200) return reply;
+    const { results } = JSON.parse(await reply.text());
+    for (const [index, { intent }] of commands.entries())
+      note('command answered', `${model.describe(intent)}: ${results[index].refusal ?? 'accepted'}`);
+    model.sawRequest(commands, await server.read('expenses', 'advances'));
     return reply;
   }
 

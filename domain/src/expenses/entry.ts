@@ -84,7 +84,8 @@ function save(intent: SaveExpense, situation: Situation): Decision {
     closingId: null,
     receiptState: receiptStateAfter(stored, fields),
     revision: commandId,
-    editedAt: Math.max(madeAt, stored?.editedAt ?? 0),
+    // It always moves on, whatever the clocks say, so that a device can tell the older of two versions.
+    editedAt: stored ? Math.max(madeAt, stored.editedAt + 1) : madeAt,
     createdAt: stored?.createdAt ?? madeAt,
     ...fields,
   };

@@ -1,6 +1,6 @@
 import type { Instant } from '@set-defteri/domain/calendar';
 import type { Command } from '@set-defteri/domain/commands';
-import { MAX_COMMANDS, sync, type CommandResult } from '@set-defteri/domain/sync';
+import { inRows, MAX_COMMANDS, sync, type CommandResult } from '@set-defteri/domain/sync';
 import type { Api } from '../api';
 import { isUnconfirmed } from '../store';
 import { changeFor, type Absorbing } from './absorb';
@@ -28,12 +28,15 @@ export function createExchange(absorbing: Absorbing, api: Api, deviceTime: () =>
 
       const nextSize = Math.min(batchSize * 2, MAX_COMMANDS);
       batchSize = CAUTIOUS_BATCH;
-      const reply = await api.call(sync, { body: { ...request, deviceTime: deviceTime() } });
+      const body = { ...request, expensesByColumn: true, deviceTime: deviceTime() };
+      const reply = inRows(await api.call(sync, { body }));
       const arrivedAt = deviceTime();
       batchSize = nextSize;
 
       onResults?.(reply.results);
-      await store.transactOnAll(async (commit) => commit(await changeFor(absorbing, request.commands, reply, arrivedAt)));
+      await store.transactOnAll(async (commit) =>
+        commit(await changeFor(absorbing, request.commands, reply, arrivedAt)),
+      );
       return queued().length > 0 || reply.pages.some(({ remaining }) => remaining > 0);
     });
 }

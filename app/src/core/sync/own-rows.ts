@@ -1,7 +1,7 @@
 import { isOwner, ProjectSettings, type Advance, type Expense, type Membership } from '@set-defteri/domain/books';
 import type { Instant } from '@set-defteri/domain/calendar';
 import { subjectOf, type Intent } from '@set-defteri/domain/commands';
-import { resave } from '@set-defteri/domain/expenses';
+import { resave, type SaveExpense } from '@set-defteri/domain/expenses';
 import { photoOf, shelfKey, type Replica, type Row, type Shelved, type Table } from '../store';
 import { sameJson } from './same-json';
 
@@ -71,14 +71,17 @@ export function canJudge({ intent }: Copy, confirmed: Lookup, me: Membership): b
   return intent.membershipId === me.id || !confirmed('memberships', intent.membershipId);
 }
 
+const standsAsSaved = (expense: Expense, { fields, asDraft }: SaveExpense) =>
+  !expense.deleted && (asDraft || expense.status !== 'draft') && sameJson(resave(expense).fields, fields);
+
 export function isLost({ intent, madeAt }: Copy, confirmed: Lookup): boolean {
   const expense = 'expenseId' in intent ? confirmed('expenses', intent.expenseId) : undefined;
   const advance = 'advanceId' in intent ? confirmed('advances', intent.advanceId) : undefined;
   switch (intent.type) {
     case 'expense.save': {
       if (!expense) return true;
-      const differs = expense.deleted || !sameJson(resave(expense), { ...intent, baseRevision: expense.revision });
-      return differs && expense.editedAt <= madeAt;
+      const isOlder = expense.editedAt < madeAt || expense.revision === intent.baseRevision;
+      return isOlder && !standsAsSaved(expense, intent);
     }
     case 'expense.delete':
       return expense !== undefined && !expense.deleted && expense.editedAt <= madeAt;

@@ -50,6 +50,18 @@ test("a change of role brings or takes away other people's rows, and raises no a
   expect(offers(phone)).toEqual([]);
 });
 
+test('what others did to an expense since is not mistaken for a loss', async () => {
+  const { owner, member, phoneOf } = memoryProduction();
+  const [rejected, deleted, edited] = [member.spends(), member.spends(), member.spends()];
+  const phone = await phoneOf(member);
+  owner.does({ type: 'expense.reject', expenseId: rejected.id, revision: rejected.revision, reason: 'Okunmuyor' });
+  owner.does({ type: 'expense.delete', expenseId: deleted.id });
+  owner.does(resave({ ...edited, note: 'Düzeltildi' }));
+  owner.does({ type: 'crew.setRole', membershipId: member.id, role: 'owner' });
+  await phone.sync();
+  expect(offers(phone)).toEqual([]);
+});
+
 test('after a restore the device shows the server as it is, and offers what the server forgot', async () => {
   const { owner, member, books, server, clock, phoneOf } = memoryProduction();
   const [edited, deleted] = [owner.spends(), owner.spends(), owner.spends()];

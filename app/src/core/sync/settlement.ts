@@ -1,14 +1,28 @@
 import type { Expense } from '@set-defteri/domain/books';
 import type { Instant } from '@set-defteri/domain/calendar';
 import { subjectOf, type Command, type Intent } from '@set-defteri/domain/commands';
+import { resave } from '@set-defteri/domain/expenses';
 import { correctedTime, type SyncReply } from '@set-defteri/domain/sync';
-import { isRefused, isUnconfirmed, movedTo, orderAfter, photoOf, rowIdOf, type Entry, type Shelved, type Stage } from '../store';
+import {
+  isRefused,
+  isUnconfirmed,
+  movedTo,
+  orderAfter,
+  photoOf,
+  rowIdOf,
+  type Entry,
+  type Shelved,
+  type Stage,
+} from '../store';
 import { copiesOf, copyKey, copyOfExpense, isLost, shelved, type Copy, type Lookup } from './own-rows';
 
 export type NewCommand = (projectId: string, intent: Intent) => Command;
 
-const awaitsPhotoOf = (intent: Intent, expense: Expense) =>
-  !expense.deleted && expense.receiptState === 'awaited' && expense.receipt?.hash === photoOf(intent);
+export const awaitedPhotoOf = ({ deleted, receiptState, receipt }: Expense): string | null =>
+  receipt && receiptState === 'awaited' && !deleted ? receipt.hash : null;
+
+const owesOnlyItsPhoto = (entry: Entry) =>
+  entry.stage === 'uploading' || (isRefused(entry) && entry.problem === 'photo_refused');
 
 const isDeletion = ({ type }: Intent) => type === 'expense.delete' || type === 'advance.delete';
 
@@ -62,9 +76,12 @@ export class Settlement {
       const { serverTime } = this.reply;
       const expense = confirmed('expenses', rowIdOf(entry));
       const madeAt = correctedTime(entry.command.madeAt, this.deviceTime, serverTime);
-      this.copies.set(copyKey(projectId, intent), shelved(expense ? copyOfExpense(expense) : { intent, madeAt }, serverTime));
+      this.copies.set(
+        copyKey(projectId, intent),
+        shelved(expense ? copyOfExpense(expense) : { intent, madeAt }, serverTime),
+      );
 
-      const uploads = expense ? awaitsPhotoOf(intent, expense) : photoOf(intent) !== undefined;
+      const uploads = expense ? awaitedPhotoOf(expense) === photoOf(intent) : photoOf(intent) !== undefined;
       if (uploads) this.dropUploads(intent);
       this.move(entry, uploads ? { stage: 'uploading' } : null);
     }
@@ -77,11 +94,10 @@ export class Settlement {
       .sort((a, b) => a.madeAt - b.madeAt);
   }
 
-  /** Offers a row that the server lacks, or sends again a photo that it lacks. */
-  recover(projectId: string, copy: Copy, confirmed: Lookup): void {
+  offerIfLost(projectId: string, copy: Copy, confirmed: Lookup): void {
     const { intent } = copy;
-    if (this.about(intent).some(isUnconfirmed)) return;
-    if (!isLost(copy, confirmed)) return this.uploadIfAwaited(projectId, intent, confirmed);
+    if (this.about(intent).some(isUnconfirmed) || !isLost(copy, confirmed)) return;
+    if (intent.type === 'expense.save' && !confirmed('expenses', intent.expenseId)) this.dropUploads(intent);
     this.add(projectId, intent, { stage: 'refused', problem: 'server_restored' });
     this.copies.set(copyKey(projectId, intent), null);
   }
@@ -92,15 +108,16 @@ export class Settlement {
       const { intent } = offer.command;
       if (isLost({ intent, madeAt: Infinity }, confirmed)) continue;
       this.move(offer, null);
-      if (this.copies.has(copyKey(projectId, intent))) continue;
-      this.keep(projectId, { intent, madeAt: confirmed('expenses', rowIdOf(offer))?.editedAt ?? 0 });
-      this.uploadIfAwaited(projectId, intent, confirmed);
+      const madeAt = confirmed('expenses', rowIdOf(offer))?.editedAt ?? 0;
+      if (!this.copies.has(copyKey(projectId, intent))) this.keep(projectId, { intent, madeAt });
     }
   }
 
-  private uploadIfAwaited(projectId: string, intent: Intent, confirmed: Lookup): void {
-    const expense = intent.type === 'expense.save' && confirmed('expenses', intent.expenseId);
-    if (expense && awaitsPhotoOf(intent, expense)) this.add(projectId, intent, { stage: 'uploading' });
+  /** A restore, or an edit from another device, can leave an expense awaiting a photo that only this one has. */
+  supplyPhoto(projectId: string, expense: Expense): void {
+    const intent = resave(expense);
+    this.dropUploads(intent);
+    this.add(projectId, intent, { stage: 'uploading' });
   }
 
   private about(intent: Intent): Entry[] {
@@ -108,12 +125,12 @@ export class Settlement {
   }
 
   private add(projectId: string, intent: Intent, stage: Stage): void {
-    this.dropUploads(intent);
     this.move({ command: this.newCommand(projectId, intent), order: this.nextOrder++, ...stage }, stage);
   }
 
   private dropUploads(intent: Intent): void {
-    for (const entry of this.about(intent)) if (entry.stage === 'uploading') this.move(entry, null);
+    for (const entry of this.about(intent).filter(owesOnlyItsPhoto))
+      if (photoOf(entry.command.intent) === photoOf(intent)) this.move(entry, null);
   }
 
   private move(entry: Entry, stage: Stage | null): void {

@@ -1,3 +1,4 @@
+import { resave } from '@set-defteri/domain/expenses';
 import { uploadReceipt } from '@set-defteri/domain/receipts';
 import { RECEIPT_LIMITS } from '@set-defteri/domain/scans';
 import { newExpense } from '@set-defteri/domain/test/production';
@@ -39,6 +40,23 @@ test('a scanned photo is sent again only where the server no longer has it', asy
   await saveWithPhoto('gone', { source: 'scan' });
   expect([...server.files.values()].map(String)).toEqual(['kept', 'gone']);
   expect(server.calls.filter(({ endpoint }) => endpoint === uploadReceipt)).toHaveLength(1);
+});
+
+test('a photo that was replaced before it went up is sent after all, when an edit from elsewhere names it', async () => {
+  const { phone, owner, books, server, photograph, saveWithPhoto } = await memberWithCamera();
+  server.network = (deliver, { body }) => (String(body) === 'first' ? refusal(409, 'receipt_replaced') : deliver());
+  await saveWithPhoto('first');
+  const [asOwnerSawIt] = books().expenses.values();
+  await phone.run(resave({ ...asOwnerSawIt, receipt: await photograph('second') }));
+  expect(phone.state()).toMatchObject({ pending: 0, attention: [] });
+
+  server.network = working;
+  await server.clock.pass(1000);
+  owner.does(resave({ ...asOwnerSawIt, note: 'Düzeltildi' }));
+  await phone.sync();
+  expect([...books().expenses.values()]).toMatchObject([
+    { receipt: { hash: hashOf('first') }, receiptState: 'stored' },
+  ]);
 });
 
 test('a photo that the server refuses waits in Needs attention', async () => {

@@ -38,7 +38,7 @@ export function openWorkspace({ user, store, photos, api, device, monitor, runti
     madeAt: runtime.now(),
     intent,
   });
-  const exchange = createExchange({ store, userId: user.id, newCommand }, api, runtime.now);
+  const exchange = createExchange({ store, photos, userId: user.id, newCommand }, api, runtime.now);
   const faults: Record<'rows' | 'photos', Fault | null> = { rows: null, photos: null };
   let inForeground = true;
   let collecting = false;
