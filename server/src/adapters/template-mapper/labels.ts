@@ -156,7 +156,8 @@ function isOtherBusiness(view: SheetView, { row }: DumpCell, field: CellField): 
 }
 
 function blankOf(view: SheetView, label: DumpCell, table: Area, amountColumn: number | undefined): Blank | undefined {
-  const { row, column, text } = label;
+  const { row, column } = label;
+  const text = label.text.replace(/^(?:less|eksi|add):/i, '');
   if (row < table.top && TWO_DAYS.test(text)) return { row, column, field: 'period', unsure: true };
   const sense = view.sense(wordsOf(view, text));
   const field = holdsWords(label) && fieldOf(sense, text);

@@ -99,7 +99,7 @@ export const VOCABULARY = {
 
   person: {
     tr: `personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen
-      ekip-üyesi kullanan kullanıcı şoför sürücü beyan-eden`,
+      ekip-üyesi kullanan kullanıcı şoför sürücü beyan-eden kasa-sorumlusu`,
     en: `employee staff claimant member person crew who requestor requester traveler traveller purchaser buyer
       custodian cardholder holder user driver check-payable cheque-payable spender surname spent-by submitted-by
       requested-by claimed-by purchased-by incurred-by`,
@@ -134,7 +134,7 @@ export const VOCABULARY = {
   },
   /** Words that change nothing. */
   filler: {
-    tr: `ve veya ile kasa seri kaç olduğu teslim-alınan teslim-edilen ait ilgili yapılan yapıldığı edilen alınan
+    tr: `ve veya ile seri kaç olduğu teslim-alınan teslim-edilen ait ilgili yapılan yapıldığı edilen alınan
       verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e`,
     en: `of the and or for to in by on at a this full your grand less taken overall actual incurred purchased bought
       title covered submitted submission sales petty dd mm yy`,
