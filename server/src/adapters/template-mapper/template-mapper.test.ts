@@ -1,8 +1,9 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { mapTemplate } from '.';
 import { asDrawn, FORMS } from '../../../test/forms/collection';
 import { drawForm } from '../../../test/forms/draw-form';
 import { dumpWorkbook } from '../../core/workbook';
+import { createMapperPool } from './mapper-pool';
 
 const mappingOf = (drawing) => mapTemplate(dumpWorkbook(drawForm(drawing).file));
 
@@ -33,4 +34,11 @@ test('the total under a thousand blank rows is found', () => {
 test('a form has the language of its titles', () => {
   expect(mappingOf('H|#|Tarih|Firma|Net|KDV %|Tutar\n1|').language).toBe('tr');
   expect(mappingOf('H|No|Date|Vendor|Amount (TL)|Notes\n1|').language).toBe('en');
+});
+
+test('a child process maps a form as this one does', async () => {
+  const pool = createMapperPool();
+  onTestFinished(() => pool.close());
+  const dump = dumpWorkbook(FORMS[0].file);
+  expect(await pool.run(dump)).toEqual(mapTemplate(dump));
 });

@@ -1,0 +1,1 @@
+export { mapTemplate as default } from '.';
