@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useHost } from '../host';
 import { Divider } from '../layout';
@@ -17,6 +17,8 @@ export interface ListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   empty: ReactElement;
+  /** When it changes, as with a new filter or order, the list goes back to its top. */
+  resetKey?: string;
   ref?: RefObject<ListRef<Item> | null>;
 }
 
@@ -43,12 +45,20 @@ function Rows<Item>({
   kindOf,
   header,
   footer,
+  resetKey,
   ref,
 }: ListProps<Item> & { name: string }) {
   const { scrolls } = useHost();
   const [startAt] = useState(() => Math.min(scrolls.get(name) ?? 0, items.length - 1));
   const ownRef = useRef<ListRef<Item>>(null);
   const list = ref ?? ownRef;
+  const shownKey = useRef(resetKey);
+
+  useEffect(() => {
+    if (shownKey.current !== resetKey) list.current?.scrollToTop();
+    shownKey.current = resetKey;
+  }, [list, resetKey]);
+
   return (
     <FlashList
       ref={list}

@@ -4,13 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useStrings } from '../../../core/i18n';
 import type { Route } from '../../../core/routes';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { Button, Columns, IconButton, Panes, Screen, SIZE, Stack, useWide, type ButtonProps } from '../../../ui';
+import { Button, Columns, IconButton, SIZE, Stack, useWide, type ButtonProps } from '../../../ui';
 import { AttentionBanner } from '../../attention/attention-banner';
 import { History } from '../../history';
 import { ArchivedBanner } from '../../projects/archived-banner';
 import { useFieldTexts } from '../field-texts';
 import { MissingExpense } from '../missing-expense';
 import { ReceiptPicture } from '../receipt/receipt-picture';
+import { ReceiptScreen } from '../receipt/receipt-screen';
 import { useExpenseActions, type ExpenseActions } from '../use-expense-actions';
 import { ExpenseFacts } from './expense-facts';
 import { FramedAmount, StandingBanner } from './standing';
@@ -41,10 +42,11 @@ function Details({ expense }: { expense: Expense }) {
   const steps = useNextSteps(expense, actions);
   const { edit, remove } = actions;
   const HeaderButton = wide ? Button : IconButton;
-  const picture = <ReceiptPicture receipt={expense.receipt} expenseId={expense.id} height={wide ? 600 : 320} />;
+  const picture = <ReceiptPicture receipt={expense.receipt} expenseId={expense.id} height={wide ? undefined : 320} />;
 
   return (
-    <Screen
+    <ReceiptScreen
+      picture={picture}
       title={texts.merchant || texts.category}
       subtitle={texts.date}
       actions={
@@ -67,19 +69,14 @@ function Details({ expense }: { expense: Expense }) {
         )
       }
     >
-      <Panes>
-        {wide && picture}
-        <Stack gap={20}>
-          <FramedAmount expense={expense} />
-          <ArchivedBanner />
-          <AttentionBanner rowId={expense.id} />
-          <StandingBanner expense={expense} />
-          {!wide && expense.receipt && picture}
-          <ExpenseFacts expense={expense} />
-          <History subjectId={expense.id} version={expense.revision} />
-        </Stack>
-      </Panes>
-    </Screen>
+      <FramedAmount expense={expense} />
+      <ArchivedBanner />
+      <AttentionBanner rowId={expense.id} />
+      <StandingBanner expense={expense} />
+      {!wide && expense.receipt && picture}
+      <ExpenseFacts expense={expense} />
+      <History subjectId={expense.id} version={expense.revision} />
+    </ReceiptScreen>
   );
 }
 

@@ -14,7 +14,7 @@ function Editor({ expense }: { expense: Expense }) {
   const t = useStrings(strings);
   const status = useStrings(statusStrings);
   const locked = useWording()('expense_locked');
-  // An edit names the revision that the person saw, whatever arrives while they type.
+  // An edit names the revision that the person saw, whatever arrives while they type. A rejection is shown, so seen.
   const [seen] = useState(expense);
 
   if (seen.deleted) return <MissingExpense />;
@@ -29,7 +29,7 @@ function Editor({ expense }: { expense: Expense }) {
     <ExpenseFormScreen
       title={t('editTitle')}
       expenseId={seen.id}
-      baseRevision={seen.revision}
+      baseRevision={(expense.status === 'rejected' && !expense.deleted ? expense : seen).revision}
       membershipId={seen.membershipId}
       start={seen}
     >

@@ -60,8 +60,11 @@ export function ExpenseInputs({ form, isNew, unsure = [], autoFocus, receipt }: 
         {...notes('category')}
       />
       <FormText form={form} name="merchant" kind="name" optional {...notes('merchant')} />
-      <FormDate form={form} name="date" latest={addDays(today, 1)} {...notes('date')} />
-      <VatInputs form={form} warning={notes('vatAmount').warning} />
+      <VatInputs
+        form={form}
+        warning={notes('vatAmount').warning}
+        beside={<FormDate form={form} name="date" latest={addDays(today, 1)} {...notes('date')} />}
+      />
       {spenders.length > 1 && (
         <FormSelect form={form} name="membershipId" label={name('membershipId')} options={spenders} />
       )}

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../../core/i18n';
 import { useCommands, useServices } from '../../../core/services';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { orThrow, Panes, Screen, useFeedback, useWide } from '../../../ui';
+import { orThrow, useFeedback, useWide } from '../../../ui';
 import { ArchivedBanner } from '../../projects/archived-banner';
+import { ReceiptScreen } from '../receipt/receipt-screen';
 import { ExpenseInputs, SaveButtons } from './expense-inputs';
 import { ReceiptInput } from './receipt-input';
 import { strings } from './strings';
@@ -44,13 +45,17 @@ export function ExpenseFormScreen(props: FormScreenProps) {
   const receipt = <ReceiptInput form={form} expenseId={expenseId} />;
 
   return (
-    <Screen title={title} subtitle={project.name} unsaved={form.unsaved} footer={<SaveButtons form={form} />}>
+    <ReceiptScreen
+      picture={receipt}
+      title={title}
+      subtitle={project.name}
+      unsaved={form.unsaved}
+      footer={<SaveButtons form={form} />}
+    >
       <ArchivedBanner />
       {children}
-      <Panes>
-        {wide && receipt}
-        <ExpenseInputs form={form} isNew={baseRevision === null} autoFocus={!start.amount} receipt={!wide && receipt} />
-      </Panes>
-    </Screen>
+
+      <ExpenseInputs form={form} isNew={baseRevision === null} autoFocus={!start.amount} receipt={!wide && receipt} />
+    </ReceiptScreen>
   );
 }

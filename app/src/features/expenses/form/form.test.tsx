@@ -104,7 +104,8 @@ test('a typed VAT stays through sync and editing, until the formula is asked for
   expect(saved(production)).toMatchObject([{ vatLines: [{ rate: 10, amount: lira(12_100), vat: lira(1000) }] }]);
 
   await edit();
-  await press('KDV’yi orandan hesapla');
+  expect(screen.getByText('Orana göre KDV ₺1.100,00')).toBeVisible();
+  await press('Bunu kullan');
   expect(input('KDV tutarı')).toHaveDisplayValue('1.100,00');
 });
 

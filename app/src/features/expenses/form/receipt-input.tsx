@@ -9,7 +9,7 @@ import { useStrings } from '../../../core/i18n';
 import { useServices } from '../../../core/services';
 import { usePorts } from '../../../core/shell';
 import type { LocalFile } from '../../../ports/local-file';
-import { Field, Group, TileButton, useWide } from '../../../ui';
+import { Field, Group, Stack, TileButton, useWide } from '../../../ui';
 import { fieldNames } from '../field-names';
 import { CameraSheet } from '../receipt/camera-sheet';
 import { PictureNotice } from '../receipt/picture-notice';
@@ -28,7 +28,7 @@ export function ReceiptInput({ form, expenseId }: { form: ExpenseForm; expenseId
   const attaching = useController({ control: form.control, name: 'attaching' });
   const [shooting, setShooting] = useState(false);
   const [hovering, setHovering] = useState(false);
-  const height = wide ? 460 : 240;
+  const height = wide ? undefined : 240;
 
   async function attach([file]: LocalFile[]) {
     if (!file) return;
@@ -57,17 +57,20 @@ export function ReceiptInput({ form, expenseId }: { form: ExpenseForm; expenseId
   }
 
   return (
-    <Field label={name('receipt')} optional error={attaching.fieldState.error?.message}>
-      {preview()}
-      <Group across>
-        <TileButton icon={Camera} label={t('camera')} onPress={() => setShooting(true)} />
-        <TileButton icon={Images} label={t('gallery')} onPress={pickPhoto} />
-        <TileButton icon={FileText} label={t('file')} onPress={pickPdf} />
-        {receipt && <TileButton icon={Trash} label={t('remove')} onPress={remove} />}
-      </Group>
+    <Stack gap={8} grow={wide}>
+      {wide && preview()}
+      <Field label={name('receipt')} labelHidden={wide} optional error={attaching.fieldState.error?.message}>
+        {!wide && preview()}
+        <Group across>
+          <TileButton icon={Camera} label={t('camera')} onPress={() => setShooting(true)} />
+          <TileButton icon={Images} label={t('gallery')} onPress={pickPhoto} />
+          <TileButton icon={FileText} label={t('file')} onPress={pickPdf} />
+          {receipt && <TileButton icon={Trash} label={t('remove')} onPress={remove} />}
+        </Group>
+      </Field>
       {shooting && (
         <CameraSheet onPhoto={(file) => attach([file])} onGallery={pickPhoto} onClose={() => setShooting(false)} />
       )}
-    </Field>
+    </Stack>
   );
 }

@@ -2,11 +2,11 @@ import { parseDay } from '@set-defteri/domain/calendar';
 import { hasOddVatRate } from '@set-defteri/domain/expenses';
 import { formatMoney, parseMoney, subtract, sumOf, ZERO, type Kurus } from '@set-defteri/domain/money';
 import { followsFormula, taxLawOn, vatWithin, type VatLine } from '@set-defteri/domain/tax';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useFormat, useStrings } from '../../../core/i18n';
 import { useToday } from '../../../core/services';
-import { Columns, FormMoney, FormSegmented, FormText, IconButton, MoneyField, Text } from '../../../ui';
+import { Button, Columns, FormMoney, FormSegmented, FormText, MoneyField, Row, Text } from '../../../ui';
 import { fieldNames } from '../field-names';
 import { strings } from './strings';
 import type { ExpenseForm } from './use-expense-form';
@@ -21,25 +21,20 @@ interface VatAmountProps {
   warning?: string;
 }
 
-/** Shows the formula's VAT until it is typed over. Emptying it, or its button, goes back to the formula. */
+/** Shows the formula's VAT until it is typed over. Emptying it goes back to the formula. */
 function VatAmount({ form, name, line, ...notes }: VatAmountProps) {
-  const t = useStrings(strings);
   const format = useFormat();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name });
-  const overruled = line && line.amount > 0 && !followsFormula(line);
   return (
     <MoneyField
       {...notes}
       ref={ref}
       value={value ?? (line?.amount ? formatMoney(line.vat, format.language) : '')}
       error={error?.message}
-      hint={overruled ? t('byFormula', { amount: format.money(vatWithin(line.amount, line.rate)) }) : undefined}
-      trailing={
-        overruled && <IconButton icon={RotateCcw} tone="muted" label={t('useFormula')} onPress={() => onChange(null)} />
-      }
+      understood=""
       selectTextOnFocus
       onChange={onChange}
       onBlur={() => value?.trim() === '' && onChange(null)}
@@ -80,7 +75,31 @@ function VatRows({ form, amount, lines }: { form: ExpenseForm; amount: Kurus; li
   );
 }
 
-export function VatInputs({ form, warning }: { form: ExpenseForm; warning?: string }) {
+/** Where a typed or printed VAT has overruled the formula, shows what the formula says and offers it back. */
+function FormulaOffer({ form, line }: { form: ExpenseForm; line: VatLine | undefined }) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  if (!line?.amount || followsFormula(line)) return null;
+  return (
+    <Row gap={8} justify="between" style={{ marginVertical: -12, marginRight: -8 }}>
+      <Text variant="caption">{t('byFormula', { amount: format.money(vatWithin(line.amount, line.rate)) })}</Text>
+      <Button
+        kind="quiet"
+        label={t('useFormula')}
+        onPress={() => form.setValue('vatAmount', null, { shouldDirty: true, shouldValidate: true })}
+      />
+    </Row>
+  );
+}
+
+interface VatInputsProps {
+  form: ExpenseForm;
+  warning?: string;
+  /** A short input that shares the VAT amount's line. */
+  beside: ReactNode;
+}
+
+export function VatInputs({ form, warning, beside }: VatInputsProps) {
   const t = useStrings(strings);
   const name = useStrings(fieldNames);
   const { language, percent } = useFormat();
@@ -122,11 +141,15 @@ export function VatInputs({ form, warning }: { form: ExpenseForm; warning?: stri
         />
       )}
       {isMixed && <VatRows form={form} amount={amount} lines={vat.vatLines} />}
-      {isMixed && vat.vatLines.length > 0 ? (
-        <MoneyField {...total} disabled value={formatMoney(vat.vatAmount, language)} onChange={() => {}} />
-      ) : (
-        <VatAmount {...total} form={form} name="vatAmount" line={vat.vatLines[0]} />
-      )}
+      <Columns>
+        {isMixed && vat.vatLines.length > 0 ? (
+          <MoneyField {...total} disabled value={formatMoney(vat.vatAmount, language)} onChange={() => {}} />
+        ) : (
+          <VatAmount {...total} form={form} name="vatAmount" line={vat.vatLines[0]} />
+        )}
+        {beside}
+      </Columns>
+      {!isMixed && <FormulaOffer form={form} line={vat.vatLines[0]} />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import type { Expense } from '@set-defteri/domain/books';
 import { addDays } from '@set-defteri/domain/calendar';
 import { withDayTotals, type DayTotal } from '@set-defteri/domain/expenses';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo } from 'react';
 import { useFormat, useStrings } from '../../../core/i18n';
 import { useToday } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
-import { List, Money, Row, SwipeRow, Text } from '../../../ui';
+import { List, Money, Row, SwipeRow, Text, type ListProps } from '../../../ui';
 import { ExpenseRow } from '../expense-row';
 import { useExpenseActions } from '../use-expense-actions';
 import { PickBox, type Picking } from './picking';
@@ -37,12 +37,10 @@ const DeletableRow = memo(function DeletableRow({ expense }: { expense: Expense 
   );
 });
 
-interface DayListProps {
+interface DayListProps extends Pick<ListProps<Expense>, 'header' | 'empty' | 'resetKey'> {
   /** Newest first. */
   expenses: readonly Expense[];
   picking: Picking;
-  header: ReactElement;
-  empty: ReactElement;
 }
 
 /** A phone's list, day by day. While picking, it shows only what can be picked. */

@@ -3,14 +3,22 @@ import { formatNumericDay } from '@set-defteri/domain/calendar';
 import type { SortKey } from '@set-defteri/domain/expenses';
 import { categoryLabel } from '@set-defteri/domain/projects';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useLanguage, useStrings } from '../../../core/i18n';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { Money, Row, Table, Text, type Column, type Sort } from '../../../ui';
+import { Money, Row, Table, Text, type Column, type ListProps, type Sort } from '../../../ui';
 import { ExpenseTag } from '../expense-tag';
 import { fieldNames } from '../field-names';
 import { BackupMark } from '../receipt/backup-state';
 import { PickAllBox, PickBox, type Picking } from './picking';
 import { strings } from './strings';
+
+/** In a narrower window these columns give their room to the names. */
+const ROOMY_PX = 1200;
+const SPARED: SortKey[] = ['category', 'vatAmount'];
+
+/** A box keeps its full target by reaching into its cell's padding. */
+const tucked = (box: ReactElement) => <Row style={{ marginHorizontal: -12 }}>{box}</Row>;
 
 const dateCell = ({ date }: Expense) => (
   <Text variant="digits" tone="muted">
@@ -36,6 +44,7 @@ const amountCell = (expense: Expense) => (
 function useSortableColumns(): Column<Expense, SortKey>[] {
   const name = useStrings(fieldNames);
   const language = useLanguage();
+  const { width } = useWindowDimensions();
   const { project, books } = useOpenProject();
   const columns: Omit<Column<Expense, SortKey>, 'title'>[] = [
     { key: 'date', width: 100, cell: dateCell },
@@ -46,19 +55,20 @@ function useSortableColumns(): Column<Expense, SortKey>[] {
     { key: 'vatAmount', width: 112, align: 'right', cell: vatCell },
     { key: 'amount', width: 132, align: 'right', cell: amountCell },
   ];
-  return columns.map((column) => ({ ...column, title: name(column.key), sortable: true }));
+  return columns
+    .filter(({ key }) => width >= ROOMY_PX || !SPARED.includes(key))
+    .map((column) => ({ ...column, title: name(column.key), sortable: true }));
 }
 
-interface ExpenseTableProps {
+interface ExpenseTableProps extends Pick<ListProps<Expense>, 'empty' | 'resetKey'> {
   expenses: readonly Expense[];
   picking: Picking;
   sort: Sort<SortKey>;
   onSort: (sort: Sort<SortKey>) => void;
-  empty: ReactElement;
 }
 
 /** The desk's view of the list. */
-export function ExpenseTable({ expenses, picking, sort, onSort, empty }: ExpenseTableProps) {
+export function ExpenseTable({ expenses, picking, sort, onSort, ...list }: ExpenseTableProps) {
   const t = useStrings(strings);
   const { project } = useOpenProject();
   const { push } = useNavigation();
@@ -66,9 +76,9 @@ export function ExpenseTable({ expenses, picking, sort, onSort, empty }: Expense
   const ticks: Column<Expense, 'pick'> = {
     key: 'pick',
     title: t('approveMany'),
-    width: 32,
-    header: <PickAllBox picking={picking} bare />,
-    cell: (expense) => picking.canPick(expense) && <PickBox picking={picking} expense={expense} />,
+    width: 36,
+    header: tucked(<PickAllBox picking={picking} bare />),
+    cell: (expense) => picking.canPick(expense) && tucked(<PickBox picking={picking} expense={expense} />),
   };
 
   return (
@@ -81,7 +91,7 @@ export function ExpenseTable({ expenses, picking, sort, onSort, empty }: Expense
       onSort={({ key, descending }) => key !== 'pick' && onSort({ key, descending })}
       onOpen={({ id }) => push({ name: 'expense', projectId: project.id, expenseId: id })}
       isSelected={picking.isPicked}
-      empty={empty}
+      {...list}
     />
   );
 }

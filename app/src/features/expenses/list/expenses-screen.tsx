@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useLanguage, useStrings } from '../../../core/i18n';
-import type { Route } from '../../../core/routes';
+import { pathOf, type Route } from '../../../core/routes';
 import { useNavigation, useOpenProject, useShortcuts } from '../../../core/shell';
 import { Button, IconButton, ProgressBar, Screen, Stack, Text, useWide, type Sort } from '../../../ui';
 import { AttentionBanner } from '../../attention/attention-banner';
@@ -88,9 +88,9 @@ export default function ExpensesScreen(route: Route<'expenses'>) {
     >
       {wide && header}
       {wide ? (
-        <ExpenseTable expenses={listed} onSort={sortAnew} {...{ picking, sort, empty }} />
+        <ExpenseTable expenses={listed} onSort={sortAnew} resetKey={pathOf(route)} {...{ picking, sort, empty }} />
       ) : (
-        <DayList expenses={listed} {...{ picking, header, empty }} />
+        <DayList expenses={listed} resetKey={pathOf(route) + picking.isOn} {...{ picking, header, empty }} />
       )}
     </Screen>
   );

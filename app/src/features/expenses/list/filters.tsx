@@ -3,9 +3,10 @@ import type { ExpenseFilter } from '@set-defteri/domain/expenses';
 import { offeredCategories } from '@set-defteri/domain/projects';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLanguage, useStrings } from '../../../core/i18n';
 import { useOpenProject, useShortcuts } from '../../../core/shell';
-import { Chip, ChipRow, FilterChip, SearchField, type Focusable } from '../../../ui';
+import { Chip, ChipRow, FilterChip, SearchField, Stack, useWide, type Focusable } from '../../../ui';
 import { statusStrings } from '../expense-tag';
 import { fieldNames } from '../field-names';
 import { categoryOptions, itemOptions, spenderOptions } from '../options';
@@ -41,6 +42,7 @@ interface FiltersProps {
 export function Filters({ filter, onChange, onClear }: FiltersProps) {
   const t = useStrings(strings);
   const name = useStrings(fieldNames);
+  const wide = useWide();
   const searchField = useRef<Focusable>(null);
   useShortcuts({ '/': () => searchField.current?.focus() });
 
@@ -63,18 +65,28 @@ export function Filters({ filter, onChange, onClear }: FiltersProps) {
   };
 
   return (
-    <>
-      <SearchField
-        ref={searchField}
-        label={t('search')}
-        value={filter.search ?? ''}
-        onChange={(search) => onChange({ search })}
-      />
-      <ChipRow scroll>
-        {/* Those in force come first, so that none hides beyond a phone's edge. */}
-        {[period, ...chips].sort((a, b) => Number(b.isSet) - Number(a.isSet)).map(({ chip }) => chip)}
-        {onClear && <Chip icon={X} label={t('clear')} onPress={onClear} />}
-      </ChipRow>
-    </>
+    <Stack gap={8} style={wide && styles.oneLine}>
+      <Stack style={wide && styles.search}>
+        <SearchField
+          ref={searchField}
+          label={t('search')}
+          value={filter.search ?? ''}
+          onChange={(search) => onChange({ search })}
+        />
+      </Stack>
+      <Stack style={styles.chips}>
+        <ChipRow scroll>
+          {/* Those in force come first, so that none hides beyond a phone's edge. */}
+          {[period, ...chips].sort((a, b) => Number(b.isSet) - Number(a.isSet)).map(({ chip }) => chip)}
+          {onClear && <Chip icon={X} label={t('clear')} onPress={onClear} />}
+        </ChipRow>
+      </Stack>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  search: { flexGrow: 1, flexBasis: 280 },
+  chips: { maxWidth: '100%' },
+});
