@@ -6,6 +6,7 @@ const PRICES = { credits_5: '₺249,99', credits_20: '₺799,99', credits_50: '�
 export function createTestStore(serverUrl: string): Purchases {
   const unfinished = new Set<StorePurchase>();
   return {
+    store: 'apple',
     prices: async () => PRICES,
 
     async buy(productId, accountToken) {

@@ -18,6 +18,8 @@ export type PurchaseOutcome =
 
 /** The phone's app store. The production browser has none. */
 export interface Purchases {
+  /** Nothing is sold unless the server can verify this store's purchases. */
+  store: Store;
   /** The store's own wording of each price, by product id. A product that the store lacks is left out. */
   prices(productIds: string[]): Promise<Record<string, string>>;
   /** `accountToken` is the UUID that binds the purchase to its buyer. Rejects where the store fails. */

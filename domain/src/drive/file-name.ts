@@ -1,6 +1,6 @@
 import type { Expense, ReceiptMediaType } from '../books';
 import { formatMoney, type Currency } from '../money';
-import type { Language } from '../text';
+import { fileStem, type Language } from '../text';
 
 const EXTENSIONS: Record<ReceiptMediaType, string> = {
   'image/jpeg': 'jpg',
@@ -15,10 +15,6 @@ type Named = Pick<Expense, 'id' | 'date' | 'merchant' | 'amount'> & { mediaType:
 /** `2026-05-14 - Kadıköy Büfe - 1.200,00 TRY - Ayşe Kaya - 9f3a1c.jpg`, which sorts by day and can be searched for. */
 export function backupFileName(expense: Named, currency: Currency, language: Language): string {
   const { id, date, merchant, amount, spender, mediaType } = expense;
-  const name = [date, merchant, `${formatMoney(amount, language)} ${currency}`, spender, id.slice(-6)]
-    // Drive takes any name, but the computers that it syncs to do not.
-    .map((part) => /^.{0,40}/u.exec(part.replace(/[\s\\/:*?"<>|]+/g, ' ').trim())?.[0].trim())
-    .filter(Boolean)
-    .join(' - ');
+  const name = fileStem([date, merchant, `${formatMoney(amount, language)} ${currency}`, spender, id.slice(-6)]);
   return `${name}.${EXTENSIONS[mediaType]}`;
 }

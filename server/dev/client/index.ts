@@ -2,3 +2,4 @@
 export { apiAt, type Api } from './api';
 export * from './member';
 export * from './person';
+export * from './templates';

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import type { Expense } from '@set-defteri/domain/books';
 import type { Day } from '@set-defteri/domain/calendar';
 import { kurus, lira } from '@set-defteri/domain/money';
-import { createProject, signUp, type Api, type Member, type Person, type Spending } from '../client';
+import { addTemplate, createProject, signUp, type Api, type Member, type Person, type Spending } from '../client';
 import { drawInvoice, drawReceipt, particularsOf } from '../receipts';
 import { dice } from '../receipts/sale';
 import { CAST, DEPARTMENT_OF, DRIVER_WITHOUT_ACCOUNT, PASSWORD, type Shop, type Spender } from './cast';
 
 export const PROJECT_ID = 'de300000-0000-4000-8000-000000000001';
+
+const COMPANY_FORM = new URL('../../../samples/forms/masraf-formu.xlsx', import.meta.url);
 
 const listOf = (names: string[]) => names.map((name) => ({ id: randomUUID(), name, retired: false }));
 
@@ -29,7 +32,8 @@ export async function buildSet(api: Api) {
     return person;
   }
 
-  const selin = await createProject(await hire('selin'), {
+  const accountant = await hire('selin');
+  const selin = await createProject(accountant, {
     id: PROJECT_ID,
     name: 'Lodos Vakti, 1. Sezon',
     totalBudget: lira(650_000),
@@ -46,6 +50,7 @@ export async function buildSet(api: Api) {
     departments,
     driveBackup: true,
   });
+  await addTemplate(accountant, PROJECT_ID, 'Yapım masraf formu', await readFile(COMPANY_FORM));
   const join = async (who: keyof typeof CAST) => selin.addToCrew(await hire(who));
   const [efe, ipek, can, zeynep] = await Promise.all([join('efe'), join('ipek'), join('can'), join('zeynep')]);
   // The accountant enters for the driver.

@@ -11,9 +11,11 @@ import { inboxCursorOf, inboxOf, notifications } from './notifications';
 import { purchases } from './purchases';
 import { remotePush } from './push';
 import { receipts } from './receipts';
+import { reports } from './reports';
 import { scans } from './scans';
 import { optionalServices } from './services';
 import { sync } from './sync';
+import { templates } from './templates';
 
 /** Every feature, and what each hands to another. */
 export function createFeatures(services: Services): { features: Feature[]; authenticate: Authenticate } {
@@ -42,6 +44,8 @@ export function createFeatures(services: Services): { features: Feature[]; authe
       history(services),
       credits(services),
       purchases(services),
+      templates(services),
+      reports(services, inbox.notify),
     ],
     authenticate: account.authenticate,
   };

@@ -2,13 +2,15 @@ import { Platform } from 'react-native';
 import * as Iap from 'react-native-iap';
 import type { PurchaseOutcome, Purchases, StorePurchase } from '../../ports/purchases';
 
+const ownStore = () => (Platform.OS === 'ios' ? 'apple' : 'google');
+
 const codeOf = (error: unknown) => (error instanceof Object && 'code' in error ? error.code : undefined);
 
 /** Null until it has been paid for. */
 function paidPurchaseOf(purchase: Iap.Purchase): StorePurchase | null {
   if (purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
   return {
-    store: Platform.OS === 'ios' ? 'apple' : 'google',
+    store: ownStore(),
     productId: purchase.productId,
     proof: purchase.purchaseToken,
     finish: () =>
@@ -38,6 +40,8 @@ export function createPurchases(): Purchases {
   }
 
   return {
+    store: ownStore(),
+
     async prices(skus) {
       await connect();
       const products = await Iap.fetchProducts({ skus, type: 'in-app' });

@@ -13,6 +13,13 @@ const maybe = <Schema extends z.ZodType>(schema: Schema) => schema.optional().ca
 
 const text = maybe(z.string());
 const invited = { invitation: text, email: text };
+const filed = {
+  membershipId: maybe(Id),
+  episodeId: maybe(Id),
+  departmentId: maybe(Id),
+  from: maybe(Day),
+  to: maybe(Day),
+};
 
 const screen = <Shape extends z.ZodRawShape>(access: Access, path: string, shape: Shape) => ({
   access,
@@ -46,13 +53,9 @@ export const ROUTES = {
   scanReview: inProject('member', '/scan/review', { draftId: text }),
 
   expenses: inProject('member', '/expenses', {
-    membershipId: maybe(Id),
+    ...filed,
     category: maybe(CategoryKey),
     status: maybe(ExpenseStatus),
-    episodeId: maybe(Id),
-    departmentId: maybe(Id),
-    from: maybe(Day),
-    to: maybe(Day),
     search: text,
     sortBy: maybe(SortKey),
     order: maybe(z.enum(['ascending', 'descending'])),
@@ -76,7 +79,12 @@ export const ROUTES = {
   closing: inProject('owner', '/team/:membershipId/closing', { membershipId: Id }),
 
   analytics: inProject('member', '/analytics', {}),
-  reports: inProject('owner', '/reports', {}),
+  /** The order being put together, which outlasts a trip to the Credits store. `format` is a template's id. */
+  reports: inProject('owner', '/reports', {
+    ...filed,
+    only: maybe(z.literal('approved')),
+    format: maybe(z.union([Id, z.literal('default')])),
+  }),
   templates: inProject('owner', '/templates', {}),
   template: inProject('owner', '/templates/:templateId', { templateId: Id }),
 };

@@ -8,8 +8,8 @@ import { createPictures, openFile } from './pictures';
 import { fileNamed, storeReceipt, type ReceiptName } from './storing';
 import { upkeep } from './upkeep';
 
-export { createPictures } from './pictures';
-export { checkedFileType } from './storing';
+export { createPictures, openFile } from './pictures';
+export { checkedFileType, fileNamed } from './storing';
 
 /** Where a file waits between being scanned and becoming an expense's receipt. */
 export const scanKeyOf = (userId: string, hash: string): string => `users/${userId}/scans/${hash}`;

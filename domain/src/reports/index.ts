@@ -1,0 +1,5 @@
+export * from './corrections';
+export * from './file-names';
+export * from './report';
+export * from './scope';
+export * from './template';
