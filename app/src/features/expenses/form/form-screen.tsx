@@ -5,6 +5,7 @@ import { useStrings } from '../../../core/i18n';
 import { useCommands, useServices } from '../../../core/services';
 import { useNavigation, useOpenProject } from '../../../core/shell';
 import { orThrow, useFeedback, useWide } from '../../../ui';
+import { DuplicateWarning } from '../../duplicates/duplicate-warning';
 import { ArchivedBanner } from '../../projects/archived-banner';
 import { ReceiptScreen } from '../receipt/receipt-screen';
 import { ExpenseInputs, SaveButtons } from './expense-inputs';
@@ -22,25 +23,30 @@ interface FormScreenProps extends Pick<SaveExpense, 'expenseId' | 'baseRevision'
   children?: ReactNode;
 }
 
+/** Saves an expense of the open project and says so. It throws a refusal. */
+export function useSaveExpense(): (intent: SaveExpense, replaces?: string) => Promise<void> {
+  const t = useStrings(strings);
+  const { state } = useServices();
+  const { run } = useCommands(useOpenProject().project.id);
+  const { toast } = useFeedback();
+  return async (intent, replaces) => {
+    orThrow(await run(intent, { replaces }));
+    const saved = state.getState().fault === 'offline' ? 'savedOffline' : 'saved';
+    toast(t(intent.asDraft ? 'savedAsDraft' : saved));
+  };
+}
+
 /** The whole screen for adding, editing or correcting an expense. */
 export function ExpenseFormScreen(props: FormScreenProps) {
   const { title, start, membershipId, expenseId, baseRevision, replaces, children } = props;
-  const t = useStrings(strings);
   const wide = useWide();
   const { project } = useOpenProject();
-  const { state } = useServices();
-  const { run } = useCommands(project.id);
   const { back } = useNavigation();
-  const { toast } = useFeedback();
+  const save = useSaveExpense();
   const form = useExpenseForm({
     start,
     membershipId,
-    async onSave(entered) {
-      orThrow(await run({ type: 'expense.save', expenseId, baseRevision, ...entered }, { replaces }));
-      const saved = state.getState().fault === 'offline' ? 'savedOffline' : 'saved';
-      toast(t(entered.asDraft ? 'savedAsDraft' : saved));
-      back();
-    },
+    onSave: (entered) => save({ type: 'expense.save', expenseId, baseRevision, ...entered }, replaces).then(back),
   });
   const receipt = <ReceiptInput form={form} expenseId={expenseId} />;
 
@@ -50,7 +56,12 @@ export function ExpenseFormScreen(props: FormScreenProps) {
       title={title}
       subtitle={project.name}
       unsaved={form.unsaved}
-      footer={<SaveButtons form={form} />}
+      footer={
+        <>
+          <DuplicateWarning form={form} expenseId={expenseId} />
+          <SaveButtons form={form} />
+        </>
+      }
     >
       <ArchivedBanner />
       {children}
