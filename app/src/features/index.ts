@@ -1,9 +1,22 @@
 import type { Feature } from '../core/shell';
 import { accounts } from './accounts';
 import { attention } from './attention';
+import { credits } from './credits';
 import { expenses } from './expenses';
 import { projects } from './projects';
+import { reports } from './reports';
 import { scans } from './scans';
 import { settings } from './settings';
+import { templates } from './templates';
 
-export const FEATURES: Feature[] = [accounts, settings, projects, expenses, attention, scans];
+export const FEATURES: Feature[] = [
+  accounts,
+  settings,
+  projects,
+  expenses,
+  attention,
+  scans,
+  reports,
+  templates,
+  credits,
+];

@@ -22,7 +22,9 @@ export function withColumn(
     ...use,
     categories: use.categories.filter((key) => !categories.includes(key)),
   });
-  const use = field && { field, categories, unsure: false };
+  // A column that keeps its field also keeps what else the mapper learnt of it.
+  const before = mapping.columns[letter];
+  const use = field && { ...(before?.field === field && before), field, categories, unsure: false };
   return { ...mapping, columns: placing(mapValues(mapping.columns, giveUp), letter, use) };
 }
 

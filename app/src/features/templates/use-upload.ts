@@ -1,0 +1,52 @@
+import { listTemplates, templateNameOf, uploadTemplate } from '@set-defteri/domain/reports';
+import { TEMPLATE_LIMITS } from '@set-defteri/domain/templates';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStrings } from '../../core/i18n';
+import { ApiError, useServices } from '../../core/services';
+import { useNavigation, usePorts } from '../../core/shell';
+import type { LocalFile } from '../../ports/local-file';
+import { useFeedback, useScreenActive } from '../../ui';
+import { strings } from './strings';
+
+/** Uploads a picked or dropped form, and opens its mapping. */
+export function useUpload(projectId: string) {
+  const t = useStrings(strings);
+  const { api, queries } = useServices();
+  const { filePicker, transfers } = usePorts();
+  const { push } = useNavigation();
+  const { toast } = useFeedback();
+  const active = useScreenActive();
+  const [hovering, setHovering] = useState(false);
+
+  const { mutate, isPending, error, variables } = useMutation({
+    async mutationFn(file: LocalFile) {
+      if (file.bytes > TEMPLATE_LIMITS.bytes) throw new ApiError({ code: 'template_too_large' });
+      const address = { params: { projectId }, query: { name: templateNameOf(file.name) } };
+      return api.upload(uploadTemplate, address, (request) => transfers.upload(file, request));
+    },
+    onSuccess: () => void queries.invalidateQueries({ queryKey: [listTemplates.path] }),
+  });
+
+  function take(file: LocalFile | null | undefined) {
+    if (!file || isPending) return;
+    mutate(file, { onSuccess: ({ id }) => push({ name: 'template', projectId, templateId: id }) });
+  }
+
+  const onDrop = useEffectEvent(([first, ...others]: LocalFile[]) => {
+    if (others.length > 0) toast(t('firstOnly'));
+    take(first);
+  });
+  useEffect(
+    () => (active ? filePicker.watchDrops?.({ onHover: setHovering, onDrop: (files) => onDrop(files) }) : undefined),
+    [active, filePicker],
+  );
+
+  return {
+    pick: async () => take(await filePicker.pickWorkbook()),
+    hint: t(filePicker.watchDrops ? 'dropHint' : 'limits'),
+    hovering,
+    busy: isPending,
+    refusal: error && { error, fileName: variables.name },
+  };
+}
