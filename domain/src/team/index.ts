@@ -1,3 +1,5 @@
+export * from './addresses';
 export * from './crew';
 export * from './invitations';
 export * from './leaving';
+export * from './roster';

@@ -62,7 +62,8 @@ export default function ProjectsScreen({ invitation }: Route<'projects'>) {
   const views = useProjects();
   const live = views.filter(({ project }) => !project.archived);
   const archived = views.filter(({ project }) => project.archived);
-  const newProject = views.length > 0 && <NewProjectButton />;
+  const isEmpty = !useAccount()?.invitations.length && views.length === 0;
+  const newProject = !isEmpty && <NewProjectButton />;
 
   return (
     <Screen title={t('projects')} actions={wide ? newProject : <AccountButtons />} footer={!wide && newProject}>
@@ -74,7 +75,7 @@ export default function ProjectsScreen({ invitation }: Route<'projects'>) {
           action={<Button kind="quiet" label={t('look')} onPress={() => push({ name: 'attention' })} />}
         />
       )}
-      {views.length === 0 && <NoProjects />}
+      {isEmpty && <NoProjects />}
       {live.length > 0 && <Stack gap={12}>{live.map(tile)}</Stack>}
       {archived.length > 0 && <Section title={t('archive')}>{archived.map(tile)}</Section>}
     </Screen>

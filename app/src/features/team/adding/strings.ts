@@ -1,0 +1,40 @@
+import { defineStrings } from '../../../core/i18n';
+
+export const strings = defineStrings({
+  tr: {
+    inviteTitle: 'Ekibe davet et',
+    inviteLead: 'Ekip üyeleri kendi harcama ve avanslarını, bir de projenin toplamlarını görür.',
+    email: 'E-posta',
+    emailsHint: 'Birden çok adresi virgülle ayırın ya da listeyi yapıştırın.',
+    send: 'Davet gönder',
+    sent: 'Davet gönderildi.',
+    sentMany: '{{count}} davet gönderildi.',
+    addressTitle: 'Uygulamaya davet et',
+    addressLead: 'Daveti kabul eden kişi, {{name}} adına girilmiş harcama ve avansları kendi hesabında görür.',
+    addTitle: 'Adıyla ekle',
+    addLead:
+      'Uygulamayı kullanmayan biri için. Avansını ve harcamalarını siz girersiniz; isterse sonradan davet edersiniz.',
+    name: 'Ad soyad',
+    namesake: 'Ekipte bu adla biri var. Karışmaması için görevini de yazın.',
+    add: 'Ekibe ekle',
+    added: '{{name}} ekibe eklendi.',
+  },
+  en: {
+    inviteTitle: 'Invite to the crew',
+    inviteLead: 'Members see their own expenses and advances, and the project’s totals.',
+    email: 'E-mail',
+    emailsHint: 'Separate several addresses with commas, or paste a list.',
+    send: 'Send invitation',
+    sent: 'The invitation was sent.',
+    sentMany: '{{count}} invitations were sent.',
+    sentMany_one: 'One invitation was sent.',
+    addressTitle: 'Invite to the app',
+    addressLead: 'Whoever accepts will find the expenses and advances entered for {{name}} in their own account.',
+    addTitle: 'Add by name',
+    addLead: 'For someone who does not use the app. You enter their advances and expenses, and can invite them later.',
+    name: 'Full name',
+    namesake: 'Someone in the crew has this name. Add their job to tell them apart.',
+    add: 'Add to the crew',
+    added: '{{name}} was added to the crew.',
+  },
+});
