@@ -22,6 +22,7 @@ export function createFeatures(services: Services): { features: Feature[]; authe
   const books = createBookkeeper(services);
   const account = accounts(services, {
     renameAccount: books.renameAccount,
+    reclaimAccount: endDriveConnection,
     async closeAccount(tx, user) {
       await endDriveConnection(tx, user.id);
       return books.closeAccount(tx, user);

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { requestPasswordReset, resetPassword } from '@set-defteri/domain/accounts';
+import type { Database } from '../../core/database';
 import type { Services } from '../../core/feature';
 import { route, type Route } from '../../core/http';
 import { createSeal } from '../../core/keys';
@@ -13,7 +14,14 @@ import type { Account } from './tables';
 /** A link names the password that it replaces, and so works only once. */
 const passwordStampOf = ({ passwordHash }: Account) => hash('sha256', passwordHash, 'base64url').slice(0, 16);
 
-export function passwordResetRoutes({ db, mailer, rateLimit, settings, now }: Services, sessions: Sessions): Route[] {
+/** Undoes what a stranger may have set up under an address before its owner first proved it. */
+export type ReclaimAccount = (tx: Database, userId: string) => Promise<void>;
+
+export function passwordResetRoutes(
+  { db, mailer, rateLimit, settings, now }: Services,
+  sessions: Sessions,
+  reclaimAccount: ReclaimAccount,
+): Route[] {
   const links = createSeal<{ userId: string; stamp: string }>(settings.secret, 'password-reset');
   const callsFromNetwork = rateLimit('reset-network', { times: 600, perMinutes: 60 });
   const mailsToAddress = rateLimit('reset-mail', { times: 5, perMinutes: RESET_LINK_MINUTES });
@@ -37,7 +45,7 @@ export function passwordResetRoutes({ db, mailer, rateLimit, settings, now }: Se
       const account = link && (await accounts.where('id', '=', link.userId).executeTakeFirst());
       if (!account || passwordStampOf(account) !== link.stamp) throw refusal('link_expired');
 
-      const reset = await replacePassword(db, account, call.body.password, { provesAddress: true });
+      const reset = await replacePassword(db, account, call.body.password, { onFirstProof: reclaimAccount });
       if (!reset) throw refusal('link_expired');
       return sessions.start(reset, call);
     }),

@@ -11,7 +11,9 @@ const revokeGrant = defineJob<Connection>('revoke-drive-grant', { maxAttempts: 1
 export const driveConnected = (userId: string) =>
   sql<boolean>`exists (select from drive_connections where user_id = ${userId})`;
 
+/** A consent that is under way ends too, or its link could still make the connection. */
 export async function endDriveConnection(tx: Database, userId: string): Promise<void> {
+  await tx.deleteFrom('driveConsents').where('userId', '=', userId).execute();
   const ended = await tx.deleteFrom('driveConnections').where('userId', '=', userId).returningAll().executeTakeFirst();
   if (ended) await revokeGrant.enqueue(tx, ended);
 }

@@ -1,4 +1,4 @@
-import { deleteAccount } from '@set-defteri/domain/accounts';
+import { deleteAccount, requestPasswordReset, resetPassword } from '@set-defteri/domain/accounts';
 import { disconnectDrive, getDriveStatus, startDriveConnection } from '@set-defteri/domain/drive';
 import { describe, expect, test } from 'vitest';
 import { startServerWithDrive } from '../../../test/drive-production';
@@ -63,6 +63,32 @@ test('a shared Google account is revoked only when its last user disconnects or 
   await second.call(deleteAccount, { body: { password: second.password } });
   await server.workers.drain();
   expect(isGranted(shared)).toBe(false);
+});
+
+async function resetsPassword({ user: { email } }) {
+  await server.call(requestPasswordReset, { body: { email } });
+  await server.workers.drain();
+  const token = new URL(/http\S+/.exec(server.mail.lastTo(email).text)[0]).searchParams.get('token');
+  const { sessionToken } = (await server.call(resetPassword, { body: { token, password: 'yeni şifrem' } })).body;
+  await server.workers.drain();
+  return { call: (endpoint, request) => server.call(endpoint, { ...request, sessionToken }) };
+}
+
+test("whoever takes back their address by a reset does not inherit a stranger's Drive", async () => {
+  const stranger = await server.signUp({ proved: false });
+  const strangersDrive = await connects(stranger);
+  const keptForLater = await consents(stranger, { account: 'stranger@example.com' });
+
+  const owner = await resetsPassword(stranger);
+
+  expect(await redeems(owner, keptForLater)).toMatchObject(EXPIRED);
+  expect([(await statusOf(owner)).state, isGranted(strangersDrive)]).toEqual(['disconnected', false]);
+});
+
+test('a reset under a proved address keeps its Drive', async () => {
+  const owner = await server.signUp();
+  await connects(owner);
+  expect((await statusOf(await resetsPassword(owner))).state).toBe('connected');
 });
 
 describe('on a server without Drive', async () => {
