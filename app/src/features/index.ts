@@ -3,10 +3,12 @@ import { accounts } from './accounts';
 import { attention } from './attention';
 import { credits } from './credits';
 import { expenses } from './expenses';
+import { notifications } from './notifications';
 import { projects } from './projects';
 import { reports } from './reports';
 import { scans } from './scans';
 import { settings } from './settings';
+import { team } from './team';
 import { templates } from './templates';
 
 export const FEATURES: Feature[] = [
@@ -19,4 +21,6 @@ export const FEATURES: Feature[] = [
   reports,
   templates,
   credits,
+  team,
+  notifications,
 ];
