@@ -1,6 +1,7 @@
 export * from './badge';
 export * from './banner';
 export * from './button';
+export * from './button-bar';
 export * from './category-icon';
 export * from './fields/chips';
 export * from './fields/date-field';
@@ -21,6 +22,7 @@ export * from './layout';
 export * from './lists/initials';
 export * from './lists/list';
 export * from './lists/list-row';
+export * from './lists/summary-list';
 export * from './lists/swipe-row';
 export * from './lists/table';
 export * from './meter';

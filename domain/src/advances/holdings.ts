@@ -21,11 +21,18 @@ export function remaindersOf({ expenses, advances }: MoneyRows): (advance: Advan
   return (advance) => subtract(advance.amount, drawn.get(advance.id) ?? ZERO);
 }
 
-export const isDrawnOn = ({ expenses, advances }: MoneyRows, advanceId: string): boolean =>
-  [...expenses.values()].some((expense) => expense.advanceId === advanceId && countsAsSpent(expense)) ||
-  [...advances.values()].some(
+/** The expenses that an advance paid for, and the hand-overs that left it or are on their way. */
+export const drawnOn = ({ expenses, advances }: MoneyRows, advanceId: string) => ({
+  expenses: [...expenses.values()].filter((expense) => expense.advanceId === advanceId && countsAsSpent(expense)),
+  handOvers: [...advances.values()].filter(
     (advance) => advance.sourceAdvanceId === advanceId && (countsAsHeld(advance) || awaitsTeammate(advance)),
-  );
+  ),
+});
+
+export function isDrawnOn(rows: MoneyRows, advanceId: string): boolean {
+  const { expenses, handOvers } = drawnOn(rows, advanceId);
+  return expenses.length + handOvers.length > 0;
+}
 
 /** The advance balance, less what is already on its way to a teammate. */
 export function freeToHandOver(rows: MoneyRows, membershipId: string): Kurus {

@@ -1,3 +1,4 @@
 export * from './holdings';
 export * from './opening';
+export * from './sides';
 export * from './steps';

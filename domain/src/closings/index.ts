@@ -1,2 +1,5 @@
+export * from './cash';
+export * from './endpoints';
 export * from './rules';
 export * from './statement';
+export * from './sums';

@@ -19,7 +19,7 @@ export const ClosingIntent = z.discriminatedUnion('type', [
 ]);
 export type ClosingIntent = z.infer<typeof ClosingIntent>;
 
-type ClosingCash = Pick<Closing, 'cashReturned' | 'cashPaidOut'>;
+export type ClosingCash = Pick<Closing, 'cashReturned' | 'cashPaidOut'>;
 
 /** The cash that leaves nothing to settle, allowing for expenses that still await approval. */
 export const suggestedCash = ({ toSettle }: Statement): ClosingCash => ({

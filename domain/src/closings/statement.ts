@@ -111,3 +111,6 @@ export function statementClosedBy(rows: MoneyRows, closing: Closing): Statement 
 /** What a closing would cover now: unapproved expenses wait for the next one. */
 export const closablePart = ({ entries, carriedForward }: Statement): Statement =>
   addUp({ ...entries, expenses: entries.expenses.filter((expense) => expense.status === 'approved') }, carriedForward);
+
+export const unapprovedIn = ({ entries }: Statement): Expense[] =>
+  entries.expenses.filter((expense) => expense.status !== 'approved');

@@ -104,7 +104,7 @@ export const REFUSALS: Codes<Refusal> = {
     en: 'That advance can no longer be drawn on. Choose another way it was paid.',
   },
   advance_drawn_on: {
-    tr: 'Bu avanstan harcama ya da devir yapılmış. Önce onları başka kaynağa taşıyın.',
+    tr: 'Bu avanstan harcama ya da aktarım yapılmış. Önce onları başka kaynağa taşıyın.',
     en: 'Money has been drawn from this advance. Move those entries to another source first.',
   },
   balance_too_low: {

@@ -77,6 +77,7 @@ export const ROUTES = {
   team: inProject('owner', '/team', {}),
   statement: inProject('member', '/team/:membershipId', { membershipId: Id }),
   closing: inProject('owner', '/team/:membershipId/closing', { membershipId: Id }),
+  pastClosing: inProject('member', '/team/:membershipId/closings/:closingId', { membershipId: Id, closingId: Id }),
 
   analytics: inProject('member', '/analytics', {}),
   /** The order being put together, which outlasts a trip to the Credits store. `format` is a template's id. */

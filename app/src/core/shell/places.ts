@@ -29,6 +29,7 @@ const PARENTS: Record<RouteName, RouteName | null> = {
   team: 'home',
   statement: 'home',
   closing: 'statement',
+  pastClosing: 'statement',
   analytics: 'home',
   reports: 'home',
   templates: 'reports',

@@ -5,7 +5,7 @@ import { Refused, type ServedFile } from '../../core/http';
 import { receiptPicture, UnreadableFile } from '../../core/pictures';
 import type { FileStore } from '../../ports/file-store';
 
-const LONG_SIDES = { picture: 2000, thumbnail: 240 };
+const LONG_SIDES = { picture: 2000, print: 1200, thumbnail: 240 };
 
 export async function openFile(files: FileStore, key: string) {
   const content = await files.get(key);

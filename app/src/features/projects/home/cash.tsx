@@ -1,5 +1,4 @@
-import { statementOf } from '@set-defteri/domain/closings';
-import { kurus, negate } from '@set-defteri/domain/money';
+import { cashOf, statementOf } from '@set-defteri/domain/closings';
 import { useStrings } from '../../../core/i18n';
 import { useBooks, type ProjectView } from '../../../core/services';
 import { useNavigation, useOpenProject } from '../../../core/shell';
@@ -9,15 +8,11 @@ import { strings } from './strings';
 const UNKNOWN = '…';
 
 /** Null until every row is here: part of the books would give a wrong balance. */
-function cashOf({ books, me, complete }: ProjectView) {
-  if (!complete) return null;
-  const { advanceBalance, toSettle } = statementOf(books, me.id);
-  return { held: kurus(Math.max(0, advanceBalance)), owed: kurus(Math.max(0, negate(toSettle))) };
-}
+const ownCash = ({ books, me, complete }: ProjectView) => (complete ? cashOf(statementOf(books, me.id)) : null);
 
 export function CashFrame() {
   const t = useStrings(strings);
-  const cash = useBooks(useOpenProject().project.id, cashOf);
+  const cash = useBooks(useOpenProject().project.id, ownCash);
   return (
     <Frame gap={4} padY={24}>
       <Text variant="label">{t('cashHeld')}</Text>
@@ -43,7 +38,7 @@ export function CashRows() {
   const t = useStrings(strings);
   const { project, me } = useOpenProject();
   const { push } = useNavigation();
-  const cash = useBooks(project.id, cashOf);
+  const cash = useBooks(project.id, ownCash);
   if (!cash?.held && !cash?.owed) return null;
   const openStatement = () => push({ name: 'statement', projectId: project.id, membershipId: me.id });
   return (

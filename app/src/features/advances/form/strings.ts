@@ -1,0 +1,43 @@
+import { defineStrings } from '../../../core/i18n';
+
+export const strings = defineStrings({
+  tr: {
+    amount: 'Tutar',
+    recipient: 'Kime',
+    reason: 'Ne için',
+    reasonExample: 'Dekor boyası, yol parası…',
+    source: 'Hangi avanstan',
+    carriedForward: 'Devreden avans',
+    free: 'En çok {{amount}} aktarabilirsiniz.',
+    give: 'Avansı gönder',
+    request: 'Talebi gönder',
+    'hand-over': 'Aktar',
+    giveNote:
+      'Uygulama para transferi yapmaz. Elden ya da havaleyle verdiğiniz tutar, kişinin bakiyesine hemen yazılır.',
+    requestNote: 'Talebiniz proje sahiplerine gider. Yanıt gelince haber veririz.',
+    'hand-overNote': 'Ekip arkadaşınız teslim aldığını onaylayana kadar tutar sizin hesabınızda kalır.',
+    giveDone: 'Avans gönderildi.',
+    requestDone: 'Talebiniz kaydedildi.',
+    'hand-overDone': 'Aktarım, ekip arkadaşınızın teyidini bekliyor.',
+    requestOffline: 'Bağlantı yok. Talebiniz bu cihazda bekler, bağlantı gelince kendiliğinden iletilir.',
+  },
+  en: {
+    amount: 'Amount',
+    recipient: 'To',
+    reason: 'What for',
+    reasonExample: 'Set paint, travel money…',
+    source: 'From which advance',
+    carriedForward: 'Carried forward',
+    free: 'You can hand over up to {{amount}}.',
+    give: 'Send advance',
+    request: 'Send request',
+    'hand-over': 'Hand it over',
+    giveNote: 'The app moves no money. What you gave in cash or by transfer counts in their balance at once.',
+    requestNote: 'Your request goes to the project’s owners. We will tell you when they answer.',
+    'hand-overNote': 'The amount stays in your balance until your teammate confirms it.',
+    giveDone: 'Advance sent.',
+    requestDone: 'Your request is saved.',
+    'hand-overDone': 'The hand-over waits for your teammate to confirm it.',
+    requestOffline: 'No connection. Your request waits on this device, and goes out by itself once you are online.',
+  },
+});
