@@ -1,6 +1,8 @@
 import type { Feature } from '../core/shell';
 import { accounts } from './accounts';
+import { advances } from './advances';
 import { attention } from './attention';
+import { closings } from './closings';
 import { credits } from './credits';
 import { expenses } from './expenses';
 import { notifications } from './notifications';
@@ -21,6 +23,8 @@ export const FEATURES: Feature[] = [
   reports,
   templates,
   credits,
+  advances,
+  closings,
   team,
   notifications,
 ];

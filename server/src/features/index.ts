@@ -2,6 +2,7 @@ import { createBookkeeper } from '../core/commands';
 import type { Feature, Services } from '../core/feature';
 import type { Authenticate } from '../core/http';
 import { accounts } from './accounts';
+import { closings } from './closings';
 import { credits, creditsOf } from './credits';
 import { driveBackup, driveConnected, endDriveConnection } from './drive';
 import { duplicates } from './duplicates';
@@ -43,6 +44,7 @@ export function createFeatures(services: Services): { features: Feature[]; authe
       duplicates(services),
       driveBackup(services, books, inbox.notify),
       history(services),
+      closings(services),
       credits(services),
       purchases(services),
       templates(services),
