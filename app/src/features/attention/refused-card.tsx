@@ -90,9 +90,7 @@ export function RefusedCard({ entry: { command, problem } }: { entry: RefusedEnt
           title={about || title}
           detail={about ? title : undefined}
           trailing={amount && <Money amount={amount} />}
-        >
-          <Text variant="caption">{[books?.project.name ?? t('leftProject'), format.instant(madeAt)].join(' · ')}</Text>
-        </ListRow>
+        />
         {intent.type === 'expense.save' && <Entered {...{ projectId, intent, books }} />}
         {standing && (
           <ListRow
@@ -102,6 +100,7 @@ export function RefusedCard({ entry: { command, problem } }: { entry: RefusedEnt
           />
         )}
         <Stack gap={12} pad={16}>
+          <Text variant="caption">{[books?.project.name ?? t('leftProject'), format.instant(madeAt)].join(' · ')}</Text>
           <Banner tone="warning" message={word(problem)} />
           {canCorrect && (
             <Button

@@ -12,6 +12,9 @@ import { strings } from './strings';
 import type { ExpenseForm } from './use-expense-form';
 import { MIXED_RATES, OTHER_RATE, readVat } from './vat-values';
 
+/** Half of a phone's width holds nine digits only without the currency's sign, and a label with nothing beside it. */
+const HALF_WIDTH = { leading: null, understood: undefined };
+
 interface VatAmountProps {
   form: ExpenseForm;
   name: 'vatAmount' | `vatRows.${number}.vat`;
@@ -34,7 +37,7 @@ function VatAmount({ form, name, line, ...notes }: VatAmountProps) {
       ref={ref}
       value={value ?? (line?.amount ? formatMoney(line.vat, format.language) : '')}
       error={error?.message}
-      understood=""
+      {...HALF_WIDTH}
       selectTextOnFocus
       onChange={onChange}
       onBlur={() => value?.trim() === '' && onChange(null)}
@@ -55,7 +58,7 @@ function VatRows({ form, amount, lines }: { form: ExpenseForm; amount: Kurus; li
             form={form}
             name={`vatRows.${index}.amount`}
             label={t('partAt', { rate: format.percent(rate) })}
-            understood=""
+            {...HALF_WIDTH}
             onChange={() => form.clearErrors('vatRate')}
           />
           <VatAmount
@@ -143,7 +146,13 @@ export function VatInputs({ form, warning, beside }: VatInputsProps) {
       {isMixed && <VatRows form={form} amount={amount} lines={vat.vatLines} />}
       <Columns>
         {isMixed && vat.vatLines.length > 0 ? (
-          <MoneyField {...total} disabled value={formatMoney(vat.vatAmount, language)} onChange={() => {}} />
+          <MoneyField
+            {...total}
+            {...HALF_WIDTH}
+            disabled
+            value={formatMoney(vat.vatAmount, language)}
+            onChange={() => {}}
+          />
         ) : (
           <VatAmount {...total} form={form} name="vatAmount" line={vat.vatLines[0]} />
         )}

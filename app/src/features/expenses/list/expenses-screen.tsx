@@ -60,8 +60,7 @@ export default function ExpensesScreen(route: Route<'expenses'>) {
           <ProgressBar label={t('arriving')} {...progress} />
         </Stack>
       )}
-      {listed.length > 0 && <TotalsLine {...summary} />}
-      {picking.isOn && !wide && <PickAllBox picking={picking} />}
+      {picking.isOn && !wide ? <PickAllBox picking={picking} /> : listed.length > 0 && <TotalsLine {...summary} />}
     </Stack>
   );
   const actions = wide ? (

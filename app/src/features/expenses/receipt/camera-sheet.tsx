@@ -24,6 +24,7 @@ export function CameraSheet({ onPhoto, onGallery, onClose }: CameraSheetProps) {
   const [access, setAccess] = useState<CameraAccess>();
   const [lens, setLens] = useState<Lens>();
   const [torch, setTorch] = useState(false);
+  const isUnusable = access === 'denied' || access === 'missing';
 
   useEffect(() => void camera.requestAccess().then(setAccess), [camera]);
 
@@ -53,11 +54,11 @@ export function CameraSheet({ onPhoto, onGallery, onClose }: CameraSheetProps) {
 
   return (
     <Sheet tall title={t('cameraTitle')} footer={controls} onClose={onClose}>
-      {access === undefined && <LoadingState />}
+      {!lens && !isUnusable && <LoadingState />}
       {access === 'granted' && (
         <camera.Viewfinder active={active} torch={torch} onReady={setLens} onFailure={() => setAccess('missing')} />
       )}
-      {(access === 'denied' || access === 'missing') && (
+      {isUnusable && (
         <EmptyState icon={CameraOff} tone="muted" title={t(access)} message={t(`${access}Why`)}>
           <Button kind="primary" label={t('fromGallery')} onPress={onGallery} />
           {access === 'denied' && camera.openSettings && (
