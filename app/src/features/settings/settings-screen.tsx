@@ -8,6 +8,7 @@ import { useStrings } from '../../core/i18n';
 import type { Route } from '../../core/routes';
 import { useServices, useSyncStatus, useUser } from '../../core/services';
 import { Group, Initials, ListRow, Screen, Section, Segmented, useFeedback } from '../../ui';
+import { useDraftCount } from '../scans/drafts/use-drafts';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { DriveSection } from './drive-section';
 import { NameSheet } from './name-sheet';
@@ -25,7 +26,7 @@ export default function SettingsScreen({ drive }: Route<'settings'>) {
   const { confirm, showFailure } = useFeedback();
   const update = useUpdateAccount();
   const { pending, needsAttention } = useSyncStatus();
-  const unsent = pending + needsAttention;
+  const unsent = pending + needsAttention + useDraftCount();
   const [sheet, setSheet] = useState<'name' | 'password' | 'delete' | null>(null);
   const close = () => setSheet(null);
 

@@ -41,6 +41,9 @@ export function useDrafts(projectId: string): Draft[] | undefined {
   );
 }
 
+/** In all of the person's projects. */
+export const useDraftCount = (): number => useStore(scanningIn(useServices()), ({ drafts }) => drafts?.length ?? 0);
+
 /** Like `workspace`, to be asked for in a handler. */
 export function useScanner(): () => Scanner {
   const store = scanningIn(useServices());

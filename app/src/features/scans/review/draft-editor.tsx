@@ -1,13 +1,13 @@
 import type { Paper } from '@set-defteri/domain/duplicates';
 import { unsureFields } from '@set-defteri/domain/scans';
 import Trash from 'lucide-react-native/icons/trash';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useStrings } from '../../../core/i18n';
 import { useToday } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
-import { IconButton, Row, Screen, Stack, useWide } from '../../../ui';
+import { IconButton, Stack, useWide } from '../../../ui';
 import { DuplicateWarning } from '../../duplicates/duplicate-warning';
 import { ExpenseInputs, SaveButtons, useExpenseForm, useSaveExpense } from '../../expenses/form';
+import { ReceiptScreen } from '../../expenses/receipt/receipt-screen';
 import { ArchivedBanner } from '../../projects/archived-banner';
 import { DraftPicture } from '../draft-picture';
 import type { Draft } from '../drafts/draft';
@@ -40,20 +40,12 @@ export function DraftEditor({ draft, batch, papers, onDone }: DraftEditorProps) 
 
   const unsure = draft.state === 'ready' ? unsureFields(draft.reading, project.currency, today) : [];
   const place = { number: batch.indexOf(draft) + 1, total: batch.length, project: project.name };
-  const fields = (
-    <Stack gap={16}>
-      <ArchivedBanner />
-      {!wide && <DraftPicture draft={draft} height={220} />}
-      <DraftNotice draft={draft} unsure={unsure} onType={() => form.setFocus('amount')} />
-      <ExpenseInputs form={form} isNew unsure={unsure} />
-    </Stack>
-  );
 
   return (
-    <Screen
+    <ReceiptScreen
       title={t('title')}
       subtitle={place.number > 0 && place.total > 1 ? t('place', place) : project.name}
-      layout={wide ? 'list' : 'page'}
+      picture={<DraftPicture draft={draft} />}
       unsaved={form.unsaved}
       actions={<IconButton icon={Trash} label={t('discard')} onPress={() => discard(draft).then(onDone)} />}
       footer={
@@ -63,22 +55,12 @@ export function DraftEditor({ draft, batch, papers, onDone }: DraftEditorProps) 
         </>
       }
     >
-      {wide ? (
-        <Row grow gap={32} align="stretch">
-          <Stack grow style={styles.pane}>
-            <DraftPicture draft={draft} />
-          </Stack>
-          <Stack grow>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.pane}>
-              {fields}
-            </ScrollView>
-          </Stack>
-        </Row>
-      ) : (
-        fields
-      )}
-    </Screen>
+      <ArchivedBanner />
+      <Stack gap={12}>
+        {!wide && <DraftPicture draft={draft} height={220} />}
+        <DraftNotice draft={draft} unsure={unsure} onType={() => form.setFocus('amount')} />
+        <ExpenseInputs form={form} isNew unsure={unsure} />
+      </Stack>
+    </ReceiptScreen>
   );
 }
-
-const styles = StyleSheet.create({ pane: { paddingBottom: 24 } });
