@@ -86,7 +86,7 @@ export function isLost({ intent, madeAt }: Copy, confirmed: Lookup): boolean {
     case 'expense.delete':
       return expense !== undefined && !expense.deleted && expense.editedAt <= madeAt;
     case 'advance.delete':
-      return advance?.state === 'requested' && !advance.deleted;
+      return advance !== undefined && !advance.deleted;
     case 'project.create':
       return !confirmed('memberships', intent.membershipId);
     default:
