@@ -26,6 +26,9 @@ function searchText(expense: Expense): string {
   return text;
 }
 
+/** Folds ahead of time what the first search would have to. */
+export const prepareSearch = (expenses: readonly Expense[]): void => expenses.forEach(searchText);
+
 export function matching(filter: ExpenseFilter): (expense: Expense) => boolean {
   const { membershipId, category, status, episodeId, departmentId, from, to, search = '' } = filter;
   const words = fold(search).split(/\s+/).filter(Boolean);

@@ -1,8 +1,7 @@
-import { matching, sortedBy, summaryOf, type ExpenseFilter, type SortKey } from '@set-defteri/domain/expenses';
+import type { SortKey } from '@set-defteri/domain/expenses';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
-import { useLanguage, useStrings } from '../../../core/i18n';
+import { useStrings } from '../../../core/i18n';
 import { pathOf, type Route } from '../../../core/routes';
 import { useNavigation, useOpenProject, useShortcuts } from '../../../core/shell';
 import { Button, IconButton, ProgressBar, Screen, Stack, Text, useWide, type Sort } from '../../../ui';
@@ -15,23 +14,10 @@ import { NoExpenses } from './no-expenses';
 import { PickAllBox, PickingFooter, usePicking } from './picking';
 import { strings } from './strings';
 import { TotalsLine } from './totals-line';
+import { useListed } from './use-listed';
 
 /** The order in which the device keeps expenses, and the only one that a phone shows. */
 const NEWEST_FIRST: Sort<SortKey> = { key: 'date', descending: true };
-
-/** Sorts before it filters, so that a keystroke costs one pass and no sort. */
-function useListed(filter: ExpenseFilter, { key, descending }: Sort<SortKey>) {
-  const language = useLanguage();
-  const { books, expenses } = useOpenProject();
-  const sorted = useMemo(
-    () => (key === 'date' && descending ? expenses() : sortedBy(expenses(), { key, descending }, books, language)),
-    [expenses, books, key, descending, language],
-  );
-  return useMemo(() => {
-    const listed = sorted.filter(matching(filter));
-    return { listed, summary: summaryOf(listed), hasAny: sorted.length > 0 };
-  }, [sorted, filter]);
-}
 
 export default function ExpensesScreen(route: Route<'expenses'>) {
   const { name, projectId, sortBy, order, ...filter } = route;

@@ -1,6 +1,6 @@
 import type { Expense } from '@set-defteri/domain/books';
 import { summaryOf } from '@set-defteri/domain/expenses';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useFormat, useStrings } from '../../../core/i18n';
 import { useOpenProject } from '../../../core/shell';
 import { Button, Checkbox, Columns, Money, Panes, Row, Text } from '../../../ui';
@@ -17,23 +17,21 @@ export function usePicking(listed: readonly Expense[]) {
   const { actionsOn } = useExpenseActions();
   const [revisions, setRevisions] = useState<ReadonlySet<string> | null>(null);
   const ticked = revisions ?? NONE;
-  const candidates = useMemo(
-    () => listed.filter(({ id, status }) => status === 'submitted' && !pendingIds.has(id)),
-    [listed, pendingIds],
-  );
-  const picked = useMemo(
-    () => (ticked.size > 0 ? candidates.filter(({ revision }) => ticked.has(revision)) : []),
-    [candidates, ticked],
-  );
+  const hasBegun = revisions !== null;
+  const awaits = useCallback(({ id, status }: Expense) => status === 'submitted' && !pendingIds.has(id), [pendingIds]);
+  const candidates = useMemo(() => (hasBegun ? listed.filter(awaits) : []), [hasBegun, listed, awaits]);
+  const picked = useMemo(() => candidates.filter(({ revision }) => ticked.has(revision)), [candidates, ticked]);
   const canPick = (expense: Expense) => actionsOn(expense).approve !== undefined;
-  const isOffered = candidates.slice(0, 1).some(canPick);
+  const first = listed.find(awaits);
+  const isOffered = first !== undefined && canPick(first);
 
   return {
     candidates,
     picked,
     canPick,
     isOffered,
-    isOn: isOffered && revisions !== null,
+    isOn: isOffered && hasBegun,
+    hasAll: picked.length > 0 && picked.length === candidates.length,
     isPicked: ({ revision }: Expense) => ticked.has(revision),
     toggle: ({ revision }: Expense) => {
       const next = new Set(ticked);
@@ -52,9 +50,9 @@ export function PickBox({ picking, expense }: { picking: Picking; expense: Expen
   return <Checkbox bare label={label} value={picking.isPicked(expense)} onChange={() => picking.toggle(expense)} />;
 }
 
-export function PickAllBox({ picking: { picked, candidates, pickAll }, bare }: { picking: Picking; bare?: boolean }) {
+export function PickAllBox({ picking: { hasAll, pickAll }, bare }: { picking: Picking; bare?: boolean }) {
   const t = useStrings(strings);
-  return <Checkbox bare={bare} label={t('pickAll')} value={picked.length === candidates.length} onChange={pickAll} />;
+  return <Checkbox bare={bare} label={t('pickAll')} value={hasAll} onChange={pickAll} />;
 }
 
 export function PickingFooter({ picking: { picked, stop } }: { picking: Picking }) {
