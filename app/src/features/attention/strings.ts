@@ -16,7 +16,7 @@ export const strings = defineStrings({
     'advance.request': 'Avans talebi',
     'advance.delete': 'Avans talebini silme',
     'advance.give': 'Verilen avans',
-    'advance.handOver': 'Avans devri',
+    'advance.handOver': 'Avans aktarımı',
     'project.create': 'Yeni proje',
     other: 'Kayıt',
     entered: 'Girdiğiniz bilgiler',

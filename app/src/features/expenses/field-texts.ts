@@ -1,5 +1,5 @@
+import { dayOfAdvance } from '@set-defteri/domain/advances';
 import type { Advance, Books, ExpenseFields } from '@set-defteri/domain/books';
-import { dayOf } from '@set-defteri/domain/calendar';
 import { categoryLabel, nameIn } from '@set-defteri/domain/projects';
 import { useFormat, useStrings } from '../../core/i18n';
 import { fieldNames } from './field-names';
@@ -8,7 +8,7 @@ import { fieldNames } from './field-names';
 export function useAdvanceName(): (advance: Advance) => string {
   const name = useStrings(fieldNames);
   const format = useFormat();
-  return ({ sentAt, createdAt }) => name('datedAdvance', { day: format.shortDay(dayOf(sentAt ?? createdAt)) });
+  return (advance) => name('datedAdvance', { day: format.shortDay(dayOfAdvance(advance)) });
 }
 
 export type FieldTexts = Record<keyof ExpenseFields, string>;

@@ -25,7 +25,7 @@ export const strings = defineStrings({
     reopened: '{{name}} yeniden açtı',
     requested: '{{name}} avans istedi',
     gave: '{{name}} avansı verdi',
-    handedOver: '{{name}} avansından devretti',
+    handedOver: '{{name}} avansından aktardı',
     sent: '{{name}} parayı gönderdi',
     received: '{{name}} teslim alındı olarak işaretledi',
     declined: '{{name}} geri çevirdi',

@@ -2,7 +2,7 @@ import { resave } from '@set-defteri/domain/expenses';
 import { getHistory } from '@set-defteri/domain/history';
 import { lira } from '@set-defteri/domain/money';
 import { newExpense, newId, NOW } from '@set-defteri/domain/test/production';
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fill, press } from '../../../../test/gestures';
 import { photoFile } from '../../../../test/memory-disk';
 import { memoryProduction } from '../../../../test/memory-production';
@@ -12,6 +12,8 @@ const verdict = (type, { id, revision }, reason) => ({ type, expenseId: id, revi
 const stored = (production, { id }) => production.books().expenses.get(id);
 const button = (name) => screen.queryByRole('button', { name });
 
+afterEach(() => void jest.useRealTimers());
+
 async function open(production, as, { id }, options) {
   const at = { name: 'expense', projectId: production.projectId, expenseId: id };
   const app = await renderApp(production, { as, at, ...options });
@@ -19,16 +21,30 @@ async function open(production, as, { id }, options) {
   return app;
 }
 
+const stepsAwake = () => waitFor(() => expect(screen.getByTestId('steps')).toHaveStyle({ pointerEvents: 'auto' }));
+const takeStep = (name) => stepsAwake().then(() => press(name));
+
+test("a double tap that submits an owner's draft does not approve it too", async () => {
+  const production = memoryProduction();
+  const draft = production.owner.does({ ...newExpense(production.owner.id), asDraft: true });
+  await open(production, production.owner, draft);
+  await stepsAwake();
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'] });
+  await happen(() => fireEvent.press(button('Onaya gönder')));
+  await happen(() => fireEvent.press(button('Onayla')));
+  expect(stored(production, draft).status).toBe('submitted');
+});
+
 test('an owner approves, reopens, and rejects with a reason', async () => {
   const production = memoryProduction();
   const expense = production.member.spends();
   await open(production, production.owner, expense);
-  await press('Onayla');
+  await takeStep('Onayla');
   expect(stored(production, expense).status).toBe('approved');
   expect([button('Düzenle'), button('Sil')]).toEqual([null, null]);
 
-  await press('Yeniden aç');
-  await press('Reddet');
+  await takeStep('Yeniden aç');
+  await takeStep('Reddet');
   await press('Mükerrer');
   await press('Reddet', 'button', within(screen.getAllByLabelText('Harcama neden reddediliyor?')[0]));
   expect(stored(production, expense)).toMatchObject({ status: 'rejected', rejectionReason: 'Mükerrer' });
@@ -40,7 +56,7 @@ test('approving offline says that it needs a connection', async () => {
   const production = memoryProduction();
   const { device } = await open(production, production.owner, production.member.spends());
   await happen(() => device.online.set(false));
-  await press('Onayla');
+  await takeStep('Onayla');
   expect(screen.getByText(/Bunun için bağlantı gerekiyor/)).toBeVisible();
   expect(screen.getByText('Onay bekliyor')).toBeVisible();
 });
@@ -50,7 +66,7 @@ test('a member reads why an expense was rejected, corrects it and resubmits', as
   const expense = production.owner.does(verdict('expense.reject', production.member.spends(), 'Tutar yanlış'));
   await open(production, production.member, expense);
   expect(screen.getByText('Tutar yanlış')).toBeVisible();
-  await press('Düzelt ve gönder');
+  await takeStep('Düzelt ve gönder');
   await fill('Tutar', '210');
   await press('Kaydet');
   expect(stored(production, expense)).toMatchObject({ status: 'submitted', amount: lira(210) });
@@ -61,9 +77,9 @@ test('a member takes an expense back to draft, submits it, deletes it and undoes
   const production = memoryProduction();
   const expense = production.member.spends();
   await open(production, production.member, expense);
-  await press('Taslağa al');
+  await takeStep('Taslağa al');
   expect(stored(production, expense).status).toBe('draft');
-  await press('Onaya gönder');
+  await takeStep('Onaya gönder');
   await press('Sil');
   expect(stored(production, expense).deleted).toBe(true);
   await screen.findByText('Henüz harcama yok');
