@@ -90,5 +90,10 @@ test('many decisions go together, each with its own outcome', async () => {
   const outcomes = await phone.app.workspace().runAll(projectId, approvals);
   expect(outcomes).toEqual(expenses.map((_, index) => (index === 1 ? { ok: false, code: 'not_found' } : { ok: true })));
   expect(syncsOn(server).flatMap(({ body }) => body.commands.length || [])).toEqual([500, 100]);
-  expect(phone.view().expenses().filter(({ status }) => status === 'approved')).toHaveLength(599);
+  expect(
+    phone
+      .view()
+      .expenses()
+      .filter(({ status }) => status === 'approved'),
+  ).toHaveLength(599);
 });
