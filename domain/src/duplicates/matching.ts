@@ -36,25 +36,32 @@ interface Mark {
   sought: string[];
 }
 
-const bare = (text: string) => fold(text).replace(/[\s.,:;'’"&()#/_-]/g, '');
+const PUNCTUATION = /[\s.,:;'’"&()#/_-]/g;
+
+const taxIdOf = ({ sellerTaxId }: Paper) => sellerTaxId?.replace(PUNCTUATION, '');
 
 /** A till prints 0042 where a person types 42. */
-const numberOf = ({ documentNumber }: Paper) => (documentNumber ? bare(documentNumber).replace(/^0+/, '') : '');
+const numberOf = ({ documentNumber = '' }: Paper) =>
+  documentNumber.replace(PUNCTUATION, '').replace(/^0+/, '').toLowerCase();
+
+function serialOf(paper: Paper): string | undefined {
+  const [taxId, number] = [taxIdOf(paper), numberOf(paper)];
+  return taxId && number && paper.date && `${taxId} ${number} ${paper.date}`;
+}
 
 /** Surest first. */
 function marksOf(paper: Paper): Mark[] {
   const { receipt, ettn, merchant, date, amount, kind = 'purchase' } = paper;
-  const taxId = paper.sellerTaxId?.replace(/\s/g, '');
   const number = numberOf(paper);
   const marks: Mark[] = [];
-  const exact = (likeness: Likeness, key: string) => marks.push({ likeness, filed: [key], sought: [key] });
+  const exact = (likeness: Likeness, key?: string) => key && marks.push({ likeness, filed: [key], sought: [key] });
 
-  if (receipt) exact('same_file', receipt.hash);
-  if (ettn) exact('same_ettn', ettn.toLowerCase());
-  if (taxId && number && date) exact('same_number', `${taxId} ${number} ${date}`);
+  exact('same_file', receipt?.hash);
+  exact('same_ettn', ettn?.toLowerCase());
+  exact('same_number', serialOf(paper));
   if (!date || !amount) return marks;
 
-  for (const shop of [taxId, merchant && bare(merchant)]) {
+  for (const shop of [taxIdOf(paper), merchant && fold(merchant).replace(PUNCTUATION, '')]) {
     if (!shop) continue;
     // One with a number meets those with the same number or none. One without meets them all.
     const purchase = `${shop} ${date} ${amount} ${kind}`;
@@ -91,9 +98,29 @@ function index<Row extends Paper>(rows: Row[]): DuplicateFinder<Row> {
 /** Rejecting or deleting one of two twins clears the other. */
 const stands = ({ deleted, status }: Partial<Expense>) => !deleted && status !== 'rejected';
 
-/** Indexes the books in one pass, for asking about many of their expenses. */
-export const duplicatesIn = ({ expenses }: Pick<Books, 'expenses'>): DuplicateFinder<Expense> =>
-  index([...expenses.values()].filter(stands));
+/** The few expenses that have anything in common with another. Only those are worth the cost of marking. */
+function suspectsAmong(expenses: Iterable<Expense>): Set<Expense> {
+  const suspects = new Set<Expense>();
+  const firstWith = new Map<string, Expense>();
+  for (const expense of expenses) {
+    const { receipt, ettn, date, amount } = expense;
+    for (const trait of [receipt?.hash, ettn.toLowerCase(), serialOf(expense), `${date} ${amount}`]) {
+      if (!trait) continue;
+      const first = firstWith.get(trait);
+      if (first) suspects.add(first).add(expense);
+      else firstWith.set(trait, expense);
+    }
+  }
+  return suspects;
+}
+
+/** Goes through the books once, for asking about many of their expenses. */
+export function duplicatesIn({ expenses }: Pick<Books, 'expenses'>): DuplicateFinder<Expense> {
+  const suspects = [...suspectsAmong(expenses.values())];
+  const suspectIds = new Set(suspects.map(({ id }) => id));
+  const find = index(suspects.filter(stands));
+  return (expense) => (suspectIds.has(expense.id) ? find(expense) : undefined);
+}
 
 /** Any twin shares one of these with the papers, which lets a search skip nearly all of a season. */
 export const cluesOf = (papers: Paper[]) => ({
