@@ -1,4 +1,5 @@
 import { lira } from '@set-defteri/domain/money';
+import { newExpense } from '@set-defteri/domain/test/production';
 import { screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -89,6 +90,30 @@ test('one tap confirms the sure drafts, and leaves the unsure, the foreign and t
   await press('Hazır 2 fişi onayla');
   expect(expenses().map(({ merchant }) => merchant)).toEqual(['Entered before', 'sure', 'also sure']);
   expect(screen.getByText('6 fişten 5 tanesi bitti')).toBeVisible();
+});
+
+test('in a batch, leaving a draft for later or confirming it opens the next', async () => {
+  const gallery = ['first', 'second', 'third'];
+  const { reads, expenses } = await openScan({ gallery });
+  await press('Galeri');
+  await press(/1\. fiş/);
+  for (const merchant of gallery) await reads(merchant, { merchant });
+
+  await press('Sonraya bırak');
+  await press('Onayla');
+  expect(expenses()).toMatchObject([{ merchant: 'second' }]);
+  expect(valueOf(/^İş yeri/)).toBe('third');
+  expect(screen.getByText('2 / 2 · Kısa Film')).toBeVisible();
+});
+
+test('confirming a draft that another tab has just confirmed makes no second expense', async () => {
+  const { reads, expenses, member, navigator } = await openScan();
+  await shootOne();
+  await reads('1');
+  member.does({ ...newExpense(member.id), expenseId: navigator.current().draftId });
+
+  await press('Onayla');
+  expect(expenses()).toMatchObject([{ merchant: 'Kadıköy Büfe' }]);
 });
 
 test("a member is warned of a teammate's duplicate without seeing it, and can still confirm", async () => {

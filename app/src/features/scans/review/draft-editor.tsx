@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useStrings } from '../../../core/i18n';
 import { useToday } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
-import { IconButton, Stack, useWide } from '../../../ui';
+import { Button, IconButton, Stack, SubmitButton, useWide } from '../../../ui';
 import { DuplicateWarning } from '../../duplicates/duplicate-warning';
 import { ExpenseInputs, SaveButtons, useExpenseForm, useSaveExpense } from '../../expenses/form';
 import { ReceiptScreen } from '../../expenses/receipt/receipt-screen';
@@ -51,7 +51,15 @@ export function DraftEditor({ draft, batch, papers, onDone }: DraftEditorProps) 
       footer={
         <>
           <DuplicateWarning form={form} expenseId={draft.id} drafts={papers} />
-          <SaveButtons form={form} label={t('confirm')} />
+          {form.unsaved ? (
+            <SaveButtons form={form} label={t('confirm')} />
+          ) : (
+            <SubmitButton
+              form={form}
+              label={t('confirm')}
+              beside={<Button kind="quiet" label={t('later')} onPress={onDone} />}
+            />
+          )}
         </>
       }
     >

@@ -27,7 +27,7 @@ function Progress({ drafts }: { drafts: Draft[] }) {
   const progress = { done: drafts.filter((draft) => !isUnderWay(draft)).length, total: drafts.length };
   if (useSyncStatus().fault === 'offline') return <OfflineBanner message={t('offlineList')} />;
   return (
-    <Stack gap={8}>
+    <Stack gap={8} padY={4}>
       <ProgressBar label={t('progress', progress)} {...progress} />
       <Text variant="caption" aria-live="polite">
         {t('progress', progress)}
@@ -46,7 +46,8 @@ export function DraftList({ drafts, papers }: { drafts: Draft[]; papers: Paper[]
 
   function standingOf(draft: Draft): Standing {
     if (draft.state !== 'ready') return draft.state;
-    if (suspicionOf(draft.id)) return 'duplicate';
+    const suspicion = suspicionOf(draft.id);
+    if (suspicion) return `${suspicion.certainty}-duplicate`;
     if (isForeign(draft.reading, project.currency)) return 'foreign';
     return unsureFields(draft.reading, project.currency, today).length > 0 ? 'unsure' : 'ready';
   }
