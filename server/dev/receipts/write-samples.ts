@@ -58,7 +58,8 @@ const SAMPLES: Record<string, Sale & { category: DefaultCategory }> = {
     payment: 'card',
   },
   'invoice.pdf': {
-    merchant: 'Keşişleme Kamera Işık Kiralama Ltd. Şti.',
+    merchant: 'Keşişleme Kamera',
+    legalName: 'Keşişleme Kamera Işık Kiralama Ltd. Şti.',
     category: 'art_equipment',
     date: Day.parse('2026-05-21'),
     items: [

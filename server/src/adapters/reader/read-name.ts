@@ -1,32 +1,57 @@
-import { SURE } from '@set-defteri/domain/scans';
-import { NOT_FOUND, type Finding } from './parsing/finding';
-import { nameBlockOf, nameLinesOf } from './parsing/header';
+import { isSure, type Finding } from './parsing/finding';
+import { nameBlockOf, nameLinesOf, type Line } from './parsing/header';
 import { merchantFrom } from './parsing/merchant';
 import { spellingOf } from './parsing/spelling';
-import type { Print, Transcript } from './parsing/transcript';
-import { LENSES } from './sight/lenses';
-import type { Sheet } from './sight/sheet';
+import { joined, type Print, type Transcript } from './parsing/transcript';
+import { keyOf } from './parsing/vocabulary';
+import { LENSES, type Lens } from './sight/lenses';
+import type { Recogniser, Sheet } from './sight/sheet';
 
-/** Tesseract gives the Turkish letters and a second opinion. Where the two engines differ, both look again. */
-const ROUNDS = [
-  [['recogniseTurkish', LENSES.plain]],
-  [
-    ['recognise', LENSES.wide],
-    ['recognise', LENSES.soft],
-    ['recogniseTurkish', LENSES.soft],
-  ],
-] as const;
+/**
+ * Reads the lines that name the merchant. Tesseract gives the Turkish letters and a second opinion, and where the two
+ * engines differ both look again. Ask again when the looks have grown: a card slip repeats the name.
+ */
+export async function readName(
+  sheet: Sheet,
+  transcript: Transcript,
+  looks: Transcript[],
+): Promise<() => Finding<string>> {
+  const { main, spare } = nameLinesOf(nameBlockOf(transcript));
+  const readings = new Map<Line, Record<Recogniser, Print[]>>();
 
-/** Reads the lines that name the merchant until the readings agree. */
-export async function readName(sheet: Sheet, transcript: Transcript): Promise<Finding<string>> {
-  const lines = nameLinesOf(nameBlockOf(transcript)).map((cell) => ({ cell, prints: [cell] as Print[] }));
-  let name: Finding<string> = NOT_FOUND;
-  for (const round of ROUNDS) {
-    for (const { cell, prints } of lines) {
-      for (const [engine, lens] of round) prints.push(await sheet.spell(cell, engine, lens));
+  async function look(lines: Line[], recogniser: Recogniser, lens: Lens) {
+    for (const line of lines) {
+      const prints = readings.get(line) ?? { recognise: [line], recogniseTurkish: [] };
+      const parts: Print[] = [];
+      for (const cell of line.cells) parts.push(await sheet.spell(cell, recogniser, lens));
+      readings.set(line, { ...prints, [recogniser]: [...prints[recogniser], joined(parts, ' ')] });
     }
-    name = merchantFrom(lines.map(({ prints }) => spellingOf(prints)));
-    if (name.confidence >= SURE) break;
   }
+
+  function wordsBesides(line: Line): Set<string> {
+    // Another look at the same header is no second printing of the name.
+    const otherHeaders = looks.filter((other) => other[0] !== transcript[0]).flatMap(nameBlockOf);
+    const own = [line, ...otherHeaders].flatMap(({ cells }) => cells);
+    const others = looks
+      .flat()
+      .flatMap(({ cells }) => cells)
+      .filter((cell) => !own.includes(cell));
+    return new Set(others.flatMap(({ text }) => text.split(/[\s.,/:]/)).map(keyOf));
+  }
+
+  const name = () =>
+    merchantFrom(
+      Array.from(readings, ([line, prints]) =>
+        spellingOf(prints.recognise, prints.recogniseTurkish, wordsBesides(line)),
+      ),
+    );
+
+  await look(main, 'recogniseTurkish', LENSES.plain);
+  if (!isSure(name())) {
+    await look(main, 'recognise', LENSES.tall);
+    await look(main, 'recognise', LENSES.soft);
+    await look(main, 'recogniseTurkish', LENSES.soft);
+  }
+  if (!isSure(name())) await look(spare, 'recogniseTurkish', LENSES.plain);
   return name;
 }

@@ -15,6 +15,9 @@ sharp.cache(false);
 // Tesseract's thread would keep this process alive after the server has been killed.
 process.once('disconnect', () => process.exit());
 
+// The HEIC decoder prints its complaints, and standard output belongs to the parent's own answers.
+console.log = console.error;
+
 let engines: Engines | undefined;
 
 export default async function read({ file, modelFolder }: ReadingTask): Promise<ReadingOutcome> {

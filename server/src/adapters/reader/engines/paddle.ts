@@ -38,9 +38,9 @@ export async function loadPaddle(folder: string): Promise<Paddle> {
   const alphabet = latinAlphabet(await readFile(join(folder, 'ppocr_keys_v1.txt'), 'utf8'));
 
   async function run(network: InferenceSession, { data, width, height }: Pixels, mean = 0.5, deviation = 0.5) {
-    const plane = new Float32Array(data).map((shade) => (shade / 255 - mean) / deviation);
-    const planes = new Float32Array(3 * plane.length);
-    for (const channel of [0, 1, 2]) planes.set(plane, channel * plane.length);
+    const planes = new Float32Array(3 * data.length);
+    for (let at = 0; at < data.length; at++) planes[at] = ((data[at] ?? 0) / 255 - mean) / deviation;
+    for (const channel of [1, 2]) planes.copyWithin(channel * data.length, 0, data.length);
     const [output] = Object.values(await network.run({ x: new runtime.Tensor(planes, [1, 3, height, width]) }));
     if (!(output?.data instanceof Float32Array)) throw new Error(`The models in ${folder} are not PP-OCR's`);
     return { odds: output.data, width: output.dims.at(-1) ?? 0 };

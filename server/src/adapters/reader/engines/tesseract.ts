@@ -1,6 +1,6 @@
 import { createWorker, OEM, PSM } from 'tesseract.js';
 import { fromPixels, type Pixels } from '../../../core/pictures';
-import type { Print } from '../parsing/transcript';
+import { joined, type Print } from '../parsing/transcript';
 
 /** Reads one line with Tesseract's Turkish model, which knows the letters that PP-OCR lacks. */
 export async function loadTesseract(langPath: string): Promise<(line: Pixels) => Promise<Print>> {
@@ -11,8 +11,14 @@ export async function loadTesseract(langPath: string): Promise<(line: Pixels) =>
   return async (line) => {
     const margin = { top: 8, bottom: 8, left: 16, right: 16, background: 'white' };
     const image = await fromPixels(line).extend(margin).png({ compressionLevel: 0 }).toBuffer();
-    const { data } = await worker.recognize(image);
-    const text = data.text.trim();
-    return { text, odds: Array.from(text, () => data.confidence / 100) };
+    const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
+    const words = (data.blocks ?? [])
+      .flatMap(({ paragraphs }) => paragraphs)
+      .flatMap(({ lines }) => lines)
+      .flatMap((found) => found.words);
+    return joined(
+      words.map(({ text, confidence }) => ({ text, odds: Array.from(text, () => confidence / 100) })),
+      ' ',
+    );
   };
 }

@@ -33,10 +33,10 @@ type Workings = ReturnType<typeof workingsOf>;
 /** The splits of an amount that the document's own rates lead to. */
 function statedSplits(amount: Kurus, { items, printed, untaxed }: Workings): VatLine[][] {
   const splitsOf = (taxed: Kurus) => [
+    ...splitsByItems(taxed, items),
     ...printed
       .map((lines) => stretchedTo(taxed, lines)?.map((line) => vatLine(line.amount, line.rate)))
       .filter((lines) => lines !== undefined),
-    ...splitsByItems(taxed, items),
   ];
   const beforeOtherTax = untaxed > 0 && untaxed < amount ? splitsOf(subtract(amount, untaxed)) : [];
   return [
@@ -62,7 +62,9 @@ function accountsFor(amount: Backing, vats: Backing[], looks: Workings[]): Accou
       );
       const lines = within(0) ?? within(2) ?? [];
       const fit = addsUp || within(0) ? 'exact' : lines.length > 0 ? 'rounding' : 'none';
-      const isLabelled = vat.witnesses.some(({ source }) => source !== 'elsewhere');
+      const isLabelled = vat.witnesses.some(
+        ({ source, clarity }) => clarity > 0 && (source === 'vat' || source === 'byRate'),
+      );
       if (!isLabelled && (fit !== 'exact' || vat.amount === 0)) return [];
       // No VAT fits every amount, so it speaks for none.
       const score = amount.weight + vat.weight + (vat.amount === 0 ? 1 : FIT_WEIGHTS[fit]);

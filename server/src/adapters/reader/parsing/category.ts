@@ -6,7 +6,7 @@ import { SECTORS, TRADES } from '../words/trades';
 import { isTotal, type Entry } from './entries';
 import { CONFIDENCE } from './finding';
 import { isAddress } from './header';
-import { anyOf } from './keywords';
+import { anyOf } from './vocabulary';
 import { plain } from './transcript';
 import { amountOf } from './vat-splits';
 
@@ -19,7 +19,8 @@ const KEYWORDS = DefaultCategory.options.map((category) => ({
 }));
 
 /** These hold another category's keyword. */
-const withoutFalseFriends = (text: string) => text.replace(/TAKSIT|E-? ?POSTA|ILETISIM ?MERKEZ|.*POSET.*/g, '');
+const withoutFalseFriends = (text: string) =>
+  text.replace(/TAKSI[TM](?!ETRE)|E-? ?POSTA|ILETISIM ?MERKEZ|.*POSET.*/g, '');
 
 /** The rows between the address and the total. */
 function bodyOf(entries: Entry[]): string[] {

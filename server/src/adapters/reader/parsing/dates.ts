@@ -8,7 +8,7 @@ const MARK = String.raw`\s?[./-]\s?`;
 /** A worn mark is read as any other, as a gap, or as a stroke of a digit. */
 const WORN_MARK = String.raw`(?:[\s.,:;/'-]{0,3}|[17])`;
 /** The time may follow with no gap. */
-const END = String.raw`(?=$|\D|\d\d:\d\d)`;
+const END = String.raw`(?=$|[^\d:]|:\D|:?\d\d:\d\d)`;
 
 /** Each way of writing a date, and how far a match can be trusted to be one. */
 const SPELLINGS: readonly [RegExp, number][] = (
@@ -81,7 +81,7 @@ export function findDate(looks: Transcript[], today: Day): Finding<Day> {
   const readings = best.own.filter(({ standing }) => standing >= 0.5).map((mention) => mention.clarity);
   const isUnrivalled = isPast(best.day) && best.votes >= 2.5 * (rival?.votes ?? 0);
   if (!isUnrivalled) return { value: best.day, confidence: CONFIDENCE.guessed };
-  if (readings.reduce((sum, next) => sum + next, 0) >= 1.6)
+  if (readings.reduce((sum, next) => sum + next ** 2, 0) >= 1.5)
     return { value: best.day, confidence: CONFIDENCE.confirmed };
   return { value: best.day, confidence: Math.max(...readings) >= 0.98 ? CONFIDENCE.clear : CONFIDENCE.likely };
 }

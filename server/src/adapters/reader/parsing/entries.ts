@@ -22,13 +22,14 @@ export interface Entry {
 
 const RATE = /% ?(\d\d?)(?:[.,]0{1,2}(?![\d.,]))?(?![.,]\d)|(?<=KDV\W{0,3})(\d\d?)(?:[.,]00)? ?(?:%|\))/g;
 /** `%` is often read as another sign, or not at all. Its place, just before the price, gives it away. */
-const BLURRED_RATE = /(?:(?<=\s)[XZ&NW*#]|(?<=\t)[2348]??)([012O][018OI]|[18I])(?=\s+[*X+#]?-? ?\d+[.,]|\*\d)/g;
+const BLURRED_RATE =
+  /(?:(?<=\s)[XZ&NW*#/]|(?<=\t)[12348]??)([012OC][018OI]|[18I])\.?(?=\s*\t\d+[.,]|\s*[*X+#]-? ?\d[\d ]*[.,])/g;
 const QUANTITY = /\d ?(AD\w*|KG|K9|GR|LT|L|MT|PK)?\.?\s*X\s*\d|\d ?(AD\w*|KG|LT)\s*\*.*TL|TL ?\/? ?([KV]G|AD|LT)/;
 
 function splitRate(text: string): { rate: number | null; rest: string } {
   const match = [...text.matchAll(RATE)].at(-1) ?? [...text.matchAll(BLURRED_RATE)].at(-1);
   if (!match) return { rate: null, rest: text };
-  const rate = Number((match[1] ?? match[2])?.replaceAll('O', '0').replaceAll('I', '1'));
+  const rate = Number((match[1] ?? match[2])?.replace(/[OC]/g, '0').replaceAll('I', '1'));
   const rest = text.slice(0, match.index) + '\t'.repeat(match[0].length) + text.slice(match.index + match[0].length);
   return { rate: VAT_RATES.includes(rate) ? rate : null, rest };
 }
@@ -62,6 +63,7 @@ export function entriesOf(transcript: Transcript): Entry[] {
   const entries = transcript
     .map((row) => known.get(row) ?? entryOf(row))
     .filter(({ letters, figures }) => letters.length > 2 || figures.length > 0);
+  const total = entries.findIndex((entry) => isTotal(entry) && entry.figures.length > 0);
   let pastItems = false;
 
   return entries.map((entry, index) => {
@@ -72,8 +74,12 @@ export function entriesOf(transcript: Transcript): Entry[] {
     pastItems ||= isTotal(entry) || entry.role === 'vat';
 
     if (entry.role === 'total' && heading === 'irrelevant' && mark !== 'star') return { ...entry, role: heading };
+    const isFee = mark === 'currency' && index < total && !isBare && !entry.letters.includes('TUTAR');
+    if (isFee && (entry.role === 'charge' || entry.role === 'unlabelled')) return { ...entry, role: 'item' };
     if (entry.role !== 'unlabelled' || entry.figures.length === 0) return entry;
-    if (isBare && heading !== 'unlabelled') return { ...entry, role: heading, rate: above?.rate ?? null };
+    const followsQuantity = heading === 'irrelevant' && !pastItems;
+    if (isBare && heading !== 'unlabelled' && !followsQuantity)
+      return { ...entry, role: heading, rate: above?.rate ?? null };
     if (mark === 'star' && !pastItems)
       return { ...entry, role: 'item', rate: above?.figures[0] ? null : (above?.rate ?? null) };
     return mark === 'currency' && /^(SATIS|.{0,3})$/.test(entry.letters) ? { ...entry, role: 'charge' } : entry;

@@ -12,7 +12,7 @@ export interface Figure {
   mark: 'star' | 'currency' | null;
 }
 
-const DECIMAL = /(?<![\d/:])\d(?:[., ]{0,2}\d){0,11}? ?[.,] ?\d ?\d(?!\d|[.,/:-] ?\d)/;
+const DECIMAL = /(?<!\d[.,/:]?)\d(?:[., ]{0,2}\d){0,11}? ?[.,] ?\d ?\d(?!\d|[.,/:-] ?\d)/;
 const STARRED_WITHOUT_COMMA = /(?<=(?:^|\s)\* ?)\d{1,6}[\s:;'-]{0,2}\d\d(?=\s*$)/;
 const WHOLE_LIRA = /(?<![\d.,] ?)(?:\d{1,3}(?:\.\d{3})+|\d{1,6})(?:,\d)?(?=[.-]{0,2}\s?(?:TL|TRY|₺)(?![A-Z/]))/;
 const FIGURE = new RegExp(`(${DECIMAL.source})|(${STARRED_WITHOUT_COMMA.source})|${WHOLE_LIRA.source}`, 'g');

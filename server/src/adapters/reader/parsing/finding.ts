@@ -1,3 +1,5 @@
+import { SURE } from '@set-defteri/domain/scans';
+
 /** A field's value, or null where none was found, and how far to trust it. */
 export interface Finding<T> {
   value: T | null;
@@ -15,3 +17,5 @@ export const CONFIDENCE = {
 };
 
 export const NOT_FOUND: Finding<never> = { value: null, confidence: 0 };
+
+export const isSure = ({ confidence }: Finding<unknown>): boolean => confidence >= SURE;

@@ -2,40 +2,45 @@ import { CHAINS } from '../words/chains';
 import { LEGAL_WORDS, SECTORS, TRADES } from '../words/trades';
 import { datesIn } from './dates';
 import { figuresIn } from './figures';
-import { anyOf } from './keywords';
 import { BUYER } from './particulars';
-import { lettersOf, plain, rowOf, type Cell, type Transcript } from './transcript';
+import { joined, lettersOf, plain, rowOf, type Cell, type Row, type Transcript } from './transcript';
+import { anyOf, GENERIC_TERMS, isAmong, keyOf } from './vocabulary';
 
 export const ADDRESS_WORD =
-  /(?<![A-Z])(MAH?|MH|MAHALLESI|CAD|CD|CADDE|SOK(?! ?MARKET)|SK|SOKAK|SOKAGI|BULV?|BLV|BULVARI|MEVKII?|YOLU|APT)(?![A-Z])|MAH[.,]|MH[.,]|CADDESI|CAD[.,]|CD[.,]/;
+  /(?<![A-Z])(MAH?|MH|MAHALLESI|CAD|CD|CADDE|SOK(?! ?MARKET)|SK|SOKAK|SOKAGI|BUL[VY]?|BLV|BULVARI|MEVKII?|YOLU|APT)(?![A-Z])|MAH[.,]|MH[.,]|CADDESI|CAD[.,]|CD[.,]/;
 const CONTACT =
   /(?<![A-Z])(N[O0] ?[:.]? ?\d{1,3}(?!\d)|TEL(?![A-Z])|V[. ]{0,2}D(?![A-Z])|VKN|VERGI ?(DAI|NO))|\/ ?(ISTANBUL|ANKARA|IZMIR)/;
 
 export const isAddress = (text: string): boolean =>
   ADDRESS_WORD.test(text) || (CONTACT.test(text) && !/(FIS|Z|EKU) ?N[O0]/.test(text));
 
-/** Greetings, titles, branch codes and the like, which share the top of a document with the name. */
+/** Greetings, titles and the like, which share the top of a document with the name. */
 const NOT_A_NAME = new RegExp(
   [
     'TESEK|EKKUR|EDERIZ|HOSGELD|BEKLERIZ|IYIGUNLER|AFIYETOLS|YOLCULUKLAR|THANKYOU|WELCOME',
-    '^.?ARSIV|^.?FATURA|BILGIFISI|^(SATIS|IADE|ADISYON|MAKBUZ|INVOICE|RECEIPT)(FISI)?$|NUSHA|MALIDEGER|GELIRIDARESI|BASKANLIGI$|^SAYFA',
-    '^MAD[IL]|KODU|^WWW|^HTTP|COMTR$|^EPOSTA|^WEB|MERSIS|SICIL|^TARIH$|^SAAT$|^FISNO|^ETTN|^SENARYO|^OZELLESTIRME|^ISYERINO|^TERMINAL|^.?ZNO|^EKUNO',
+    'ARS.VFAT|^.?ARSIV|^.?FATURA|FATURA$|BILGIFISI|^(SATIS|IADE|ADISYON|MAKBUZ|INVOICE|RECEIPT)(FISI)?$|NUSHA|MALIDEGER|GELIRIDARESI|BASKANLIGI$|^SAYFA',
+    '^WWW|^HTTP|COMTR$|^EPOSTA|^WEB|MERSIS|SICIL|^TARIH$|^SAAT$|LTE$|PDF$|^FISNO|^ETTN|^SENARYO|^OZELLESTIRME|^ISYERINO|^TERMINAL|^.?ZNO|^EKUNO',
   ].join('|'),
 );
+/** Such a line may name the branch after its street. */
+const BRANCH_CODE = /^MAGAZAADI|(M|MAGAZA|SUBE|BAYI|ISTASYON)KODU/;
 /** A card slip may open with the bank's name. */
 const BANK =
   /BANKAS[IL]|BANK$|^GARANTI(BBVA)?$|^YAPI(VE)?KREDI|^(QNB|TEB|ING|WORLD|BONUS|AXESS|MAXIMUM|PARAF|VISA)$|KUVEYTTURK|KATILIM$/;
 
-export const TRADE_WORD = anyOf([CHAINS, TRADES, SECTORS].flatMap((words) => Object.values(words).flat()));
+const SLOGAN = /\.\.\.|!| [a-z]{4}/;
+
+const CHAIN = anyOf(Object.values(CHAINS).flat());
+const TRADE_WORD = anyOf([CHAINS, TRADES, SECTORS].flatMap((words) => Object.values(words).flat()));
 const LEGAL_WORD = new RegExp(`${anyOf(LEGAL_WORDS).source}|(?<![A-Z])A[. ]+S(?![A-Z])|LTD`);
 
 const namesBusiness = ({ text }: Cell) => TRADE_WORD.test(plain(text)) || LEGAL_WORD.test(plain(text));
+const hasDate = (cell: Cell) => datesIn(rowOf([cell])).length > 0;
 const meanOdds = ({ odds }: Cell) => odds.reduce((sum, each) => sum + each, 0) / odds.length;
 
 function couldBeName(cell: Cell): boolean {
   const [text, letters] = [plain(cell.text), lettersOf(cell.text)];
-  if (NOT_A_NAME.test(letters) || BANK.test(letters) || /\d{6}/.test(text) || datesIn(rowOf([cell])).length > 0)
-    return false;
+  if (NOT_A_NAME.test(letters) || BANK.test(letters) || /\d{6}/.test(text) || hasDate(cell)) return false;
   return (
     namesBusiness(cell) ||
     (letters.length >= 3 && letters.length > text.replace(/\D/g, '').length && meanOdds(cell) > 0.7)
@@ -44,46 +49,101 @@ function couldBeName(cell: Cell): boolean {
 
 const overlap = ({ place: a }: Cell, { place: b }: Cell) => Math.min(a.right, b.right) > Math.max(a.left, b.left);
 
-/** Where the header ends: at the buyer's block, or at the first sum of money. */
-function topOf(transcript: Transcript): Cell[] {
-  const end = transcript.findIndex(
-    (row, index) => BUYER.test(lettersOf(row.text)) || (index > 1 && figuresIn(row).some(({ mark }) => mark)),
-  );
-  return transcript.slice(0, end < 0 ? undefined : end).flatMap(({ cells }) => cells);
+/** Cells that stand close together in a row, and so are one line of text. */
+export interface Line extends Cell {
+  cells: Cell[];
 }
 
-/** How far apart two lines of one block may be, in line heights. */
-const BLOCK_GAP = 1.9;
+function linesOf({ cells }: Row): Line[] {
+  const groups: [Cell, ...Cell[]][] = [];
+  for (const cell of cells) {
+    const last = groups.at(-1)?.at(-1)?.place;
+    const isNext =
+      last &&
+      cell.place.left - last.right < 1.5 * last.height &&
+      Math.abs(Math.log(cell.place.height / last.height)) < 0.45;
+    if (isNext) groups.at(-1)?.push(cell);
+    else groups.push([cell]);
+  }
+  return groups.map((group) => ({
+    ...joined(group, ' '),
+    cells: group,
+    place: { ...group[0].place, right: Math.max(...group.map(({ place }) => place.right)) },
+  }));
+}
+
+/** The header ends at the buyer's block, or at the first sum of money. */
+function headerOf(transcript: Transcript): Line[] {
+  const address = transcript.findIndex(({ text }) => isAddress(text));
+  const end = transcript.findIndex(
+    (row, index) =>
+      BUYER.test(lettersOf(row.text)) || (index > Math.max(1, address) && figuresIn(row).some(({ mark }) => mark)),
+  );
+  return transcript
+    .slice(0, end < 0 ? undefined : end)
+    .flatMap(linesOf)
+    .filter(({ text }) => !BRANCH_CODE.test(lettersOf(text)));
+}
+
+/** In the lines' own heights. */
+const gapBetween = ({ place: above }: Cell, { place: below }: Cell) =>
+  (2 * (below.level - above.level)) / (above.height + below.height);
+
+const isLegible = (line: Line) => lettersOf(line.text).length > (meanOdds(line) > 0.9 ? 4 : 9);
 
 /** The lines that name the seller: the block that stands on top of the address. */
-export function nameBlockOf(transcript: Transcript): Cell[] {
-  const cells = topOf(transcript);
-  const endsBlock = (cell: Cell, index: number) =>
-    (isAddress(plain(cell.text)) || /\d{10}/.test(cell.text) || datesIn(rowOf([cell])).length > 0) &&
-    cells
-      .slice(0, index)
-      .some((above) => couldBeName(above) && (namesBusiness(above) || !isAddress(plain(above.text))));
-  const end = cells.findIndex(endsBlock);
-  const below = end < 0 ? cells : cells.slice(end, end + 3);
-  const names = cells
-    .slice(0, end < 0 ? 4 : end)
-    .filter((cell) => couldBeName(cell) && below.some((other) => overlap(cell, other)));
+export function nameBlockOf(transcript: Transcript): Line[] {
+  const lines = headerOf(transcript);
+  const isName = (line: Line) => couldBeName(line) && (namesBusiness(line) || !isAddress(plain(line.text)));
+  const street = lines.findIndex((line) => ADDRESS_WORD.test(plain(line.text)) && !namesBusiness(line));
+  const legible = lines.findIndex((line) => isName(line) && (namesBusiness(line) || isLegible(line)));
+  const first = legible > street && lines.slice(0, Math.max(0, street)).some(isName) ? street - 1 : legible;
+  const firstAfterName = (ends: (line: Line) => boolean) =>
+    lines.findIndex((line, index) => index > first && ends(line));
+  const address = firstAfterName(({ text }) => isAddress(plain(text)) || /(?<!\d)\d{10,11}(?!\d)/.test(text));
+  const date = firstAfterName(hasDate);
+  // A date above the address ends the block only if the address is far off, and so likely a footer's.
+  const end = address < 0 || (date >= 0 && address > date + 7) ? date : address;
+  const below = end < 0 ? lines : lines.slice(end, end + 3).filter((line, _, [top = line]) => overlap(line, top));
+  const names = lines
+    .slice(0, end < 0 ? first + 3 : end)
+    .filter((line) => couldBeName(line) && below.some((other) => overlap(line, other)));
 
   // Above a gap lie logos, adverts and whatever else was on the table.
-  const start = names.findLastIndex((cell, index) => {
+  const start = names.findLastIndex((line, index) => {
     const above = names[index - 1];
     if (!above) return true;
-    const gap = (2 * (cell.place.level - above.place.level)) / (cell.place.height + above.place.height);
-    return gap > BLOCK_GAP && (names.slice(index).some(namesBusiness) || !namesBusiness(above));
+    const isNamed = names.slice(index).some(namesBusiness);
+    return gapBetween(above, line) > (isNamed || !isLegible(above) ? 1.9 : namesBusiness(above) ? 8 : 3.5);
   });
   return names.slice(Math.max(0, start));
 }
 
-/** The one or two lines of the block that a person would call the shop by. */
-export function nameLinesOf(block: Cell[]): Cell[] {
-  const firstBusiness = block.findIndex(namesBusiness);
-  const [first, second] = block.slice(Math.max(0, firstBusiness - 1));
-  if (!first || !second) return first ? [first] : [];
-  const isWhole = namesBusiness(first) && /\w\W+\w/.test(plain(first.text));
-  return isWhole ? [first] : [first, second];
+/** The one or two lines that a person would call the shop by, and another to fall back on if those are illegible. */
+export function nameLinesOf(block: Line[]): { main: Line[]; spare: Line[] } {
+  const business = block.findIndex(namesBusiness);
+  const worthy = block.filter(
+    (line, index) =>
+      namesBusiness(line) ||
+      (isLegible(line) && !SLOGAN.test(line.text)) ||
+      (index === business - 1 && meanOdds(line) > 0.95),
+  );
+  const [first, ...rest] = worthy.length > 0 ? worthy : block;
+  if (!first) return { main: [], spare: [] };
+
+  const second = [
+    rest.find(({ text }) => CHAIN.test(plain(text))) ?? rest.slice(0, 2).find(namesBusiness) ?? rest[0] ?? [],
+  ].flat();
+  const words = first.text
+    .split(/[\s.&-]+/)
+    .map(keyOf)
+    .filter(Boolean);
+  const isWhole =
+    namesBusiness(first) &&
+    !words.every((key) => isAmong(GENERIC_TERMS, key)) &&
+    // A brand's line alone does not say which dealer sold, and a dealer's does not say which brand.
+    (CHAIN.test(plain(first.text))
+      ? LEGAL_WORD.test(plain(first.text))
+      : !second.some(({ text }) => CHAIN.test(plain(text))));
+  return isWhole ? { main: [first], spare: second } : { main: [first, ...second], spare: [] };
 }

@@ -23,7 +23,9 @@ export interface Evidence {
 /** The evidence of text that needed no reading. It counts as two looks that agree, since it cannot be misread. */
 export function evidenceIn(text: string): Evidence {
   const transcript = transcriptOf(text);
-  const merchant = merchantFrom(nameLinesOf(nameBlockOf(transcript)).map((line) => spellingOf([line])));
+  const merchant = merchantFrom(
+    nameLinesOf(nameBlockOf(transcript)).main.map((line) => spellingOf([line], [line], new Set())),
+  );
   return { looks: transcript.length > 0 ? [transcript, transcriptOf(text)] : [], merchant, code: null };
 }
 

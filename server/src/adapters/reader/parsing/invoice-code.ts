@@ -53,7 +53,7 @@ function totalsOf(fields: Map<string, string>): Totals | null {
 }
 
 /** Null for any other QR code, such as a fuel pump's or a link. */
-export function parseInvoiceCode(code: string): InvoiceCode | null {
+function parseInvoiceCode(code: string): InvoiceCode | null {
   const fields = fieldsOf(code);
   const totals = totalsOf(fields);
   const taxId = fields.get('VKNTCKN');
@@ -68,3 +68,6 @@ export function parseInvoiceCode(code: string): InvoiceCode | null {
     ettn: /^[\dA-F-]{36}$/.exec(fields.get('ETTN') ?? '')?.[0].toLowerCase() ?? null,
   };
 }
+
+export const invoiceCodeAmong = (codes: string[]): InvoiceCode | null =>
+  codes.map(parseInvoiceCode).find(Boolean) ?? null;

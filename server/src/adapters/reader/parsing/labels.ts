@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { lettersOf, type Row } from './transcript';
+import { joined, lettersOf, type Print, type Row } from './transcript';
 
 /** What a row's words say that its figure is. */
 export type Label =
@@ -45,11 +45,13 @@ const PATTERNS: readonly [RegExp, Label][] = [
     'irrelevant',
   ],
   [/TOPLAM(ADET|MIKTAR|URUN|LITRE|KM|SURE|MESAFE)|BIRIMFIYAT|TAKSITTUTAR/, 'irrelevant'],
+  // A table's heading, or a remark that VAT is included.
+  [/K[DO][VY].*K[DO][VY]|KDVORAN|DAHILDIR$/, 'irrelevant'],
   [/PARAUST|^CHANGE/, 'change'],
   [/ODENECEK|GENELTOP|FATURA(TUTARI|TOPLAMI)|GRANDTOTAL|(AMOUNT|TOTAL|BALANCE)DUE/, 'payable'],
   [/(KDV|VERGI|VERGILER)DAHIL|KDVLI/, 'total'],
   [/MATRAH|HARIC|KDVSIZ|VERGISIZ|(MAL|HIZMET)TOPLAM|NETTUTAR/, 'net'],
-  [/ARATOP|SUBTOTAL|BRUT/, 'subtotal'],
+  [/ARATOP|NETTOPLAM|SUBTOTAL|BRUT/, 'subtotal'],
   [/NDIRIM|ISKONTO|PROMOSYON|DISCOUNT/, 'discount'],
   [/KONAKLAMAVER|ILETISIMVER|^(HESAPLANAN)?(OIV|OTV)|TELSIZ|DAMGAVER|VERGILERTOP|TOPLAMVERGI/, 'other_tax'],
   [/KDV|KATMADEGER|^(TOP(LAM)?)?K[DO][VUY]$|^(TOTAL|SALES)?(VAT|TAX)$|MWST/, 'vat'],
@@ -59,14 +61,28 @@ const PATTERNS: readonly [RegExp, Label][] = [
   [/TUTAR|UCRETI?$|BEDELI?$|ODENEN|TAHSIL|^FIYAT|^AMOUNT/, 'charge'],
 ];
 
+/** Letters that worn print makes alike. */
+const blurred = (letters: string) =>
+  letters.replace(/[CDQ]/g, 'O').replace(/[UY]/g, 'V').replace(/[HN]/g, 'M').replace(/F/g, 'P').replace(/I/g, 'T');
+
+const SHAPES = WORDINGS.map(([wording, label]) => ({ shape: blurred(wording), label }));
+
 function closestWording(letters: string): Label | undefined {
-  const near = WORDINGS.map(([wording, label]) => ({ label, faults: distance(letters, wording) / wording.length }));
+  const own = blurred(letters);
+  const near = SHAPES.map(({ shape, label }) => ({ label, faults: distance(own, shape) / shape.length }));
   return near.filter(({ faults }) => faults <= 0.2).toSorted((a, b) => a.faults - b.faults)[0]?.label;
 }
 
 const labelFor = (letters: string) =>
   closestWording(letters) ?? PATTERNS.find(([pattern]) => pattern.test(letters))?.[1];
 
-/** Tries the whole row, and then each cell, since print that shows through the paper adds stray cells. */
+/** The last words of a row. On an invoice, a note far to their left is no part of them. */
+function lastWords({ cells }: Row): Print {
+  const worded = cells.filter(({ text }) => lettersOf(text).length > 2);
+  const start = worded.findLastIndex(({ place }, at) => place.left - (worded[at - 1]?.place.right ?? -Infinity) > 4);
+  return joined(worded.slice(start), ' ');
+}
+
+/** Each cell is tried too, since print that shows through the paper adds stray ones. */
 export const labelOf = (row: Row): Label | null =>
-  [row, ...row.cells].map(({ text }) => labelFor(lettersOf(text))).find(Boolean) ?? null;
+  [lastWords(row), row, ...row.cells].map(({ text }) => labelFor(lettersOf(text))).find(Boolean) ?? null;

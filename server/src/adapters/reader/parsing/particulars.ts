@@ -38,12 +38,8 @@ function numberIn(text: string, type: DocumentType): string | null {
   const invoice = /(?<![A-Z\d])(?!A0000)[A-Z][A-Z\d]{2}20\d{11}(?!\d)/.exec(text.replace(/(?<=\d) (?=\d)/g, ''))?.[0];
   const after = (label: RegExp) =>
     new RegExp(String.raw`${label.source}[\t :.#]*(?:\w[\t:]+ ?)?(\d{1,20})\b(?![:./-]\d)`).exec(text)?.[1];
-  const receipt = after(/\bF[I1T]?[S5$]? ?[NM1][O0]/);
-  return (
-    (type === 'invoice' ? (invoice ?? receipt) : (receipt ?? invoice)) ??
-    after(/(?:FATURA|BELGE|BILET|MAKBUZ) ?N[O0]/) ??
-    null
-  );
+  const receipt = after(/\bF[I1T]?[S5$]? ?[NMH1]?(?:O|0(?=[\t :.]))/);
+  return (type === 'invoice' ? (invoice ?? receipt) : receipt) ?? after(/(?:FATURA|BELGE|BILET|MAKBUZ) ?N[O0]/) ?? null;
 }
 
 /** An id with no check digit is worth having only if every character was clear. */
@@ -67,7 +63,7 @@ function paymentOf(entries: Entry[], letters: string): Reading['payment'] {
 
 /** Only a heading counts: the small print of many a sale speaks of refunds. */
 const REFUND =
-  /\b(SATIS|URUN)?IADE(SI|FISI|FATURASI|BELGESI|ISLEMI|TUTARI|(MUSTERI|ISYERI)NUSHASI)?\b|(TIPI|TURU?)IADE|GIDERPUSULASI\b/;
+  /\b(SATIS|URUN)?IADE(SI|FISI|FATURASI|BELGESI|ISLEMI|(MUSTERI|ISYERI)NUSHASI)?\b|(TIPI|TURU?)IADE|GIDERPUSULASI\b/;
 
 type Particulars = Pick<Reading, 'kind' | 'documentType' | 'documentNumber' | 'sellerTaxId' | 'ettn' | 'payment'>;
 

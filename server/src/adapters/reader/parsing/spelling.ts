@@ -1,78 +1,108 @@
 import { upperCase } from '@set-defteri/domain/text';
 import { distance } from 'fastest-levenshtein';
 import { digitsAsLetters, plain, type Print } from './transcript';
+import { CHAIN_TERMS, isAmong, keyOf, WORD_TERMS } from './vocabulary';
 
-/** For each character of `guide`, and for each gap around them, the stretch of `text` that lines up with it. */
-function alignedTo(guide: string, text: string): [start: number, end: number][] {
-  const cost = (i: number, j: number) => distance(guide.slice(0, i), text.slice(0, j));
-  const slots: [number, number][] = [];
-  let j = text.length;
-  for (let i = guide.length; i > 0; i--) {
-    const end = j;
-    const pairs = () => j > 0 && cost(i, j) === cost(i - 1, j - 1) + Number(guide[i - 1] !== text[j - 1]);
-    while (j > 0 && !pairs() && cost(i, j) === cost(i, j - 1) + 1) j--;
-    slots.unshift([j, end]);
-    slots.unshift(pairs() ? [--j, j + 1] : [j, j]);
-  }
-  return [[0, j], ...slots];
+/** A capital letter or a digit, with the marks and spaces that come before it. */
+interface Letter {
+  before: string;
+  text: string;
+  odds: number;
 }
 
-/** In capitals, with its letters and digits apart from the marks and spaces that come before each. */
-function lettered({ text, odds }: Print) {
-  // Among capitals, PP-OCR writes İ as a small i. Among small letters it has only i for ı as well.
+const DIGIT_IN_WORD = /(?<=\p{L}{2})[0158$](?!\d)|(?<!\d)[0158$](?=\p{L}{2})|(?<=\p{L})[0158$](?=\p{L})/gu;
+
+function lettersIn({ text, odds }: Print): Letter[] {
+  // Among capitals, PP-OCR writes İ as a small i. Among small letters it writes ı as i too.
   const capitals = /[a-hj-z]{2}/.test(text) && !/[^ -~]/.test(text) ? text.toUpperCase() : upperCase(text, 'tr');
-  const mended = capitals.replace(
-    /(?<=\p{L}{2})[0158$](?!\d)|(?<!\d)[0158$](?=\p{L}{2})|(?<=\p{L})[0158$](?=\p{L})/gu,
-    digitsAsLetters,
-  );
-  const letters = Array.from(
-    mended.matchAll(/([^\p{L}\d]*)([\p{L}\d])/gu),
-    ({ 0: whole, 1: before = '', 2: letter = '', index }) => ({
-      before,
-      letter,
-      odds: odds[index + whole.length - 1] ?? 0,
-    }),
-  );
-  const mean = letters.reduce((sum, letter) => sum + letter.odds, 0) / (letters.length || 1);
-  return { letters, mean, key: plain(letters.map(({ letter }) => letter).join('')) };
+  const matches = capitals.replace(DIGIT_IN_WORD, digitsAsLetters).matchAll(/([^\p{L}\d]*)([\p{L}\d])/gu);
+  return Array.from(matches, ({ 1: before = '', 2: letter = '', index }) => ({
+    // Any other mark is the wreck of a letter.
+    before: before.replace(/[^ .,:/&'-]/g, ''),
+    text: letter,
+    odds: odds[index + before.length] ?? 0,
+  }));
 }
 
-function winner<T extends { weight: number }>(ballots: T[], choice: (ballot: T) => string): T[] {
-  const groups = ballots.map((ballot) => ballots.filter((other) => choice(other) === choice(ballot)));
-  return groups.toSorted((a, b) => weightOf(b) - weightOf(a))[0] ?? [];
+const bare = (letters: Letter[]) => plain(letters.map(({ text }) => text).join(''));
+const written = (letters: Letter[]) => letters.map(({ before, text }) => before + text).join('');
+const meanOdds = (letters: Letter[]) => letters.reduce((sum, { odds }) => sum + odds, 0) / (letters.length || 1);
+
+/** Cuts a reading where the guide is cut, at the places that leave the fewest differences on both sides. */
+function cutLike(guide: string, cuts: number[], letters: Letter[]): Letter[][] {
+  const text = bare(letters);
+  const places = cuts.map((cut) => {
+    const faults = Array.from({ length: text.length + 1 }, (_, at) => {
+      const midWord = letters[at]?.before === '' ? 0.5 : 0;
+      return distance(guide.slice(0, cut), text.slice(0, at)) + distance(guide.slice(cut), text.slice(at)) + midWord;
+    });
+    return faults.indexOf(Math.min(...faults));
+  });
+  return [0, ...places].map((start, index) => letters.slice(start, places[index]));
 }
 
-const weightOf = (ballots: { weight: number }[]) => ballots.reduce((sum, { weight }) => sum + weight, 0);
+/** Doubled vowels, heaped consonants and digits among letters: what misreading makes, and Turkish hardly does. */
+const UNPRONOUNCEABLE = /II|UU|[AEIOU]{3}|[B-DF-HJ-NP-TV-Z]{4}|[A-Z]\d+[A-Z]|J[^AEIOU]/;
+
+interface Ballot {
+  engine: number;
+  letters: Letter[];
+}
+
+function bestWord(ballots: Ballot[], isKnown: (key: string) => boolean): { letters: Letter[]; agreed: boolean } {
+  const options = ballots.map(({ letters }) => {
+    const key = keyOf(bare(letters));
+    const same = ballots.filter((ballot) => keyOf(bare(ballot.letters)) === key);
+    const engines = new Set(same.map(({ engine }) => engine)).size;
+    const clarity = Math.max(
+      ...same.map((ballot) => (key === '' ? 0.6 : Math.min(...ballot.letters.map(({ odds }) => odds)))),
+    );
+    const [known, odd] = [isKnown(key), UNPRONOUNCEABLE.test(bare(letters))];
+    // An engine repeats its own faults, so its second vote is worth little.
+    const score = clarity + engines + 0.2 * same.length + (known ? 1.2 : -Number(odd));
+    const isUncontested = same.length > 2 && clarity > 0.95 && !odd;
+    return { letters: same.at(-1)?.letters ?? letters, agreed: known || engines > 1 || isUncontested, score };
+  });
+  return options.toSorted((a, b) => b.score - a.score)[0] ?? { letters: [], agreed: false };
+}
+
+/** Where PP-OCR's word wins, Tesseract's may still show which of its letters are Turkish. */
+function withAccentsOf(other: Letter[], letters: Letter[]): Letter[] {
+  if (other.length !== letters.length) return letters;
+  return letters.map((letter, at) => ({
+    ...letter,
+    text: other[at] && plain(other[at].text) === letter.text ? other[at].text : letter.text,
+  }));
+}
 
 /**
- * Lines several readings of a line up and lets them vote letter by letter. An accent needs only one that saw it.
- * The result is in capitals, and each letter's odds are its share of the vote.
+ * One line in capitals, chosen word by word from what the two engines read. A word's odds are 1 if both read it, if it
+ * is a common one, or if it is among the keys of the words printed `elsewhere` on the document. Otherwise they are 0.
  */
-export function spellingOf(prints: Print[]): Print {
-  const readings = prints.map(lettered).filter(({ key }) => key !== '');
-  const remoteness = ({ key }: { key: string }) =>
-    readings.reduce((sum, other) => sum + other.mean * distance(key, other.key), 0);
-  const [guide] = readings.toSorted((a, b) => remoteness(a) - remoteness(b));
-  if (!guide) return { text: '', odds: [] };
-
-  const papers = readings.map(({ letters, key, mean }) =>
-    alignedTo(guide.key, key).map(([start, end]) => {
-      const own = letters.slice(start, end);
-      const text = own.map(({ letter }) => letter).join('');
-      return { text, before: own[0]?.before ?? '', weight: mean * (own[0]?.odds ?? 0.8 * mean) };
-    }),
+export function spellingOf(paddle: Print[], tesseract: Print[], elsewhere: ReadonlySet<string>): Print {
+  const readings = [paddle, tesseract].flatMap((prints, engine) =>
+    prints
+      .map(lettersIn)
+      .toSorted((a, b) => meanOdds(a) - meanOdds(b))
+      .map((letters) => ({ engine, letters })),
   );
-  const slots = Array.from({ length: 2 * guide.key.length + 1 }, (_, slot) => {
-    const ballots = papers.flatMap((paper) => paper[slot] ?? []);
-    const won = winner(ballots, ({ text }) => plain(text));
-    const text = (won.find((ballot) => ballot.text !== plain(ballot.text)) ?? won[0])?.text ?? '';
-    const parted = won.filter(({ before }) => before !== '');
-    const before =
-      weightOf(parted) > 0.35 * weightOf(won) ? winner(parted, (ballot) => ballot.before.trim())[0]?.before : '';
-    return { text: (before ?? '') + text, share: weightOf(won) / (weightOf(ballots) || 1) };
+  const clearest = readings.findLast(({ engine }) => engine === 0)?.letters ?? [];
+  const usable = readings.filter(({ letters }) => distance(bare(letters), bare(clearest)) <= 0.4 * clearest.length);
+  // The last is Tesseract's, unless that is nonsense. It sees spaces better.
+  const guide = usable.at(-1)?.letters ?? [];
+  const cuts = guide.flatMap(({ before }, at) => (at > 0 && before !== '' ? at : []));
+  const papers = usable.map(({ engine, letters }) => ({ engine, words: cutLike(bare(guide), cuts, letters) }));
+  const isKnown = (key: string) =>
+    key.length > 2 && (elsewhere.has(key) || isAmong(WORD_TERMS, key) || isAmong(CHAIN_TERMS, key));
+
+  const words = [0, ...cuts].map((cut, index) => {
+    const ballots = papers.map(({ engine, words }) => ({ engine, letters: words[index] ?? [] }));
+    const { letters, agreed } = bestWord(ballots, isKnown);
+    const accented = withAccentsOf(ballots.at(-1)?.letters ?? [], letters);
+    const text = written(
+      accented.map((letter, at) => (at === 0 ? { ...letter, before: guide[cut]?.before ?? '' } : letter)),
+    );
+    return { text, odds: Array.from(text, () => Number(agreed)) };
   });
-  return {
-    text: slots.map(({ text }) => text).join(''),
-    odds: slots.flatMap(({ text, share }) => Array.from(text, () => share)),
-  };
+  return { text: words.map(({ text }) => text).join(''), odds: words.flatMap(({ odds }) => odds) };
 }

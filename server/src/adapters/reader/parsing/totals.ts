@@ -17,32 +17,35 @@ export interface Totals {
 
 /** How far the best account must lead any that says otherwise. */
 const SAFE_LEAD = 1.5;
-const CLEAR = 0.9;
-const LABELS: Source[] = ['payable', 'total', 'vat', 'charge'];
+const [LEGIBLE, CLEAR, PRISTINE] = [0.7, 0.9, 0.98];
+const LABELS: Source[] = ['payable', 'total', 'vat', 'charge', 'nearby'];
 
 const sourcesOf = ({ witnesses }: Backing) =>
-  new Set(witnesses.filter(({ source, clarity }) => clarity > 0 && source !== 'nearby').map(({ source }) => source));
+  new Set(
+    witnesses.filter(({ source, clarity }) => clarity >= LEGIBLE && source !== 'nearby').map(({ source }) => source),
+  );
 
-/** How many times the sum was read clearly beside its label. */
-const clearReadings = ({ witnesses }: Backing) =>
-  new Set(witnesses.filter(({ source, clarity }) => LABELS.includes(source) && clarity >= CLEAR).map(({ row }) => row))
-    .size;
+/** How many times the sum was read beside its label, at least this clearly. */
+function readings({ witnesses }: Backing, least: number): number {
+  const labelled = witnesses.filter(({ source, clarity }) => LABELS.includes(source) && clarity >= least);
+  return new Set(labelled.map(({ row }) => row)).size;
+}
 
 function amountConfidence({ amount, vat, fit }: Account, standsAlone: boolean): number {
-  const sources = sourcesOf(amount);
-  const isLabelled = amount.witnesses.some(({ source }) => LABELS.includes(source));
   const fits = Boolean(vat?.amount) && (fit === 'exact' || fit === 'rounding');
-  if (sources.size + Number(fits) >= (isLabelled ? 3 : 4)) return CONFIDENCE.confirmed;
+  const agreeing = sourcesOf(amount).size + Number(fits);
+  if (agreeing > 2 && amount.witnesses.some(({ clarity }) => clarity >= CLEAR)) return CONFIDENCE.confirmed;
   // VAT says nothing of an amount's last digit, and two rows can be misread alike.
-  if (sources.size + Number(fits) === 2 && clearReadings(amount) > 0) return CONFIDENCE.clear;
-  return standsAlone && clearReadings(amount) > 1 ? CONFIDENCE.clear : CONFIDENCE.likely;
+  if (agreeing === 2 && (readings(amount, PRISTINE) > 0 || readings(amount, CLEAR) > 1)) return CONFIDENCE.clear;
+  const isSteady = readings(amount, CLEAR) > 1 || readings(amount, LEGIBLE) > 2;
+  return standsAlone && isSteady ? CONFIDENCE.clear : CONFIDENCE.likely;
 }
 
 function vatConfidence(vat: Backing, { fit }: Account): number {
   const isLabelled = vat.witnesses.some(({ source }) => source !== 'elsewhere');
   if (fit === 'exact' && isLabelled && vat.amount > 0) return CONFIDENCE.confirmed;
   if (sourcesOf(vat).has('vat') && sourcesOf(vat).has('byRate')) return CONFIDENCE.confirmed;
-  return fit !== 'none' && clearReadings(vat) > 1 ? CONFIDENCE.clear : CONFIDENCE.likely;
+  return fit !== 'none' && readings(vat, CLEAR) > 1 ? CONFIDENCE.clear : CONFIDENCE.likely;
 }
 
 /** The printed VAT wins, so the largest line takes any rounding. */
@@ -59,11 +62,31 @@ export function findTotals(looks: Entry[][]): Totals {
   );
   if (!best) return { amount: NOT_FOUND, vat: NOT_FOUND, vatLines: [], rows: [] };
 
+  // With withholding or an earlier balance, what is paid is not what the VAT belongs to. A person must look.
+  const payable = others.find(({ amount }) =>
+    amount.witnesses.some(({ source, clarity }) => source === 'payable' && clarity >= PRISTINE),
+  );
+  if (payable && best.vat && !sourcesOf(best.amount).has('payable') && !sourcesOf(best.amount).has('payment')) {
+    const doubtful = ({ amount }: Backing) => ({ value: amount, confidence: CONFIDENCE.likely });
+    return { amount: doubtful(payable.amount), vat: doubtful(best.vat), vatLines: [], rows: [] };
+  }
+
   const leads = (field: 'amount' | 'vat') =>
     others.every((other) => other[field]?.amount === best[field]?.amount || best.score - other.score >= SAFE_LEAD);
   // A card slip or a ticket prints its sum once, with nothing to check it against.
   const standsAlone = !looks.flat().some(({ role }) => role === 'vat' || role === 'item');
-  const forAmount = leads('amount') ? amountConfidence(best, standsAlone) : CONFIDENCE.guessed;
+  // However many rows agree, they may share a fault, and the printed VAT may fit another amount.
+  const isContradicted =
+    best.fit !== 'exact' &&
+    best.fit !== 'rounding' &&
+    others.some(
+      ({ amount, vat, fit }) =>
+        fit === 'exact' &&
+        amount !== best.amount &&
+        vat?.amount &&
+        vat.witnesses.some(({ source }) => source === 'vat'),
+    );
+  const forAmount = leads('amount') && !isContradicted ? amountConfidence(best, standsAlone) : CONFIDENCE.guessed;
   const forVat = best.vat && leads('vat') ? vatConfidence(best.vat, best) : CONFIDENCE.guessed;
   return {
     amount: { value: best.amount.amount, confidence: forAmount },

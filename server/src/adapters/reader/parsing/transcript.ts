@@ -48,11 +48,15 @@ export const withDigitsMended = (text: string): string =>
     /\d/.test(number) ? number.replace(/[A-Z!]/g, (letter) => DIGIT_FOR[letter] ?? letter) : number,
   );
 
-export const rowOf = (cells: Cell[]): Row => ({
-  cells,
-  text: cells.map(({ text }) => plain(text)).join('\t'),
-  odds: cells.flatMap(({ odds }) => [...odds, 1]),
+export const joined = (prints: Print[], separator: ' ' | '\t'): Print => ({
+  text: prints.map(({ text }) => text).join(separator),
+  odds: prints.flatMap(({ odds }) => [...odds, 1]).slice(0, -1),
 });
+
+export function rowOf(cells: Cell[]): Row {
+  const { text, odds } = joined(cells, '\t');
+  return { cells, text: plain(text), odds };
+}
 
 /** The odds of the most doubtful character in a stretch. */
 export const clarity = ({ odds }: Print, start = 0, length = odds.length): number =>

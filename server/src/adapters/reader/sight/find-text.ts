@@ -1,6 +1,6 @@
 import type { Engines } from '../engines';
 import { framesOn } from './blobs';
-import { boundsOf, facing, frameOf, turn, weightedMedian, type Frame } from './frame';
+import { boundsOf, facing, frameOf, turn, weightedQuantile, type Bounds, type Frame } from './frame';
 import { inkStrength, withFullContrast, type Photo } from './photo';
 
 /** The runs of text on a picture, and the direction in which they read. */
@@ -10,20 +10,29 @@ export interface Layout {
 }
 
 /** The detector's time and memory grow with its pixels. */
-const GLANCE_PIXELS = 200_000;
-const MOST_PIXELS = 900_000;
+const PIXELS = { glance: 200_000, stare: 1_200_000, atOnce: 640_000, inAll: 2_000_000 };
+const LONGEST_SIDE = 3200;
 const DETECTOR_STRIDE = 32;
-/** A glance that finds fewer lines than this may have missed small print. */
-const FEW_LINES = 6;
+/** More runs than the fullest invoice has. It bounds the time that any picture can take. */
+const MOST_FRAMES = 500;
+const SIDES = ['left', 'right', 'top', 'bottom'] as const;
 
-const isLine = ({ width, height }: Frame) => width > 3 * height;
+const scaleFor = ({ width, height }: Frame, pixels: number) => Math.sqrt(pixels / (width * height));
 
-export const lineHeight = (frames: readonly Frame[]): number =>
-  weightedMedian(
+export const isLine = ({ width, height }: Frame): boolean => width > 3 * height;
+
+const heightAt = (share: number, frames: readonly Frame[]) =>
+  weightedQuantile(
     frames,
     ({ height }) => height,
     ({ width, height }) => width / height,
+    share,
   );
+
+export const lineHeight = (frames: readonly Frame[]): number => heightAt(0.5, frames);
+
+/** Beside a page with larger print, the receipt's own is what must be made out. */
+const smallLineHeight = ({ frames }: Layout) => Math.min(lineHeight(frames), 1.35 * heightAt(0.15, frames));
 
 /** The direction that most of the text shares, give or take a half turn. */
 function commonDirection(frames: Frame[]): number {
@@ -31,60 +40,115 @@ function commonDirection(frames: Frame[]): number {
   const sum = (part: (angle: number) => number) =>
     lines.reduce((total, { angle, width, height }) => total + (part(2 * angle) * width) / height, 0);
   const rough = Math.atan2(sum(Math.sin), sum(Math.cos)) / 2;
-  return weightedMedian(
+  return weightedQuantile(
     lines,
     (line) => facing(line, rough).angle,
     ({ width }) => width,
   );
 }
 
-async function detect(engines: Engines, photo: Photo, view: Frame, wantedScale: number): Promise<Layout> {
-  const scale = Math.min(wantedScale, Math.sqrt(MOST_PIXELS / (view.width * view.height)));
+/** A tall view is taken in overlapping halves. */
+async function framesIn(engines: Engines, photo: Photo, view: Frame, scale: number): Promise<Frame[]> {
   const strides = (length: number) => Math.max(1, Math.ceil((length * scale) / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
   const [columns, rows] = [strides(view.width), strides(view.height)];
-  const cutting = photo.cut({ ...view, width: columns / scale, height: rows / scale }, columns, rows);
+  const onPicture = (x: number, y: number) => {
+    const offset = turn({ x, y }, view.angle);
+    return { x: view.x + offset.x, y: view.y + offset.y };
+  };
 
-  const frames = framesOn(await engines.detect(withFullContrast(cutting))).map((frame) => {
-    const offset = turn({ x: (frame.x - columns / 2) / scale, y: (frame.y - rows / 2) / scale }, view.angle);
-    const size = { width: frame.width / scale, height: frame.height / scale, sag: frame.sag / scale };
-    return { x: view.x + offset.x, y: view.y + offset.y, angle: view.angle + frame.angle, ...size };
-  });
+  if (columns * rows > PIXELS.atOnce) {
+    const frames: Frame[] = [];
+    for (const side of [-1, 1]) {
+      const half = {
+        ...view,
+        ...onPicture(0, (side * view.height) / 4),
+        height: view.height / 2 + (2 * DETECTOR_STRIDE) / scale,
+      };
+      const isOwn = ({ x, y }: Frame) => side * turn({ x: x - view.x, y: y - view.y }, -view.angle).y > -4 / scale;
+      const isNew = (frame: Frame) =>
+        frames.every(({ x, y, width, height }) => {
+          const apart = turn({ x: x - frame.x, y: y - frame.y }, -view.angle);
+          return Math.abs(apart.x) > width / 2 || Math.abs(apart.y) > height / 3;
+        });
+      frames.push(...(await framesIn(engines, photo, half, scale)).filter(isOwn).filter(isNew));
+    }
+    return frames;
+  }
+
+  const cutting = photo.cut({ ...view, width: columns / scale, height: rows / scale }, columns, rows);
+  return framesOn(await engines.detect(withFullContrast(cutting))).map(({ x, y, width, height, angle, sag }) => ({
+    ...onPicture((x - columns / 2) / scale, (y - rows / 2) / scale),
+    width: width / scale,
+    height: height / scale,
+    angle: view.angle + angle,
+    sag: sag / scale,
+  }));
+}
+
+async function detect(engines: Engines, photo: Photo, view: Frame, wantedScale: number): Promise<Layout> {
+  const scale = Math.min(wantedScale, scaleFor(view, PIXELS.inAll), LONGEST_SIDE / Math.max(view.width, view.height));
+  const frames = (await framesIn(engines, photo, view, scale))
+    .toSorted((a, b) => b.width - a.width)
+    .slice(0, MOST_FRAMES);
   const common = commonDirection(frames);
   const direction = common + Math.PI * Math.round((view.angle - common) / Math.PI);
   return { frames: frames.map((frame) => facing(frame, direction)), direction };
 }
 
-/** Looks again at just the text, straightened and scaled so that a line is `linePixels` high. */
-export function closeUp(
+/** Where the body of the text lies, leaving out stray marks far to either side. */
+function extentOf({ frames, direction }: Layout): Bounds {
+  const spans = frames.map((frame) => ({ frame, ...boundsOf([frame], direction) }));
+  const middle = (edge: 'left' | 'right') =>
+    weightedQuantile(
+      spans,
+      (span) => span[edge],
+      ({ frame }) => frame.width ** 2,
+    );
+  const [left, right] = [middle('left'), middle('right')];
+  const near = spans.filter(
+    (span) => isLine(span.frame) || (span.right > 1.5 * left - right / 2 && span.left < 1.5 * right - left / 2),
+  );
+  return boundsOf(
+    near.map(({ frame }) => frame),
+    direction,
+  );
+}
+
+/**
+ * Looks at just the text, straightened and scaled so that a line is `linePixels` high. If that shows the text to be
+ * smaller, more tilted or more widespread than it seemed, it looks once more.
+ */
+export async function closeUp(
   engines: Engines,
   photo: Photo,
-  { frames, direction }: Layout,
+  seen: Layout,
   linePixels: number,
+  retries = 2,
 ): Promise<Layout> {
-  const line = lineHeight(frames);
-  const text = boundsOf(frames, direction);
-  const picture = boundsOf([photo.frame], direction);
+  if (!seen.frames.some(isLine)) return seen;
+  const line = smallLineHeight(seen);
+  const [text, picture] = [extentOf(seen), boundsOf([photo.frame], seen.direction)];
   const view = {
-    left: Math.max(picture.left, text.left - 2 * line),
-    right: Math.min(picture.right, text.right + 3 * line),
+    left: Math.max(picture.left, text.left - 1.5 * line),
+    right: Math.min(picture.right, text.right + 2 * line),
     top: Math.max(picture.top, text.top - 5 * line),
     bottom: Math.min(picture.bottom, text.bottom + 3 * line),
   };
-  return detect(engines, photo, frameOf(view, direction), linePixels / line);
+  const layout = await detect(engines, photo, frameOf(view, seen.direction), linePixels / line);
+
+  const found = boundsOf(withoutGhosts(photo, layout, 0.5).frames.filter(isLine), seen.direction);
+  const isCutOff = SIDES.some(
+    (side) => view[side] !== picture[side] && Math.abs(view[side] - found[side]) < (side === 'top' ? 2 : 0.5) * line,
+  );
+  const wasMisjudged = Math.abs(layout.direction - seen.direction) > 0.12 || smallLineHeight(layout) < 0.66 * line;
+  return retries > 0 && (isCutOff || wasMisjudged) ? closeUp(engines, photo, layout, linePixels, retries - 1) : layout;
 }
 
-/** Finds roughly where the text lies. Null for a picture with none. */
-export async function glance(engines: Engines, photo: Photo): Promise<Layout | null> {
-  const { frame } = photo;
-  let layout = await detect(
-    engines,
-    photo,
-    frame,
-    Math.min(2, Math.sqrt(GLANCE_PIXELS / (frame.width * frame.height))),
-  );
-  if (layout.frames.filter(isLine).length < FEW_LINES) layout = await detect(engines, photo, frame, 2);
-  return layout.frames.some(isLine) ? layout : null;
-}
+export type Effort = 'glance' | 'stare';
+
+/** Finds roughly where on the whole picture the text lies. */
+export const survey = (engines: Engines, photo: Photo, effort: Effort): Promise<Layout> =>
+  detect(engines, photo, photo.frame, Math.min(2, scaleFor(photo.frame, PIXELS[effort])));
 
 /** Drops what shows through from the paper's back: runs with less than `share` of the usual ink. */
 export function withoutGhosts(photo: Photo, { frames, direction }: Layout, share: number): Layout {
@@ -94,7 +158,7 @@ export function withoutGhosts(photo: Photo, { frames, direction }: Layout, share
       photo.cut({ ...frame, height: frame.height * 0.7 }, Math.ceil((24 * frame.width) / frame.height), 20),
     ),
   }));
-  const usual = weightedMedian(
+  const usual = weightedQuantile(
     inked,
     ({ ink }) => ink,
     ({ frame }) => frame.width / frame.height,

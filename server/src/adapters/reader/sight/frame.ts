@@ -55,13 +55,14 @@ export function frameOf({ left, right, top, bottom }: Bounds, angle: number): Fr
   return { ...centre, width: right - left, height: bottom - top, angle, sag: 0 };
 }
 
-/** The value with half of the weight on each side of it. */
-export function weightedMedian<T>(
+/** The value that has `share` of the weight below it. */
+export function weightedQuantile<T>(
   items: readonly T[],
   value: (item: T) => number,
   weight: (item: T) => number,
+  share = 0.5,
 ): number {
-  let rest = items.reduce((sum, item) => sum + weight(item), 0) / 2;
-  const middle = items.toSorted((a, b) => value(a) - value(b)).find((item) => (rest -= weight(item)) <= 0);
-  return middle === undefined ? 0 : value(middle);
+  let rest = share * items.reduce((sum, item) => sum + weight(item), 0);
+  const found = items.toSorted((a, b) => value(a) - value(b)).find((item) => (rest -= weight(item)) <= 0);
+  return found === undefined ? 0 : value(found);
 }

@@ -13,10 +13,11 @@ export interface Lens {
 }
 
 export const LENSES = {
-  quick: { stretch: 0.9, reach: 1 },
-  wide: { stretch: 1.25, reach: 0.9 },
-  soft: { stretch: 1, reach: 1.1, blur: 1.3 },
+  /** Time goes by width, and till type reads as well at this one as at its own. */
+  quick: { stretch: 0.72, reach: 1 },
   plain: { stretch: 1, reach: 1 },
+  tall: { stretch: 1.1, reach: 1.2 },
+  soft: { stretch: 0.85, reach: 0.95, blur: 1.2 },
 } satisfies Record<string, Lens>;
 
 const LINE_HEIGHT = 48;
@@ -25,7 +26,8 @@ const WIDEST_LINE = 2400;
 /** A line cut out straight, at the height that the engines read. */
 export async function lineThrough({ stretch, reach, blur }: Lens, photo: Photo, frame: Frame): Promise<Pixels> {
   const height = frame.height * reach;
-  const columns = 8 * Math.max(2, Math.round((stretch * LINE_HEIGHT * frame.width) / height / 8));
+  // The recogniser steps by 8 pixels, and a short word needs a step or two to spare.
+  const columns = 8 * (2 + Math.round((stretch * LINE_HEIGHT * frame.width) / height / 8));
   const line = photo.cut({ ...frame, height }, Math.min(columns, WIDEST_LINE), LINE_HEIGHT);
   return withFullContrast(blur ? await toPixels(fromPixels(line).blur(blur).toColourspace('b-w')) : line);
 }

@@ -64,12 +64,15 @@ export class Photo {
 
 function shadesOf({ data }: Pixels): { ink: number; paper: number } {
   const counts = new Uint32Array(256);
-  for (const shade of data) counts[shade] = (counts[shade] ?? 0) + 1;
+  for (let at = 0; at < data.length; at++) {
+    const shade = data[at] ?? 0;
+    counts[shade] = (counts[shade] ?? 0) + 1;
+  }
   const percentile = (share: number) => {
     let rest = data.length * share;
     return counts.findIndex((count) => (rest -= count) <= 0);
   };
-  return { ink: percentile(0.01), paper: percentile(0.95) };
+  return { ink: percentile(0.01), paper: percentile(0.995) };
 }
 
 /** How much of the light the ink takes, which is the same in shadow as under a lamp. */
@@ -83,5 +86,7 @@ export function withFullContrast(pixels: Pixels): Pixels {
   const { ink, paper } = shadesOf(pixels);
   // The floor keeps the grain of blank paper from turning into ink.
   const gain = 255 / Math.max(40, paper - ink);
-  return { ...pixels, data: new Uint8ClampedArray(pixels.data).map((shade) => 255 - (paper - shade) * gain) };
+  const data = new Uint8ClampedArray(pixels.data);
+  for (let at = 0; at < data.length; at++) data[at] = 255 - (paper - (data[at] ?? 0)) * gain;
+  return { ...pixels, data };
 }

@@ -46,6 +46,11 @@ function flatten({ frames, direction }: Layout): Run[] {
   });
 }
 
+/** Not a ruled line, nor the advert that runs down a till roll's edge. */
+function isText({ frame: { width, height }, place }: Run): boolean {
+  return height < 2 * width && !(place.height < 0.6 && width > 15 * height);
+}
+
 function fitTogether({ place: a }: Run, { place: b }: Run): boolean {
   const overlap = Math.min(a.right, b.right) - Math.max(a.left, b.left);
   const narrower = Math.min(a.right - a.left, b.right - b.left);
@@ -67,7 +72,9 @@ function withTouchingJoined(row: Run[]): Run[] {
 
 /** Groups runs into printed rows, top to bottom and left to right. The most level pairs are joined first. */
 export function rowsOf(layout: Layout): Run[][] {
-  const runs = flatten(layout).toSorted((a, b) => a.place.level - b.place.level);
+  const runs = flatten(layout)
+    .filter(isText)
+    .toSorted((a, b) => a.place.level - b.place.level);
   const rowOf = new Map(runs.map((run) => [run, [run]]));
   const pairs = runs
     .flatMap((a, index) =>

@@ -1,14 +1,20 @@
 import type { Engines } from '../engines';
-import { rowOf, type Cell, type Print, type Row } from '../parsing/transcript';
-import { closeUp, glance, withoutGhosts, type Layout } from './find-text';
+import { clarity, rowOf, type Cell, type Print, type Row } from '../parsing/transcript';
+import { closeUp, isLine, survey, withoutGhosts, type Effort, type Layout } from './find-text';
 import type { Frame } from './frame';
-import { lineThrough, type Lens } from './lenses';
+import { LENSES, lineThrough, type Lens } from './lenses';
 import type { Photo } from './photo';
 import { rowsOf, type Run } from './rows';
 import { upright } from './upright';
 
 /** How high a line is for the detector, in pixels, at first and when looking closer. */
 const LINE_PIXELS = { first: 22, closer: 28 };
+
+const FEWEST_LINES: Record<Effort, number> = { glance: 5, stare: 1 };
+/** Narrow type loses letters when it is squeezed below this. */
+const FEWEST_PIXELS_A_LETTER = 13;
+
+export type Recogniser = 'recognise' | 'recogniseTurkish';
 
 /** The text on a photo, found and set upright. Reading is the costly part, so rows are read only when asked for. */
 export class Sheet {
@@ -20,11 +26,15 @@ export class Sheet {
     private readonly layout: Layout,
   ) {}
 
-  /** Null for a photo with no text. */
-  static async on(photo: Photo, engines: Engines): Promise<Sheet | null> {
-    const rough = await glance(engines, photo);
-    const layout = rough && withoutGhosts(photo, await closeUp(engines, photo, rough, LINE_PIXELS.first), 0.4);
-    return layout?.frames.length ? new Sheet(engines, photo, await upright(engines, photo, layout)) : null;
+  /** Null for a photo with no text. A glance also gives null where it finds so little that it may have missed some. */
+  static async on(photo: Photo, engines: Engines, effort: Effort): Promise<Sheet | null> {
+    const lookAt = async (layout: Layout) =>
+      withoutGhosts(photo, await closeUp(engines, photo, layout, LINE_PIXELS.first), 0.4);
+    const rough = await survey(engines, photo, effort);
+    const layout = await lookAt(rough);
+    if (layout.frames.filter(isLine).length < FEWEST_LINES[effort]) return null;
+    const across = () => lookAt({ ...rough, direction: layout.direction + Math.PI / 2 });
+    return new Sheet(engines, photo, await upright(engines, photo, layout, across));
   }
 
   async *rows(lens: Lens, layout = this.layout): AsyncGenerator<Row> {
@@ -47,8 +57,8 @@ export class Sheet {
     );
   }
 
-  async spell(cell: Cell, engine: 'recognise' | 'recogniseTurkish', lens: Lens): Promise<Print> {
-    return this.engines[engine](await lineThrough(lens, this.photo, this.#frameOf(cell)));
+  async spell(cell: Cell, recogniser: Recogniser, lens: Lens): Promise<Print> {
+    return this.engines[recogniser](await lineThrough(lens, this.photo, this.#frameOf(cell)));
   }
 
   qrCodes(): Promise<string[]> {
@@ -61,10 +71,18 @@ export class Sheet {
     return frame;
   }
 
+  async #recognise(frame: Frame, lens: Lens): Promise<Print> {
+    const line = await lineThrough(lens, this.photo, frame);
+    const print = await this.engines.recognise(line);
+    const isCramped =
+      lens === LENSES.quick && line.width < FEWEST_PIXELS_A_LETTER * print.text.length && clarity(print) < 0.8;
+    return isCramped ? this.#recognise(frame, LENSES.plain) : print;
+  }
+
   async #read(runs: Run[], lens: Lens): Promise<Row> {
     const cells: Cell[] = [];
     for (const { frame, place } of runs) {
-      const cell = { ...(await this.engines.recognise(await lineThrough(lens, this.photo, frame))), place };
+      const cell = { ...(await this.#recognise(frame, lens)), place };
       this.#frames.set(cell, frame);
       if (cell.text.trim() !== '') cells.push(cell);
     }

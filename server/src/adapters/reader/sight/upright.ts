@@ -5,6 +5,8 @@ import { LENSES, lineThrough } from './lenses';
 import { withFullContrast, type Photo } from './photo';
 
 const VOTERS = 12;
+const CLEAR_MAJORITY = 0.22;
+const LEGIBLE_LETTERS = 16;
 
 const middleOf = (frame: Frame, heights: number): Frame => ({
   ...frame,
@@ -15,24 +17,45 @@ const middleOf = (frame: Frame, heights: number): Frame => ({
 const longest = ({ frames }: Layout, count: number) =>
   frames.toSorted((a, b) => b.width / b.height - a.width / a.height).slice(0, count);
 
+/** How many letters of a few lines are read clearly. */
 async function legibility(engines: Engines, photo: Photo, layout: Layout): Promise<number> {
   let clearLetters = 0;
-  for (const frame of longest(layout, 3)) {
-    const { odds } = await engines.recognise(await lineThrough(LENSES.quick, photo, middleOf(frame, 5)));
-    clearLetters += odds.filter((each) => each > 0.9 && each < 1).length;
+  for (const frame of longest(layout, 4)) {
+    const { text, odds } = await engines.recognise(await lineThrough(LENSES.quick, photo, middleOf(frame, 5)));
+    clearLetters += odds.filter((each, at) => each > 0.9 && /\w/.test(text.charAt(at))).length;
   }
   return clearLetters;
 }
 
-/** Turns a layout over if its text is upside down. The quick classifier votes, and a trial reading settles a close vote. */
-export async function upright(engines: Engines, photo: Photo, layout: Layout): Promise<Layout> {
-  const direction = layout.direction + Math.PI;
-  const turned = { direction, frames: layout.frames.map((frame) => facing(frame, direction)) };
+function turnedOver({ frames, direction }: Layout): Layout {
+  return { direction: direction + Math.PI, frames: frames.map((frame) => facing(frame, direction + Math.PI)) };
+}
+
+/**
+ * Finds which way is up. The quick classifier votes, and trial readings settle a close vote. A till's letters stand in
+ * columns too, so text that reads neither way up may be lying on its side: `across` then finds its true lines.
+ */
+export async function upright(
+  engines: Engines,
+  photo: Photo,
+  layout: Layout,
+  across: () => Promise<Layout>,
+): Promise<Layout> {
   const voters = longest(layout, VOTERS);
   let share = 0;
   for (const frame of voters) {
     share += (await engines.upsideDownOdds(withFullContrast(photo.cut(middleOf(frame, 4), 192, 48)))) / voters.length;
   }
-  if (Math.abs(share - 0.5) > 0.22) return share > 0.5 ? turned : layout;
-  return (await legibility(engines, photo, turned)) > (await legibility(engines, photo, layout)) ? turned : layout;
+  if (Math.abs(share - 0.5) > CLEAR_MAJORITY) return share > 0.5 ? turnedOver(layout) : layout;
+
+  let best = { layout, letters: 0 };
+  async function tryBothWays(lines: Layout) {
+    for (const way of [lines, turnedOver(lines)]) {
+      const letters = await legibility(engines, photo, way);
+      if (letters > best.letters) best = { layout: way, letters };
+    }
+  }
+  await tryBothWays(layout);
+  if (best.letters < LEGIBLE_LETTERS) await tryBothWays(await across());
+  return best.layout;
 }

@@ -10,7 +10,7 @@ export const GOODS: Record<DefaultCategory, string[]> = {
   transport: list(`motorin, benzin, kurşunsuz, dizel, diesel, lpg, otogaz, yakıt, adblue, v-power, fuelsave, v/max,
     ultraforce, ecoforce, park ücreti, geçiş ücreti, hgs, ogs, gişe, yolcu, koltuk no, sefer, uçuş, ulaşım, transfer,
     motor yağı, cam suyu, yıkama`),
-  taxi: list(`yolculuk, mesafe, indi bindi`),
+  taxi: list(`yolculuk, mesafe, açılış ücreti, indi bindi`),
   communication: list(`kontör, tl yükleme, sim kart, internet, tarife, öiv, posta, gönderi, telsiz`),
   office: list(
     `kağıt, kağıdı, a4, kalem, defter, dosya, klasör, zarf, zımba, toner, kartuş, çıktı, cilt, etiket, kaşe`,

@@ -10,7 +10,7 @@ export const TRADES: Record<DefaultCategory, string[]> = {
     fırın, fırını, pastane, pastanesi, unlu, baklava, tatlı, dondurma, şekerleme, kuruyemiş, kasap, manav, şarküteri,
     bakkal, market, marketleri, süpermarket, hipermarket, gross, catering, yemek, yiyecek, içecek, meşrubat, tekel`),
   transport: list(`akaryakıt, otopark, otoparkı, parking, vale, otoyol, köprü, tüneli, otogar, otobüs, seyahat, feribot,
-    havayolları, nakliyat, nakliye, taşımacılık, lojistik, rent a car, oto kiralama, araç kiralama, oto yıkama,
+    havayolları, nakliyat, nakliye, taşımacılık, lojistik, rentacar, oto kiralama, araç kiralama, oto yıkama,
     oto lastik, istasyonu`),
   taxi: list(`taksi, taxi, taksimetre, taksicilik`),
   communication: list(`iletişim, telekom, telekomünikasyon, kargo, kurye`),
@@ -40,4 +40,4 @@ export const SECTORS: Partial<Record<DefaultCategory, string[]>> = {
 export const LEGAL_WORDS =
   list(`sanayi, sanayii, san, ticaret, tic, limited, ltd, şirketi, şti, anonim, aş, inşaat, inş,
   turz, tur, turizm, pazarlama, paz, ithalat, ith, ihracat, ihr, taahhüt, taah, imalat, iml, hizmetleri, hiz, hizm, nak,
-  gıd, teks, ürn, işletmeciliği, işletmeleri, işlt, işl, danışmanlık, organizasyon, org`);
+  gıd, hay, otom, teks, ürn, işletmeciliği, işletmeleri, işlt, işl, danışmanlık, organizasyon, org`);
