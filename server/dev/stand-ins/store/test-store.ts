@@ -31,12 +31,12 @@ export async function createTestStore() {
     return new SignJWT({ ...payload, signedDate }).setProtectedHeader({ alg: 'ES256', x5c }).sign(leaf.privateKey);
   }
 
+  const trust = { ...APP, rootCertificate: Buffer.from(root.certificate.rawData), onlineChecks: false };
+
   return {
-    verifier: createAppleVerifier({
-      ...APP,
-      rootCertificate: Buffer.from(root.certificate.rawData),
-      onlineChecks: false,
-    }),
+    /** The settings of a verifier that takes this store's word. */
+    trust,
+    verifier: createAppleVerifier(trust),
 
     sign,
 
