@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../api';
 import type { Closing } from '../books';
-import { Id, type Language } from '../text';
+import { fileStem, Id, type Language } from '../text';
 
 export type ClosingFailure = 'closing_undone';
 
@@ -18,4 +18,4 @@ const TITLES: Record<Language, string> = { tr: 'Avans kapama', en: 'Advance clos
 export const closingTitle = ({ number }: Closing, language: Language): string => `${TITLES[language]} ${number}`;
 
 export const closingFileName = (closing: Closing, person: string, language: Language): string =>
-  `${closingTitle(closing, language)} - ${person}.pdf`;
+  `${fileStem([closingTitle(closing, language), person])}.pdf`;

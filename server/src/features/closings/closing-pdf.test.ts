@@ -55,3 +55,11 @@ test('it goes no further than its reader has', async () => {
   await buffer(pdf);
   expect(printOf).toHaveBeenCalledTimes(NUMBERS.length);
 });
+
+test('a total too wide for its column stays on one line', async () => {
+  const large = production();
+  for (let count = 0; count < 101; count++) large.owner.approves(large.member.spends(lira(10_000_000)));
+  const closing = large.owner.closes(large.member);
+  const pages = await readPdf(await buffer(closingPdf(contentsOf(large.books, closing, 'tr'))));
+  expect(pages.flatMap((page) => page.lines)).toContain('Toplam ₺168.333.333,67 ₺1.010.000.000,00');
+});

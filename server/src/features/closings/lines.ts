@@ -8,6 +8,8 @@ import type { Contents } from './contents';
 import { joined, type Paper } from './paper';
 import { drawTable, type Column, type Row } from './table';
 
+const AMOUNT = { align: 'right', overflow: 'shrink' } as const;
+
 export function* drawAdvances(paper: Paper, { closing, covered, nameOf, words, money }: Contents): Generator<void> {
   const advances = [...covered.entries.received, ...covered.entries.handedOn];
   if (advances.length === 0) return;
@@ -15,7 +17,7 @@ export function* drawAdvances(paper: Paper, { closing, covered, nameOf, words, m
     { title: words.number, width: 34 },
     { title: words.date, width: 54 },
     { title: words.description, width: 337 },
-    { title: words.amount, width: 90, align: 'right' },
+    { title: words.amount, width: 90, ...AMOUNT },
   ];
 
   function rowOf(advance: Advance, index: number): Row {
@@ -87,8 +89,8 @@ export function* drawExpenses(paper: Paper, contents: Contents): Generator<void>
     { title: words.merchant, width: 141 },
     { title: words.document, width: 80 },
     { title: words.paidFrom, width: 54 },
-    { title: words.vat, width: 70, align: 'right' },
-    { title: words.amount, width: 82, align: 'right' },
+    { title: words.vat, width: 70, ...AMOUNT },
+    { title: words.amount, width: 82, ...AMOUNT },
   ];
   if (lines.length > 0) yield* drawTable(paper, words.expenses, columns, expenseRows(contents));
 }

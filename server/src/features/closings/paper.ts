@@ -23,17 +23,20 @@ const STYLES = {
 };
 export type Style = keyof typeof STYLES;
 
-export interface Place {
-  x: number;
-  y: number;
+export interface Fit {
   width: number;
   align?: 'left' | 'center' | 'right';
-  /** Cuts the text with an ellipsis instead of wrapping it. */
-  oneLine?: boolean;
+  /** Keeps the text on one line, with an ellipsis or in smaller type. Otherwise it wraps. */
+  overflow?: 'cut' | 'shrink';
 }
 
-/** What people type may hold line breaks, and control characters that would print as boxes. */
-const printable = (text: string) => text.normalize().replace(/[\s\p{Cc}\p{Cf}]+/gu, ' ');
+interface Place extends Fit {
+  x: number;
+  y: number;
+}
+
+/** What people type may hold line breaks, and control characters or emoji that would print as boxes. */
+const printable = (text: string) => text.normalize().replace(/[\s\p{Cc}\p{Cf}\p{Emoji_Presentation}]+/gu, ' ');
 
 export const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
@@ -54,7 +57,7 @@ export class Paper {
     this.pdf.addPage();
     this.y = PAGE.top;
     const place = { x: PAGE.left, y: FOOTER_Y, width: PAGE.width };
-    this.write(this.#footer.text, 'note', { ...place, width: PAGE.width - 60, oneLine: true });
+    this.write(this.#footer.text, 'note', { ...place, width: PAGE.width - 60, overflow: 'cut' });
     this.write(`${this.#footer.pageWord} ${++this.#pageNumber}`, 'note', { ...place, align: 'right' });
   }
 
@@ -62,18 +65,20 @@ export class Paper {
     return this.y + height <= PAGE.bottom;
   }
 
-  heightOf(text: string, style: Style, width: number): number {
-    return text ? this.#setIn(style).heightOfString(printable(text), { width }) : 0;
+  heightOf(text: string, style: Style, { width, overflow }: Fit): number {
+    if (!text) return 0;
+    const pdf = this.#setIn(style);
+    return overflow ? pdf.currentLineHeight() : pdf.heightOfString(printable(text), { width });
   }
 
   /** Answers with the y at which the text ends. */
-  write(text: string, style: Style, { x, y, oneLine, ...box }: Place): number {
+  write(text: string, style: Style, { x, y, overflow, ...box }: Place): number {
     if (!text) return y;
-    const pdf = this.#setIn(style).fillColor(STYLES[style].color);
-    return pdf.text(printable(text), x, y, {
-      ...box,
-      ...(oneLine && { height: pdf.currentLineHeight(), ellipsis: true }),
-    }).y;
+    const { color, size } = STYLES[style];
+    const pdf = this.#setIn(style).fillColor(color);
+    if (overflow === 'shrink') pdf.fontSize(size * Math.min(1, (box.width - 1) / pdf.widthOfString(text)));
+    const cutting = overflow === 'cut' && { height: pdf.currentLineHeight(), ellipsis: true };
+    return pdf.text(printable(text), x, y, { ...box, ...cutting }).y;
   }
 
   rule({ x, y, width }: Place, strong = false): void {

@@ -25,7 +25,7 @@ function drawReceipt(paper: Paper, receipt: Receipt, index: number, { words, mon
   paper.rule({ x, y: top, width }, true);
   paper.write(`${words.line} ${number}`, 'strong', { x, y: top + 4, width });
   const y = paper.write(money(grossOf(receipt)), 'strong', { x, y: top + 4, width, align: 'right' });
-  paper.write(details, 'note', { x, y, width, oneLine: true });
+  paper.write(details, 'note', { x, y, width, overflow: 'cut' });
 
   const height = CELL.height - LABEL_HEIGHT;
   if (typeof print === 'string') {

@@ -65,7 +65,7 @@ export function drawSignatures(paper: Paper, contents: Contents): void {
   const { height, gap, padding } = SIGNATURE;
   const declaration = declarationOf(contents);
   paper.y += 24;
-  if (!paper.hasRoomFor(paper.heightOf(declaration, 'body', PAGE.width) + gap + height)) paper.turnPage();
+  if (!paper.hasRoomFor(paper.heightOf(declaration, 'body', PAGE) + gap + height)) paper.turnPage();
   const top = paper.write(declaration, 'body', { x: PAGE.left, y: paper.y, width: PAGE.width }) + gap;
 
   const signers = Object.entries({

@@ -1,11 +1,11 @@
-import { PAGE, type Paper, type Place, type Style } from './paper';
+import { PAGE, type Fit, type Paper, type Style } from './paper';
 
 const PADDING = 4;
 const GUTTER = 6;
 /** A table starts only where its title, its head and a line fit. */
 const OPENING_HEIGHT = 100;
 
-export interface Column extends Pick<Place, 'width' | 'align'> {
+export interface Column extends Fit {
   title: string;
 }
 
@@ -19,15 +19,15 @@ export interface Row {
 
 function layOut(paper: Paper, columns: Column[], { cells, style = 'body' }: Row) {
   let left = PAGE.left;
-  const placed = columns.map(({ width, align }, index) => {
+  const placed = columns.map(({ width, align, overflow }, index) => {
     const [text = '', note = ''] = [cells[index] ?? ''].flat();
-    const place = { x: left + (align === 'right' ? GUTTER : 0), width: width - GUTTER, align };
+    const place = { x: left + (align === 'right' ? GUTTER : 0), width: width - GUTTER, align, overflow };
     left += width;
     return {
       text,
       note,
       place,
-      height: paper.heightOf(text, style, place.width) + paper.heightOf(note, 'note', place.width),
+      height: paper.heightOf(text, style, place) + paper.heightOf(note, 'note', place),
     };
   });
   const height = Math.max(...placed.map((cell) => cell.height)) + 2 * PADDING;
