@@ -1,23 +1,32 @@
 import { dayOfAdvance } from '@set-defteri/domain/advances';
 import type { Advance } from '@set-defteri/domain/books';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { useFormat, useStrings } from '../../core/i18n';
 import { useNavigation, useOpenProject } from '../../core/shell';
-import { Initials, ListRow, Money, Text, type ListRowProps } from '../../ui';
+import { Icon, Initials, ListRow, Money, Stack, Text } from '../../ui';
 import { useAdvanceName } from '../expenses/field-texts';
 import { AdvanceTag, cameToNothing } from './advance-tag';
 import { advanceStrings } from './strings';
 import { useAdvanceTexts } from './use-advance-texts';
 
-export interface AdvanceRowProps extends Pick<ListRowProps, 'leading'> {
+const Indent = () => (
+  <Stack width={36} align="center">
+    <Icon icon={CornerDownRight} size={16} tone="muted" />
+  </Stack>
+);
+
+export interface AdvanceRowProps {
   advance: Advance;
   /** Titles it by its recipient, where the list around it does not say whose it is. */
   named?: boolean;
+  /** For a row that stands under its holder's. */
+  nested?: boolean;
   /** A last line, such as what remains of it. */
   note?: string;
 }
 
 /** An advance of the open project, wherever one is listed. */
-export function AdvanceRow({ advance, named, note, leading }: AdvanceRowProps) {
+export function AdvanceRow({ advance, named, nested, note }: AdvanceRowProps) {
   const t = useStrings(advanceStrings);
   const format = useFormat();
   const { project } = useOpenProject();
@@ -33,12 +42,12 @@ export function AdvanceRow({ advance, named, note, leading }: AdvanceRowProps) {
   return (
     <ListRow
       testID="advance-row"
-      leading={named ? <Initials name={recipient} /> : leading}
+      leading={named ? <Initials name={recipient} /> : nested && <Indent />}
       title={named ? recipient : titleOf(advance)}
       detail={details.filter(Boolean).join(' · ')}
       trailing={
         <>
-          <Money amount={advance.amount} struck={cameToNothing(advance)} />
+          <Money variant={nested ? 'digits' : 'figure'} amount={advance.amount} struck={cameToNothing(advance)} />
           <AdvanceTag advance={advance} />
         </>
       }

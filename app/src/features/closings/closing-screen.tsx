@@ -48,8 +48,8 @@ function UnapprovedBanner({ expenses, membershipId }: { expenses: Expense[]; mem
     <Banner
       tone="warning"
       icon={Clock}
-      title={t('waitingTitle', { count: expenses.length, amount: money(sumOf(expenses, spentOn)) })}
-      message={t('waitingMessage')}
+      title={t('waitingTitle', { count: expenses.length })}
+      message={t('waitingMessage', { amount: money(sumOf(expenses, spentOn)) })}
       action={<Button kind="quiet" label={t('review')} onPress={review} />}
     />
   );
@@ -62,13 +62,7 @@ function CashInputs({ form, suggested, isSuggested, takeSuggestion }: CashForm) 
   return (
     <Stack gap={8}>
       <FormSegmented form={form} name="direction" label={t('cash')} labelHidden options={options} />
-      <FormMoney
-        form={form}
-        name="amount"
-        label={t('amount')}
-        labelHidden
-        hint={isSuggested ? t('isSuggested') : undefined}
-      />
+      <FormMoney form={form} name="amount" label={t('amount')} hint={isSuggested ? t('isSuggested') : undefined} />
       {!isSuggested && (
         <Button kind="quiet" label={t('useSuggested', { amount: money(suggested) })} onPress={takeSuggestion} />
       )}

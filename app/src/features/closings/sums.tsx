@@ -12,7 +12,9 @@ export function Sums({ sums, statement: { spent } }: { sums: Sum[]; statement: S
       <Group>
         {sums.map(({ name, amount, isTotal }) => (
           <Fact key={name} label={SUM_NAMES[name][language]} strong={isTotal}>
-            <Money testID={`sum-${name}`} variant={isTotal ? 'figure' : 'digits'} amount={amount} />
+            <Stack style={{ marginLeft: 'auto' }}>
+              <Money testID={`sum-${name}`} variant={isTotal ? 'figure' : 'digits'} amount={amount} />
+            </Stack>
           </Fact>
         ))}
       </Group>

@@ -75,15 +75,12 @@ export function SummaryList({ lines, emptyMessage, children, last }: SummaryList
   if (!wide) return list;
   return (
     <Row gap={32} align="stretch" grow>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={styles.summary}
-        contentContainerStyle={styles.part}
-      >
-        {children}
-        {last}
-      </ScrollView>
+      <View style={styles.summary}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+          {children}
+          {last}
+        </ScrollView>
+      </View>
       <View style={styles.pane}>{list}</View>
     </Row>
   );
@@ -93,7 +90,7 @@ const useStyles = makeStyles((colors) => ({
   heading: { paddingHorizontal: SIZE.gutter, paddingTop: 20, paddingBottom: 8 },
   part: { gap: 16, paddingVertical: 8 },
   inset: { paddingHorizontal: SIZE.gutter },
-  summary: { flex: 2 },
+  summary: { flex: 2, minWidth: 296 },
   pane: {
     flex: 3,
     marginTop: 8,

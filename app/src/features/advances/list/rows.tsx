@@ -1,9 +1,10 @@
 import type { Holder } from '@set-defteri/domain/closings';
 import { ZERO } from '@set-defteri/domain/money';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { useStrings } from '../../../core/i18n';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { ButtonBar, Icon, Initials, ListRow, Money, Stack, Text } from '../../../ui';
+import { ButtonBar, Initials, ListRow, Money, Stack, Text } from '../../../ui';
 import { AdvanceRow, type AdvanceRowProps } from '../advance-row';
 import { NEXT_STEPS, useAdvanceSteps } from '../use-advance-steps';
 import { useAdvanceTexts } from '../use-advance-texts';
@@ -18,7 +19,7 @@ export function WaitingRow(row: AdvanceRowProps) {
       {steps.length > 0 && (
         // Rows are recycled, and a busy button must stay with its advance.
         <Stack key={row.advance.id} padX={16} style={{ paddingTop: 4, paddingBottom: 12 }}>
-          <ButtonBar buttons={steps.map((step) => (step.kind === 'primary' ? { ...step, kind: 'secondary' } : step))} />
+          <ButtonBar buttons={steps.map(({ kind, ...step }) => ({ ...step, icon: kind === 'danger' ? X : Check }))} />
         </Stack>
       )}
     </Stack>
@@ -44,10 +45,3 @@ export function HolderRow({ holder: { id, name, held, owed } }: { holder: Holder
     </ListRow>
   );
 }
-
-/** In the place of initials, for an advance that stands under its holder. */
-export const Indent = () => (
-  <Stack width={36} align="center">
-    <Icon icon={CornerDownRight} size={16} tone="muted" />
-  </Stack>
-);

@@ -7,7 +7,7 @@ import { linesOf, titled, type Line } from '../../../ui';
 import { AdvanceRow } from '../advance-row';
 import { useAdvanceTexts } from '../use-advance-texts';
 import type { Balances } from './balances';
-import { HolderRow, Indent, WaitingRow } from './rows';
+import { HolderRow, WaitingRow } from './rows';
 import { strings } from './strings';
 
 /** What waits, what is open and what is past. An owner sees the open advances under the people who hold them. */
@@ -33,7 +33,7 @@ export function useLines(side: Side, balances: Balances): Line[] {
     if (theirs.length === 0 && !holder.held && !holder.owed) return [];
     return [
       ...linesOf('holder', [holder], () => <HolderRow holder={holder} />),
-      ...linesOf('open', theirs, (one) => <AdvanceRow advance={one} leading={<Indent />} note={whatRemains(one)} />),
+      ...linesOf('open', theirs, (one) => <AdvanceRow advance={one} nested note={whatRemains(one)} />),
     ];
   }
 

@@ -2,6 +2,7 @@ import { rosterOf, searchRoster, Standing, type RosterFilter } from '@set-defter
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStrings } from '../../../core/i18n';
 import { SECTION_ICONS, useOpenProject, useShortcuts } from '../../../core/shell';
 import {
@@ -22,7 +23,7 @@ import { TeammateSheet } from '../teammate/teammate-sheet';
 import { strings } from './strings';
 import { TeamHeader } from './team-header';
 import { TeamList } from './team-list';
-import { TeamTable } from './team-table';
+import { TABLE_FROM_WIDTH, TeamTable } from './team-table';
 
 const EVERYONE: RosterFilter = { search: '' };
 
@@ -64,7 +65,7 @@ export default function TeamScreen() {
   if (openId && !opened) setOpenId(null);
   const isAlone = roster.length === 1 && !project.archived;
   const listed = isAlone ? [] : searchRoster(roster, filter);
-  const Teammates = wide ? TeamTable : TeamList;
+  const Teammates = useWindowDimensions().width >= TABLE_FROM_WIDTH ? TeamTable : TeamList;
 
   const buttons = [
     <Button key="byName" label={t('addByName')} onPress={() => setAdding('byName')} />,

@@ -3,10 +3,13 @@ import { Standing, type Teammate } from '@set-defteri/domain/team';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n';
 import { useOpenProject } from '../../../core/shell';
-import { Money, Stack, Table, Text, type Column, type Sort } from '../../../ui';
+import { Money, SIZE, Stack, Table, Text, type Column, type Sort } from '../../../ui';
 import { StandingTag, useSettlement } from './standing';
 import { strings } from './strings';
 import type { TeamListProps } from './team-list';
+
+/** In a narrower window, three nine-digit amounts leave no room for a name. */
+export const TABLE_FROM_WIDTH = 1080;
 
 type Key = 'name' | 'standing' | 'spent' | 'advanceBalance' | 'toSettle';
 
@@ -17,7 +20,7 @@ function sorted(byName: Teammate[], { key, descending }: Sort<Key>): Teammate[] 
 }
 
 const nameCell = ({ name, email }: Teammate) => (
-  <Stack padY={4} grow>
+  <Stack height={SIZE.row} justify="center" grow>
     <Text variant="strong" lines={1}>
       {name}
     </Text>
@@ -46,13 +49,13 @@ export function TeamTable({ teammates, onOpen, header, empty }: TeamListProps) {
   const { complete } = useOpenProject();
   const [sort, setSort] = useState<Sort<Key>>({ key: 'name', descending: false });
   const money = (cell: Column<Teammate>['cell']) =>
-    ({ share: 3, align: 'right', cell: (one: Teammate) => complete && one.hasBooks && cell(one) }) as const;
+    ({ width: 148, align: 'right', cell: (one: Teammate) => complete && one.hasBooks && cell(one) }) as const;
   const columns: Omit<Column<Teammate, Key>, 'title'>[] = [
-    { key: 'name', share: 5, cell: nameCell },
-    { key: 'standing', width: 120, cell: (one) => <StandingTag teammate={one} /> },
+    { key: 'name', cell: nameCell },
+    { key: 'standing', width: 128, cell: (one) => <StandingTag teammate={one} /> },
     { key: 'spent', ...money((one) => figure(one.spent)) },
     { key: 'advanceBalance', ...money((one) => figure(one.advanceBalance)) },
-    { key: 'toSettle', ...money((one) => <SettlementCell teammate={one} />), width: 176 },
+    { key: 'toSettle', ...money((one) => <SettlementCell teammate={one} />), width: 160 },
   ];
 
   return (
