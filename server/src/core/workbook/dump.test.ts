@@ -9,7 +9,12 @@ const SHEET = 'xl/worksheets/sheet1.xml';
 const { file } = drawForm('|*Masraf Formu|<\nH|Tarih|Tutar\n1|2026-05-14|1250.5~m\n||=SUM({B})');
 
 const compoundFile = (stream) =>
-  Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.alloc(504), Buffer.from(stream, 'utf16le')]);
+  Buffer.concat([
+    Buffer.from('d0cf11e0a1b11ae1', 'hex'),
+    Buffer.alloc(504),
+    Buffer.from(`Root Entry ${stream}`, 'utf16le'),
+    Buffer.alloc(512),
+  ]);
 
 function refusalOf(bytes) {
   try {
@@ -34,6 +39,7 @@ test('a dump has what a grid needs to draw the sheet', () => {
 test.each([
   ['template_old_format', () => compoundFile('Workbook')],
   ['template_password_protected', () => compoundFile('EncryptedPackage')],
+  ['template_old_format', () => Buffer.concat([Buffer.alloc(1), compoundFile('Workbook')]).subarray(1)],
   ['template_has_macros', () => edited(file, { 'xl/vbaProject.bin': 'code' })],
   [
     'template_has_macros',

@@ -7,13 +7,15 @@ import { WorkbookRefusal } from '../refusal';
 /** The container of both `.xls` files and encrypted `.xlsx` files. */
 const COMPOUND_FILE = 'd0cf11e0a1b11ae1';
 const ZIP_FILE = '504b';
+/** As bytes, since Node 20 never returns from a search for UTF-16 text in a buffer that starts at an odd address. */
+const ENCRYPTED_STREAM = Buffer.from('EncryptedPackage', 'utf16le');
 
 export function unpack(file: Uint8Array): Map<string, Uint8Array> {
   if (file.length > TEMPLATE_LIMITS.bytes) throw new WorkbookRefusal('template_too_large');
   const bytes = Buffer.from(file.buffer, file.byteOffset, file.length);
   const signature = bytes.toString('hex', 0, 8);
   if (signature === COMPOUND_FILE) {
-    const encrypted = bytes.includes('EncryptedPackage', 0, 'utf16le');
+    const encrypted = bytes.includes(ENCRYPTED_STREAM);
     throw new WorkbookRefusal(encrypted ? 'template_password_protected' : 'template_old_format');
   }
   if (!signature.startsWith(ZIP_FILE)) throw new WorkbookRefusal('template_not_xlsx');
