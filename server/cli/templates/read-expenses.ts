@@ -89,7 +89,9 @@ function entriesIn(json: string): unknown[] {
     // The reader prints one object a line, with no brackets around them.
     return [JSON.parse(json.trimStart().startsWith('{') ? `[${json.replace(/\}\s*\n\s*\{/g, '},{')}]` : json)].flat();
   } catch (error) {
-    throw new InputProblem(`The expenses are not valid JSON in UTF-8: ${error instanceof Error ? error.message : ''}`);
+    throw new InputProblem(
+      `The expenses are not valid JSON in UTF-8: ${error instanceof Error ? error.message.replace(/\s+/g, ' ') : ''}`,
+    );
   }
 }
 

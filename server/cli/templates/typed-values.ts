@@ -21,7 +21,8 @@ function remembered<Value>(read: (typed: string) => Value | undefined): Kind<Val
 
 export const TEXT: Kind<string> = {
   wanted: `text of at most ${MAX_TEXT_LENGTH} characters`,
-  read: (given) => (String(given).length <= MAX_TEXT_LENGTH ? storable(String(given)).normalize() : undefined),
+  read: (given) =>
+    String(given).length <= MAX_TEXT_LENGTH ? storable(String(given)).replaceAll('\u00a0', ' ').normalize() : undefined,
 };
 
 export const MONEY: Kind<Kurus> = {

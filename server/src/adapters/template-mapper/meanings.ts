@@ -59,9 +59,9 @@ function readingsOf(word: string): string[][] {
 }
 
 function wordsIn(text: string): string[] {
-  const spaced = fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+  const spaced = fold(text.normalize('NFKC').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
     .replace(/['’`]/g, '')
-    .replace(/№|n[°º]/g, ' no ')
+    .replace(/n°/g, ' no ')
     .replace(/\+ ?(?:kdv|vat|tax)/, ' gross ')
     .replace(/\bin\s*$/, ' income ')
     // K.D.V. and T A R İ H

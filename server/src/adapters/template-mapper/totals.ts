@@ -62,12 +62,16 @@ export function withTotals(view: SheetView, lines: Area, columns: MappedColumn[]
 
   const formulaAt = ({ row, column }: Position) => view.at(row, column)?.formula;
   const labelledAs = (field: CellField) => labelled.filter((blank) => blank.field === field);
+  const isUnderCategory = ({ row, column }: Position) =>
+    row === lines.bottom + 1 && columnsOf(isCategoryField).includes(column);
   // Under a form that does its own adding up, an empty cell is for some other figure, such as a deduction.
   const addsUp = [...added.values()].some(Boolean);
   const typed = (field: CellField) =>
     labelledAs(field).filter(
       (blank) =>
-        !formulaAt(blank) && (blank.row < lines.top || !(blank.unsure || (addsUp && blank.row > lines.bottom + 1))),
+        !formulaAt(blank) &&
+        !isUnderCategory(blank) &&
+        (blank.row < lines.top || !(blank.unsure || (addsUp && blank.row > lines.bottom + 1))),
     );
   const addsBoth = (a?: Position, b?: Position) =>
     a && b && sums.find(({ reads = [] }) => [a, b].every((at) => reads.some((area) => contains(area, at))));

@@ -24,7 +24,7 @@ function numbersIn(ranges: Value[]): number[] {
 }
 
 /** Kahan's summation: 200,000 amounts add up with no drift. */
-function sum(numbers: number[]): number {
+function sum(numbers: number[] | Float64Array): number {
   let [total, lost] = [0, 0];
   for (const number of numbers) {
     const next = total + (number - lost);
@@ -92,7 +92,11 @@ function sumOfProducts(...ranges: Value[]): number {
   const [first = []] = lists;
   if (lists.some((list) => list.length !== first.length)) throw WRONG_TYPE;
   const factor = (value?: Scalar) => (typeof value === 'number' || value instanceof CellError ? toNumber(value) : 0);
-  return sum(first.map((_, index) => lists.reduce((product, list) => product * factor(list[index]), 1)));
+  const products = new Float64Array(first.length).fill(1);
+  for (const list of lists) {
+    for (let index = 0; index < list.length; index++) products[index] = (products[index] ?? 0) * factor(list[index]);
+  }
+  return sum(products);
 }
 
 const SUBTOTALS: Record<number, string> = { 1: 'AVERAGE', 2: 'COUNT', 3: 'COUNTA', 4: 'MAX', 5: 'MIN', 9: 'SUM' };

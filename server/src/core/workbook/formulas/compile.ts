@@ -156,8 +156,14 @@ function compileExpression(formula: string, place: Place, reader: Reader): Step 
         const target = targetOf(node);
         return target ? read(target) : named(node.value);
       }
-      case 'UnaryExpression':
-        return apply(SIGNS[node.operator], node.arguments.map(compile));
+      case 'UnaryExpression': {
+        // `--` turns truths into numbers, often over a whole column, so it takes one pass and not two.
+        const [inner] = node.arguments;
+        const isDoubled = node.operator === '-' && inner?.type === 'UnaryExpression' && inner.operator === '-';
+        return isDoubled
+          ? apply(FUNCTIONS.VALUE, inner.arguments.map(compile))
+          : apply(SIGNS[node.operator], node.arguments.map(compile));
+      }
       case 'BinaryExpression':
         return apply(OPERATORS[node.operator], node.arguments.map(compile));
       case 'CallExpression':

@@ -46,12 +46,16 @@ export function toText(value: Value = null): string {
 export const toBoolean = (value: Value = null): boolean => toNumber(value) !== 0;
 
 /** Turns a thrown error into a value. What only Excel can compute stays unknown. */
-export function orError<Result>(compute: () => Result): Result | CellError {
+function asValue(error: unknown): CellError {
+  if (error instanceof CellError && error !== UNKNOWN) return error;
+  throw error;
+}
+
+export function orError(compute: () => Value): Value {
   try {
     return compute();
   } catch (error) {
-    if (error instanceof CellError && error !== UNKNOWN) return error;
-    throw error;
+    return asValue(error);
   }
 }
 
@@ -71,21 +75,26 @@ export function compare(left: Scalar = null, right: Scalar = null): number {
 
 export type Operation = (...values: Value[]) => Value;
 
+const itemOf = (value: Value | undefined, index: number) => (value instanceof Grid ? value.values[index] : value);
+
 /** Lets an operation on single values work on ranges too, cell by cell, as in `SUMPRODUCT((A1:A9="x")*B1:B9)`. */
 export const cellByCell =
-  (operate: (...values: Scalar[]) => Scalar): Operation =>
+  (operate: (a?: Scalar, b?: Scalar, c?: Scalar) => Scalar): Operation =>
   (...values) => {
     const grid = values.find((value) => value instanceof Grid);
     if (!grid) return operate(...(values as Scalar[]));
     const fits = (value: Value) =>
       !(value instanceof Grid) || (value.width === grid.width && value.values.length === grid.values.length);
     if (!values.every(fits)) throw UNKNOWN;
-    const at = (index: number) =>
-      values.map((value) => (value instanceof Grid ? (value.values[index] ?? null) : value));
-    return new Grid(
-      grid.values.map((_, index) => orError(() => operate(...at(index)))),
-      grid.width,
-    );
+    const [a, b, c] = values;
+    const results = grid.values.map((_, index) => {
+      try {
+        return operate(itemOf(a, index), itemOf(b, index), itemOf(c, index));
+      } catch (error) {
+        return asValue(error);
+      }
+    });
+    return new Grid(results, grid.width);
   };
 
 export function numeric(operate: (a: number, b: number) => number): Operation {

@@ -166,6 +166,19 @@ test('a formula that only Excel can compute keeps its value if it reads nothing 
   expect(['A1', 'B1'].map(readXlsx(reportOf(booksWith([{ amount: 100 }]), saved)).sheet().value)).toEqual([6, null]);
 });
 
+test('a sheet that keeps Lotus 1-2-3’s rules counts an empty text as zero', () => {
+  const { file } = drawForm('|=""|=A1+C3\nH|Tarih|Firma|Tutar\n2|');
+  const lotus = edited(file, {
+    'xl/worksheets/sheet1.xml': (xml) => xml.replace('<sheetPr', '$& transitionEvaluation="1"'),
+  });
+  const results = [file, lotus].map((form) =>
+    readXlsx(reportOf(booksWith([{ amount: 100 }]), form))
+      .sheet()
+      .value('B1'),
+  );
+  expect(results).toEqual(['#VALUE!', 1]);
+});
+
 describe('no file is written', () => {
   const FORM = 'H|Tarih|Firma|Tutar\n1|\n1|\n1|\nB|Toplam||=SUM(C3:C4)|=C5+1';
   const attempt = (corrections) => () => filled(FORM, variedExpenses(5), corrections);
