@@ -23,11 +23,13 @@ if (process.env.DATABASE_URL && !URL.parse(process.env.DATABASE_URL)?.protocol.s
   process.exit(1);
 }
 
+const roleIn = (url: URL) => url.searchParams.get('user') || url.username || process.env.PGUSER || username;
+
 /** The one line that tells a newcomer what to do, where the error is one of PostgreSQL's set-up. */
 export function fixFor(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   if (error.message.startsWith('SASL')) return NEEDS_PASSWORD;
-  const role = new URL(databaseUrl()).username || username;
+  const role = roleIn(new URL(databaseUrl()));
   return 'code' in error ? FIXES[String(error.code)]?.replaceAll('ROLE', role) : undefined;
 }
 
@@ -35,6 +37,8 @@ export function fixFor(error: unknown): string | undefined {
 export function databaseUrl(name?: string): string {
   const socketFolder = existsSync('/var/run/postgresql') ? '/var/run/postgresql' : '/tmp';
   const url = new URL(process.env.DATABASE_URL || `postgres://${username}@localhost/set_defteri?host=${socketFolder}`);
+  // Unlike psql, pg takes the current user from $USER, which a container may lack.
+  if (!url.username) url.searchParams.set('user', roleIn(url));
   if (name) url.pathname = `/${name}`;
   return url.href;
 }
