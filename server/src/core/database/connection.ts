@@ -22,8 +22,19 @@ class PreparingClient extends pg.Client {
   }
 }
 
+/** A process that freezes or loses power in a transaction would otherwise keep its project locked for hours. */
+const onConnect = (client: pg.ClientBase) => client.query(`set idle_in_transaction_session_timeout = '15s'`);
+
 export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ Client: PreparingClient, types, connectionTimeoutMillis: 15_000, ...config });
+  const pool = new pg.Pool({
+    Client: PreparingClient,
+    types,
+    onConnect,
+    connectionTimeoutMillis: 15_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 15_000,
+    ...config,
+  });
   // A cut connection fails its query and is replaced. Unheard, its error would end the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'A database connection was lost');
   return pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));

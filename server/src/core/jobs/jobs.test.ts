@@ -2,16 +2,18 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { createWorkers, defineJob } from '.';
+import { losesReplyTo, passes, startDatabaseRelay } from '../../../test/relay';
 import { startTestServer } from '../../../test/test-server';
 
 const { db, monitor, settings } = await startTestServer();
+const relay = await startDatabaseRelay(settings.databaseUrl);
 const log = pino({ level: 'silent' });
 
 function recorded(name, work = () => {}) {
   const job = defineJob(name, { maxAttempts: 2 });
   const runs = [];
   const handler = job.handle(async (payload) => work(runs.push(payload)));
-  const workers = createWorkers(settings.databaseUrl, [handler], { log, monitor });
+  const workers = createWorkers(relay.url, [handler], { log, monitor });
   onTestFinished(() => workers.close());
   return { job, runs, workers };
 }
@@ -61,4 +63,30 @@ test("a dead worker's job runs again, and a living one's is left alone", async (
 
   await expect.poll(() => runs).toContainEqual({ worker: 'dead' });
   expect(runs).toEqual([{ worker: 'living' }, { worker: 'dead' }]);
+});
+
+const jobsNamed = async (name) =>
+  (await sql`select locked_by from graphile_worker.jobs where task_identifier = ${name}`.execute(db)).rows;
+
+test('a job runs though the reply that handed it to a worker was lost', async () => {
+  const { job, runs, workers } = recorded('unheard');
+  await workers.start({ errands: 1 });
+  relay.fromNowOn(losesReplyTo(/get_job/));
+  await job.enqueue(db, {});
+  await expect.poll(() => jobsNamed('unheard')).toEqual([{ lockedBy: expect.any(String) }]);
+
+  relay.fromNowOn(passes);
+  await expect.poll(() => runs).toEqual([{}]);
+});
+
+test("workers carry on after the connection is lost with a job's outcome", async () => {
+  const { job, runs, workers } = recorded('outcome');
+  await workers.start();
+  const lost = new Promise((resolve) => relay.fromNowOn(losesReplyTo(/complete_job/, resolve)));
+  await job.enqueue(db, { n: 1 });
+  await lost;
+
+  relay.fromNowOn(passes);
+  await job.enqueue(db, { n: 2 }, { runAt: Date.now() + 500 });
+  await expect.poll(() => runs).toEqual([{ n: 1 }, { n: 2 }]);
 });

@@ -5,6 +5,8 @@ import type pg from 'pg';
  * worker pools, which PostgreSQL frees when the connection ends, and frees the jobs of pools that have none.
  */
 export async function rescueAbandonedJobs(connection: pg.Pool, ownPoolIds: string[]): Promise<void> {
+  // The connections of a machine that lost power stay open for hours, so PostgreSQL is to end this one if it goes quiet.
+  await connection.query(`set idle_session_timeout = '10s'`);
   await connection.query('select pg_advisory_lock_shared(hashtextextended(id, 0)) from unnest($1::text[]) id', [
     ownPoolIds,
   ]);

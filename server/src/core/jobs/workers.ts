@@ -1,9 +1,10 @@
 import { EventEmitter } from 'node:events';
-import { Logger, parseCronItems, run, runOnce, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { Logger, parseCronItems, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Ports } from '../../ports';
 import { openPool } from '../database';
 import type { JobHandler, Lane } from './job';
 import { rescueAbandonedJobs } from './rescue';
+import { workInShifts, type ShiftOptions } from './shifts';
 
 const RESCUE_EVERY_MS = 2000;
 
@@ -18,38 +19,49 @@ export function createWorkers(
   handlers: JobHandler[],
   { log, monitor }: Pick<Ports, 'log' | 'monitor'>,
 ) {
-  const poolIds: string[] = [];
-  const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
-  let started = 0;
-  events.on('job:start', () => started++);
-  events.on('job:error', ({ job, error }) => {
-    log.error({ err: error, job: job.task_identifier, attempt: job.attempts }, 'A job failed');
-    monitor.report(error, { kind: 'job_failed', projectId: (job.payload as { projectId?: string }).projectId });
-  });
-
   const pgPool = openPool({ connectionString: databaseUrl }, log);
   const lifeline = openPool({ connectionString: databaseUrl, max: 1, idleTimeoutMillis: 0 }, log);
-  // Only in batches does a stopping pool wait for its jobs' outcomes to be written.
-  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-  // The library's own log lines quote error messages, which may quote a receipt.
-  const options = { pgPool, events, preset, logger: new Logger(() => () => {}), noHandleSignals: true };
+  const livingPoolIds = new Set<string>();
+  const closing = new AbortController();
+  let started = 0;
 
-  function startLane([lane, concurrency]: [string, number]): Promise<Runner> {
+  function optionsFor(chosen: JobHandler[]): ShiftOptions {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('job:start', () => started++);
+    events.on('job:error', ({ job, error }) => {
+      log.error({ err: error, job: job.task_identifier, attempt: job.attempts }, 'A job failed');
+      monitor.report(error, { kind: 'job_failed', projectId: (job.payload as { projectId?: string }).projectId });
+    });
+    return {
+      pgPool,
+      events,
+      taskList: taskListOf(chosen),
+      // Only in batches does a stopping pool wait for its jobs' outcomes to be written.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      // The library's own log lines quote error messages, which may quote a receipt.
+      logger: new Logger(() => () => {}),
+      noHandleSignals: true,
+    };
+  }
+
+  function startLane([lane, concurrency]: [string, number]) {
     const ofLane = handlers.filter((handler) => handler.lane === lane);
-    return run({ ...options, concurrency, taskList: taskListOf(ofLane), parsedCronItems: scheduleOf(ofLane) });
+    const newOptions = () => ({ ...optionsFor(ofLane), concurrency, parsedCronItems: scheduleOf(ofLane) });
+    return workInShifts(newOptions, livingPoolIds, closing.signal);
   }
 
   const rescue = () =>
-    rescueAbandonedJobs(lifeline, poolIds).catch((err) => log.warn({ err }, 'Could not look for abandoned jobs'));
+    rescueAbandonedJobs(lifeline, [...livingPoolIds]).catch((err) =>
+      log.warn({ err }, 'Could not look for abandoned jobs'),
+    );
 
-  let runners: Runner[] = [];
+  let lanes: { ended: Promise<void> }[] = [];
   let rescuing: NodeJS.Timeout | undefined;
 
   return {
     async start(concurrency: Partial<Record<Lane, number>> = {}): Promise<void> {
       rescuing = setInterval(rescue, RESCUE_EVERY_MS);
-      runners = await Promise.all(Object.entries({ errands: 4, scans: 1, reports: 1, ...concurrency }).map(startLane));
+      lanes = await Promise.all(Object.entries({ errands: 4, scans: 1, reports: 1, ...concurrency }).map(startLane));
     },
 
     /** Runs the jobs that are due, one by one, and returns. */
@@ -58,13 +70,14 @@ export function createWorkers(
       let startedBefore: number;
       do {
         startedBefore = started;
-        await runOnce({ ...options, taskList: taskListOf(handlers) });
+        await runOnce(optionsFor(handlers));
       } while (started > startedBefore);
     },
 
     /** Waits for the jobs in hand. */
     async close(): Promise<void> {
-      await Promise.all(runners.map((runner) => runner.stop()));
+      closing.abort();
+      await Promise.all(lanes.map(({ ended }) => ended));
       clearInterval(rescuing);
       await Promise.all([pgPool.end(), lifeline.end()]);
     },
