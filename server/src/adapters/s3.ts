@@ -1,5 +1,10 @@
+import http from 'node:http';
+import https from 'node:https';
 import { Client, S3Error } from 'minio';
 import type { FileStore } from '../ports/file-store';
+import { impatient } from './impatient';
+
+const SILENCE_MS = 10_000;
 
 export interface S3Settings {
   endpoint: string;
@@ -17,6 +22,7 @@ export function createS3FileStore({ endpoint, bucket, ...access }: S3Settings): 
     port: Number(port),
     useSSL: protocol === 'https:',
     pathStyle: true,
+    transport: impatient(protocol === 'https:' ? https : http, SILENCE_MS),
   });
 
   return {
