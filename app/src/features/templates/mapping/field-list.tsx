@@ -27,6 +27,7 @@ function PlaceRow({ place, use, ...row }: PlaceProps) {
   );
   return (
     <ListRow leading={leading} chevron {...row}>
+      {!use && <Text variant="caption">{t('unmapped')}</Text>}
       {use?.unsure && <Tag tone="warning" icon={CircleQuestion} label={t('unsure')} />}
     </ListRow>
   );
@@ -67,13 +68,14 @@ export function FieldList({ draft, layout }: { draft: Draft; layout: SheetLayout
             <Group>
               {columns.map((column) => {
                 const use = mapping.columns[columnLetter(column)];
+                const ownTitle = layout.titleOf(mapping, column);
                 return (
                   <PlaceRow
                     key={column}
                     place={columnLetter(column)}
                     use={use}
-                    title={use ? nameOf(use) : t('unmapped')}
-                    detail={layout.titleOf(mapping, column)}
+                    title={use ? nameOf(use) : ownTitle}
+                    detail={use && ownTitle}
                     onPress={() => open({ kind: 'column', column })}
                   />
                 );

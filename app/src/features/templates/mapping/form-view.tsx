@@ -25,14 +25,21 @@ function Guidance({ draft, problem, previewed }: GuidanceProps) {
   const t = useStrings(strings);
   const word = useWording();
   const doubts = doubtCount(draft.mapping);
+  const cancel = <Button kind="quiet" label={t('cancel')} onPress={() => draft.pick(null)} />;
 
   if (draft.picking === 'start') {
-    const cancel = !draft.isBlank && <Button kind="quiet" label={t('cancel')} onPress={() => draft.pick(null)} />;
-    return <Banner icon={Pointer} title={t('pickStart')} message={t('pickStartDetail')} action={cancel} />;
+    return (
+      <Banner icon={Pointer} title={t('pickStart')} message={t('pickStartDetail')} action={!draft.isBlank && cancel} />
+    );
   }
   if (draft.picking === 'last') {
     return (
-      <Banner icon={Pointer} title={t('pickLast')} message={t('pickLastDetail')}>
+      <Banner
+        icon={Pointer}
+        title={t('pickLast')}
+        message={t('pickLastDetail')}
+        action={draft.mapping.lastRow !== null && cancel}
+      >
         <Button label={t('nothingBelow')} onPress={() => draft.setRow('last', null)} />
       </Banner>
     );
@@ -54,6 +61,7 @@ interface FormViewProps extends Omit<GuidanceProps, 'previewed'> {
 
 export function FormView({ draft, layout, problem, sheetNames, filled }: FormViewProps) {
   const t = useStrings(strings);
+  const word = useWording();
   const wide = useWide();
   const language = useLanguage();
   const today = useToday();
@@ -78,6 +86,7 @@ export function FormView({ draft, layout, problem, sheetNames, filled }: FormVie
             ))}
           </ChipRow>
         )}
+        {draft.foundNothing && <Text>{word('no_line_table')}</Text>}
         <Guidance draft={draft} problem={problem} previewed={preview?.lineCount} />
       </Stack>
       <Stack grow padX={wide ? 16 : 0}>

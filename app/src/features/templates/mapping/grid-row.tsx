@@ -3,7 +3,7 @@ import CircleQuestion from 'lucide-react-native/icons/circle-question-mark';
 import { View } from 'react-native';
 import { useStrings } from '../../../core/i18n';
 import { Icon, Text, Touchable, type Tone } from '../../../ui';
-import { sized, useGridStyles } from './grid-styles';
+import { sized, spilt, useGridStyles } from './grid-styles';
 import type { Overlay } from './overlay';
 import { isLineRow, type Piece, type SheetLayout } from './sheet-layout';
 import { strings } from './strings';
@@ -17,7 +17,14 @@ export interface GridProps {
   filled: boolean;
 }
 
-function SheetCell({ draft, layout, overlay, filled, row, piece }: GridProps & { row: number; piece: Piece }) {
+interface CellProps extends GridProps {
+  row: number;
+  piece: Piece;
+  /** The width of the empty cells to its right, over which a long label runs on as in Excel. */
+  spare: number;
+}
+
+function SheetCell({ draft, layout, overlay, filled, row, piece, spare }: CellProps) {
   const t = useStrings(strings);
   const styles = useGridStyles();
   const { mapping, picking } = draft;
@@ -36,13 +43,14 @@ function SheetCell({ draft, layout, overlay, filled, row, piece }: GridProps & {
   }
 
   function press() {
+    const isHeader = row >= mapping.headerRow && row < mapping.startRow;
     const inTable = (inLines || isHeader) && (columnUse ?? layout.titleOf(mapping, column));
     if (picking) draft.setRow(picking, row);
     else draft.open(inTable && !mapping.cells[address] ? { kind: 'column', column } : { kind: 'cell', address });
   }
 
-  const isHeader = row >= mapping.headerRow && row < mapping.startRow;
   const { text, tone, isFigure, bold } = content();
+  const spills = spare > 0 && text !== '' && !isFigure && !use && piece.left === piece.right;
   return (
     <Touchable
       aria-label={[address, text].filter(Boolean).join(': ')}
@@ -53,6 +61,7 @@ function SheetCell({ draft, layout, overlay, filled, row, piece }: GridProps & {
         styles.cell,
         sized(piece),
         row < piece.bottom && styles.continued,
+        spills && styles.spilling,
         own?.shaded && styles.shaded,
         use && (use.unsure && !filled ? styles.doubted : styles.mapped),
       ]}
@@ -64,6 +73,8 @@ function SheetCell({ draft, layout, overlay, filled, row, piece }: GridProps & {
           tone={tone}
           align={isFigure ? 'right' : 'left'}
           lines={2}
+          maxFontSizeMultiplier={1.2}
+          style={[!isFigure && styles.words, spills && spilt(piece.width + spare)]}
           grow
         >
           {text}
@@ -79,6 +90,16 @@ export function SheetRow({ row, ...grid }: GridProps & { row: number }) {
   const { mapping, picking, isBlank, setRow, open } = grid.draft;
   const inLines = !isBlank && isLineRow(mapping, row);
   const doubted = inLines && mapping.rowsUnsure;
+  const pieces = grid.layout.piecesOf(row);
+
+  function emptyFrom(index: number): number {
+    const piece = pieces[index];
+    if (!piece) return 0;
+    const at = { row: piece.top, column: piece.left };
+    const own = grid.layout.cellAt(at);
+    return own?.text || own?.formula || grid.overlay.has(addressOf(at)) ? 0 : piece.width + emptyFrom(index + 1);
+  }
+
   return (
     <View style={styles.row}>
       <Touchable
@@ -91,8 +112,8 @@ export function SheetRow({ row, ...grid }: GridProps & { row: number }) {
         </Text>
         {doubted && row === mapping.startRow && <Icon icon={CircleQuestion} size={14} tone="warning" />}
       </Touchable>
-      {grid.layout.piecesOf(row).map((piece) => (
-        <SheetCell key={piece.left} row={row} piece={piece} {...grid} />
+      {pieces.map((piece, index) => (
+        <SheetCell key={piece.left} row={row} piece={piece} spare={emptyFrom(index + 1)} {...grid} />
       ))}
     </View>
   );

@@ -13,6 +13,11 @@ import type { Piece } from './sheet-layout';
 import { strings } from './strings';
 import type { Draft } from './use-draft';
 
+/** Dates and amounts need more room than the fields' names. */
+const FILLED_WIDENING = 1.45;
+/** A form with a long top opens at its table. */
+const ROWS_ABOVE_LINES = 6;
+
 function ColumnHead({ draft, piece }: { draft: Draft; piece: Piece }) {
   const t = useStrings(strings);
   const styles = useGridStyles();
@@ -63,21 +68,24 @@ function Gap({ count, onPress }: { count: number; onPress?: () => void }) {
 
 /** The sheet as Excel lays it out, under a pinned line that names what each column takes. */
 export function Grid(props: GridProps) {
-  const { draft, layout } = props;
+  const { draft, layout, filled } = props;
   const styles = useGridStyles();
   const [folded, setFolded] = useState(true);
   const unfold = () => setFolded(false);
+  const rows = layout.rowsOf(draft.mapping, folded && !draft.picking);
   return (
     <ScrollView horizontal testID="form-grid" style={styles.sheet} contentContainerStyle={{ flexGrow: 1 }}>
-      <View style={{ flexGrow: 1, width: layout.width + SIZE.target }}>
-        <View style={styles.row}>
+      <View style={{ flexGrow: 1, width: layout.width * (filled ? FILLED_WIDENING : 1) + SIZE.target }}>
+        <View style={styles.heads}>
           <View style={[styles.edge, styles.number]} />
           {layout.piecesOf(draft.isBlank ? 0 : draft.mapping.startRow).map((piece) => (
             <ColumnHead key={piece.left} draft={draft} piece={piece} />
           ))}
         </View>
         <FlatList
-          data={layout.rowsOf(draft.mapping, folded && !draft.picking)}
+          data={rows}
+          getItemLayout={(_, index) => ({ index, length: SIZE.target, offset: index * SIZE.target })}
+          initialScrollIndex={Math.max(0, rows.indexOf(draft.mapping.startRow) - ROWS_ABOVE_LINES)}
           keyExtractor={(row) => String(typeof row === 'number' ? row : row.first)}
           initialNumToRender={24}
           windowSize={3}

@@ -68,7 +68,7 @@ function MappingEditor({ params, template }: { params: Params<'template'>; templ
           {view !== 'fields' && (
             <FormView {...{ draft, layout, problem }} sheetNames={template.sheetNames} filled={view === 'preview'} />
           )}
-          {(wide || view === 'fields') && !draft.isBlank && (
+          {view === (wide ? 'form' : 'fields') && !draft.isBlank && (
             <Stack grow={!wide} width={wide ? FIELDS_WIDTH : undefined}>
               <FieldList draft={draft} layout={layout} />
             </Stack>

@@ -10,7 +10,8 @@ import {
   type SheetDump,
 } from '@set-defteri/domain/templates';
 
-const PIXELS = { character: 7, spacer: 24, least: 60, most: 220 };
+/** Narrower than in Excel, so that a usual form fits a desk whole. */
+const PIXELS = { character: 4.5, spacer: 24, least: 48, most: 120 };
 const SPACER_CHARACTERS = 3;
 
 /** How many of the line rows stay in sight when the rest are folded away. The preview fills them. */
@@ -29,7 +30,7 @@ export const isLineRow = ({ startRow, lastRow }: Mapping, row: number): boolean 
 
 function pixelsOf(characters: number): number {
   if (characters < SPACER_CHARACTERS) return characters && PIXELS.spacer;
-  return Math.round(Math.min(PIXELS.most, Math.max(PIXELS.least, characters * PIXELS.character + 8)));
+  return Math.round(Math.min(PIXELS.most, Math.max(PIXELS.least, characters * PIXELS.character)));
 }
 
 /** Where a sheet's cells lie on the screen. */

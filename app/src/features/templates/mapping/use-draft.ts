@@ -33,6 +33,7 @@ export function useDraft({ mapping: saved, sheetNames }: MappedTemplate) {
     mapping,
     /** Nothing has been said of this sheet yet, so its rows are not to be marked. */
     isBlank: !known,
+    foundNothing: !saved && edits.length === 0,
     /** The end of the line rows that the next tap on the form sets. */
     picking: known ? asked : ('start' as const),
     unsaved: edits.length > 0,
