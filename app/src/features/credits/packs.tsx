@@ -32,7 +32,8 @@ function Shop({ purchases, userId }: { purchases: Purchases; userId: string }) {
   const t = useStrings(strings);
   const word = useWording();
   const { accent } = useColors();
-  const services = useServices();
+  const till = tillOf(useServices());
+  const awaitsPayment = useStore(till.unpaid, (products) => Object.values(products).includes(true));
   const { toast, showFailure } = useFeedback();
   const prices = useQuery({
     queryKey: ['store prices'],
@@ -41,9 +42,9 @@ function Shop({ purchases, userId }: { purchases: Purchases; userId: string }) {
   const buying = useMutation({
     async mutationFn(productId: string) {
       const outcome = await purchases.buy(productId, userId);
-      const result = outcome.state === 'paid' ? await tillOf(services).take(outcome.purchase) : null;
+      const result = outcome.state === 'paid' ? await till.take(outcome.purchase) : null;
       if (result?.state === 'granted') toast(t('granted', { count: result.credits }));
-      return outcome.state;
+      if (outcome.state === 'pending') till.unpaid.setState({ [productId]: true });
     },
     onError: () => showFailure('store_failed'),
   });
@@ -85,9 +86,7 @@ function Shop({ purchases, userId }: { purchases: Purchases; userId: string }) {
           />
         ))}
       </Group>
-      {buying.data === 'pending' && (
-        <Banner icon={Clock} title={t('awaitingPayment')} message={t('awaitingPaymentMessage')} />
-      )}
+      {awaitsPayment && <Banner icon={Clock} title={t('awaitingPayment')} message={t('awaitingPaymentMessage')} />}
     </>
   );
 }

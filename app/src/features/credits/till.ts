@@ -17,6 +17,8 @@ export interface Redemption {
 /** Turns paid purchases into credits. The store keeps each until it is finished, so a killed app loses none. */
 function createTill({ api, queries }: Services, workspace: Workspace) {
   const redemptions = createStore<Record<string, Redemption>>(() => ({}));
+  /** By product: whether the store has an order for it that waits for a cash payment or a parent. */
+  const unpaid = createStore<Record<string, boolean>>(() => ({}));
   const unsettled = new Map<string, StorePurchase>();
 
   async function redeem(purchase: StorePurchase) {
@@ -36,10 +38,12 @@ function createTill({ api, queries }: Services, workspace: Workspace) {
 
   return {
     redemptions,
+    unpaid,
     stop: loop.stop,
 
     /** Answers after the first try. Without a final answer it keeps trying. */
     async take(purchase: StorePurchase): Promise<PurchaseResult | null> {
+      unpaid.setState({ [purchase.productId]: false });
       unsettled.set(purchase.proof, purchase);
       redemptions.setState((known) => ({ [purchase.proof]: { purchase, result: null }, ...known }));
       await loop.wake();
