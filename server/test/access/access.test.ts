@@ -3,15 +3,11 @@ import { COMMAND_TYPES, PERMISSIONS } from '@set-defteri/domain/test/permissions
 import { newId, settings } from '@set-defteri/domain/test/production';
 import { expect, test } from 'vitest';
 import { addCredits } from '../../src/features/credits';
-import { startServerWithDrive } from '../drive-production';
 import { deviceOf, production } from '../production';
-import { formReader } from '../reporting';
-import { reading } from '@set-defteri/domain/test/reading';
 import { ROUTES } from './routes';
+import { startWholeServer } from './whole-server';
 
-const { server } = await startServerWithDrive({
-  reader: { ...formReader, readReceipt: async () => ({ ok: true, reading: reading() }) },
-});
+const { server, served } = await startWholeServer();
 
 /** How each is turned away. To someone outside a project, nothing in it exists. */
 const INSIDER = expect.stringMatching(/^(not_allowed|not_found|not_a_member|empty)$/);
@@ -89,14 +85,14 @@ async function expectAccess(endpoint, allowed, requestFor, refusals = REFUSALS) 
   expect(outcomes).toEqual({ ...refusals, ...letIn });
 }
 
-const nameOf = ({ method, path }) => `${method} ${path}`;
+const nameOf = ({ method, path, pattern = path }) => `${method} ${pattern}`;
 
-test('the table has every route that the server answers', async () => {
-  const { paths } = (await server.call({ method: 'GET', path: '/openapi.json' })).body;
-  const served = Object.entries(paths).flatMap(([path, methods]) =>
-    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`),
-  );
-  expect(new Set(ROUTES.map(([endpoint]) => nameOf(endpoint)))).toEqual(new Set([...served, 'GET /openapi.json']));
+test('the table has every route that the server answers', () => {
+  expect(new Set(ROUTES.map(([endpoint]) => nameOf(endpoint)))).toEqual(new Set(served));
+});
+
+test('the table has every command that the server takes', () => {
+  expect(new Set(Object.keys(PERMISSIONS))).toEqual(new Set(COMMAND_TYPES));
 });
 
 test.each(

@@ -22,7 +22,7 @@ const CREW = 'owner member teammate';
 const SIGNED_IN = `${CREW} invited removed stranger`;
 const ANYONE = `${SIGNED_IN} nobody`;
 
-const page = (path) => ({ method: 'GET', path });
+const page = (path, pattern = path) => ({ method: 'GET', path, pattern });
 const newAddress = () => `${newId()}@example.com`;
 const sending = (body, answer?) => () => ({ body, answer });
 const password = 'not the password';
@@ -32,6 +32,15 @@ const password = 'not the password';
  * `answer`, the code that those who are let in get for it, or `shows`, which tells their reply from an empty one.
  */
 export const ROUTES = [
+  [page('/'), ANYONE],
+  [page('/app'), ANYONE],
+  [page('/app/'), ANYONE],
+  [page('/app/index.html'), ANYONE],
+  [page('/app/projects', '/app/*'), ANYONE],
+  [page('/app/assets/main.js', '/app/assets/*'), ANYONE],
+  [page('/delete-account'), ANYONE],
+  [page('/.well-known/apple-app-site-association'), ANYONE],
+  [page('/.well-known/assetlinks.json'), ANYONE],
   [page('/health'), ANYONE],
   [page('/ready'), ANYONE],
   [page('/openapi.json'), ANYONE],
