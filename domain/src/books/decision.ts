@@ -16,6 +16,7 @@ export const Refusal = z.enum([
   'list_too_long',
   'already_invited',
   'already_a_member',
+  'address_on_another',
   'rate_limited',
   'email_unproved',
   'last_owner',
@@ -50,6 +51,7 @@ export const NoticeEvent = z.enum([
   'advance_sent',
   'advance_declined',
   'advance_cancelled',
+  'hand_over_to_confirm',
   'expense_rejected',
 ]);
 export type NoticeEvent = z.infer<typeof NoticeEvent>;

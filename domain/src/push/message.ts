@@ -38,6 +38,10 @@ const SENTENCES: Record<NotificationEvent, Record<Language, (actor: string) => s
     tr: (actor) => `${actor} bir avansı iptal etti.`,
     en: (actor) => `${actor} cancelled an advance.`,
   },
+  hand_over_to_confirm: {
+    tr: (actor) => `${actor}, uygulamayı kullanmayan birine avans aktardı. Teyidiniz gerekiyor.`,
+    en: (actor) => `${actor} handed cash to someone who does not use the app. It needs your confirmation.`,
+  },
   expense_rejected: {
     tr: (actor) => `${actor} bir harcamanızı reddetti.`,
     en: (actor) => `${actor} rejected one of your expenses.`,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   accept,
   activeMembershipOf,
+  isInCrew,
   nameFromAddress,
   refuse,
   type Actor,
@@ -33,9 +34,9 @@ export const AnswerInvitation = z.object({
 });
 export type AnswerInvitation = z.infer<typeof AnswerInvitation>;
 
-const invite = (membership: Membership, now: Instant): Decision =>
+const invite = (membership: Membership, now: Instant, others: Membership[] = []): Decision =>
   accept(
-    { memberships: [{ ...membership, role: 'member', status: 'invited', invitedAt: now }] },
+    { memberships: [{ ...membership, role: 'member', status: 'invited', invitedAt: now }, ...others] },
     { event: 'invited', to: { membershipId: membership.id }, subjectId: membership.id },
   );
 
@@ -51,6 +52,12 @@ const stranger = (id: string, email: string): Membership => ({
   invitedAt: null,
 });
 
+/** Crew added by name lose only the address. Anyone else was there only by the invitation. */
+const withdrawn = (membership: Membership): Membership =>
+  membership.addedByName
+    ? { ...membership, status: isInCrew(membership) ? 'active' : 'removed', email: null, invitedAt: null }
+    : { ...membership, status: 'removed' };
+
 export const invitationRules: Rules<InvitationIntent> = {
   'invitation.send': {
     ...aboutMembership,
@@ -58,13 +65,17 @@ export const invitationRules: Rules<InvitationIntent> = {
       const named = books.memberships.get(membershipId);
       const sameAddress = [...books.memberships.values()].find((membership) => membership.email === email);
       if (sameAddress?.status === 'invited') return refuse('already_invited');
-      if (sameAddress?.status === 'active' || (named && sameAddress && named !== sameAddress))
-        return refuse('already_a_member');
-      // A membership that has had an account holds that person's money, and is never handed to another.
-      if (named?.userId && named !== sameAddress) return refuse('wrong_state');
-
+      if (sameAddress?.status === 'active') return refuse('already_a_member');
+      if (named && named === sameAddress) return invite(named, now);
+      // An address may have been put on crew added by name in error, so it reaches their money only where they are named.
+      if (sameAddress?.addedByName) return refuse('address_on_another');
       // Someone who left or declined comes back onto the same membership, and so to the same rows.
-      return invite({ ...(named ?? sameAddress ?? stranger(membershipId, email)), email }, now);
+      if (!named) return invite(sameAddress ?? stranger(membershipId, email), now);
+
+      // A membership that has had an account holds that person's money, and is never parted from their address.
+      if (named.userId) return refuse('wrong_state');
+      if (sameAddress?.userId) return refuse('address_on_another');
+      return invite({ ...named, email }, now, sameAddress && [{ ...withdrawn(sameAddress), email: null }]);
     },
   },
 
@@ -81,11 +92,8 @@ export const invitationRules: Rules<InvitationIntent> = {
     worksWhenArchived: true,
     decide({ membershipId }, { books }) {
       const membership = books.memberships.get(membershipId);
-      if (membership?.status !== 'invited') return refuse('wrong_state');
-      const withdrawn: Membership = membership.addedByName
-        ? { ...membership, status: 'active', email: null, invitedAt: null }
-        : { ...membership, status: 'removed' };
-      return accept({ memberships: [withdrawn] });
+      const isOpen = membership?.addedByName ? membership.email !== null : membership?.status === 'invited';
+      return membership && isOpen ? accept({ memberships: [withdrawn(membership)] }) : refuse('wrong_state');
     },
   },
 };

@@ -41,6 +41,29 @@ test('crew added by name stay in the crew through a declined invitation, and kee
   expect(driver.statement().advanceBalance).toBe(lira(500));
 });
 
+test("an address that was put on a driver in error never takes over the driver's money", () => {
+  const { owner, person } = production();
+  const [driver, guest] = [owner.does({ type: 'crew.add', membershipId: newId(), name: 'Şoför' }), person('Ayse')];
+  owner.gives(driver, lira(500));
+  guest.does(answering(owner.does(inviting(guest.actor.email, driver.id)), false));
+  expect(owner.tries(inviting(guest.actor.email, guest.id)).refusal).toBe('address_on_another');
+
+  expect(owner.does(about('invitation.withdraw', driver))).toEqual(driver);
+  expect(guest.does(answering(owner.does(inviting(guest.actor.email, guest.id)))).id).toBe(guest.id);
+  expect(guest.statement().advanceBalance).toBe(0);
+});
+
+test('someone who never answered, and was then added by name, can be invited onto that membership', () => {
+  const { owner, member, books } = production();
+  const unanswered = owner.does(about('invitation.withdraw', owner.does(inviting('hasan@example.com'))));
+  const driver = owner.does({ type: 'crew.add', membershipId: newId(), name: 'Hasan' });
+  owner.does(about('crew.remove', member));
+  expect(owner.tries(inviting(member.actor.email, driver.id)).refusal).toBe('address_on_another');
+
+  expect(owner.does(inviting('hasan@example.com', driver.id))).toMatchObject({ id: driver.id, status: 'invited' });
+  expect(books.memberships.get(unanswered.id)).toMatchObject({ email: null, status: 'removed' });
+});
+
 test('a removed owner comes back as a member, onto the same membership, which is never handed to another address', () => {
   const { owner, member } = production();
   owner.does(about('crew.setRole', member, { role: 'owner' }));

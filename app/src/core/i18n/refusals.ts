@@ -46,6 +46,10 @@ export const REFUSALS: Codes<Refusal> = {
     tr: 'Bu adres zaten davet edildi. Daveti Ekip ekranından yeniden gönderebilirsiniz.',
     en: 'This address is already invited. You can resend the invitation from Team.',
   },
+  address_on_another: {
+    tr: 'Bu adres ekip listesindeki başka bir kayda bağlı. Adresi listede arayın ve o kayıttan devam edin.',
+    en: 'This address is on another entry in the team list. Search the list for it, and go on from there.',
+  },
   already_a_member: {
     tr: 'Bu kişi zaten ekipte. Ekip listesinden bulabilirsiniz.',
     en: 'This person is already in the team. Find them in the team list.',

@@ -13,13 +13,14 @@ export function destinationOf({ event, projectId, subjectId }: Subject): Route {
       return { name: 'team', projectId };
     case 'advance_requested':
     case 'advance_declined':
+    case 'hand_over_to_confirm':
       return { name: 'advances', projectId, tab: 'given' };
     case 'advance_approved':
     case 'advance_rejected':
     case 'advance_sent':
       return { name: 'advances', projectId, tab: 'received' };
     case 'advance_cancelled':
-      return { name: 'advances', projectId };
+      return subjectId ? { name: 'advance', projectId, advanceId: subjectId } : { name: 'advances', projectId };
     case 'expense_rejected':
       return subjectId ? { name: 'expense', projectId, expenseId: subjectId } : { name: 'expenses', projectId };
     case 'report_ready':

@@ -22,6 +22,7 @@ const SIGNS: Record<NotificationEvent, { icon: Glyph; tone: Tone }> = {
   advance_rejected: { icon: advances, tone: 'danger' },
   advance_declined: { icon: advances, tone: 'danger' },
   advance_cancelled: { icon: advances, tone: 'muted' },
+  hand_over_to_confirm: { icon: advances, tone: 'warning' },
   expense_rejected: { icon: expenses, tone: 'danger' },
   report_ready: { icon: reports, tone: 'good' },
   report_failed: { icon: reports, tone: 'danger' },

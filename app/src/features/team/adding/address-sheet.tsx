@@ -17,7 +17,7 @@ export function AddressSheet({ membership: { id, name }, onClose }: { membership
   const form = useForm({
     schema: Addressing,
     defaults: { email: '' },
-    fieldOf: { already_invited: 'email', already_a_member: 'email' },
+    fieldOf: { already_invited: 'email', already_a_member: 'email', address_on_another: 'email' },
     async onSubmit({ email }) {
       orThrow(await run({ type: 'invitation.send', membershipId: id, email }));
       onClose();

@@ -28,7 +28,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   const form = useForm({
     schema: Inviting,
     defaults: { emails: '' },
-    fieldOf: { already_invited: 'emails', already_a_member: 'emails' },
+    fieldOf: { already_invited: 'emails', already_a_member: 'emails', address_on_another: 'emails' },
     onSubmit: invite,
   });
 
