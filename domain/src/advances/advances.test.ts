@@ -93,10 +93,47 @@ test('an owner confirms for crew without an account, and sends nothing to someon
   const driver = owner.does({ type: 'crew.add', membershipId: newId(), name: 'Şoför' });
   expect(owner.does(step('receive', owner.gives(driver, lira(500)))).state).toBe('received');
 
-  const approved = owner.does(step('approve', member.requests(lira(500))));
+  const [request, approved] = [member.requests(lira(500)), owner.does(step('approve', member.requests(lira(500))))];
   owner.does({ type: 'crew.remove', membershipId: member.id });
+  expect(owner.tries(step('approve', request)).refusal).toBe('not_in_crew');
   expect(owner.tries(step('send', approved)).refusal).toBe('not_in_crew');
   expect(() => owner.gives(member, lira(500))).toThrow('not_in_crew');
+});
+
+test('an owner hands over for someone who has left, and never for someone who could do it themselves', () => {
+  const { owner, member, join } = production();
+  const teammate = join('Ayse');
+  const passing = handOver(member.id, teammate.id, lira(200), owner.gives(member, lira(500)).id);
+  expect(owner.tries(passing).refusal).toBe('not_allowed');
+
+  owner.does({ type: 'crew.remove', membershipId: member.id });
+  expect(teammate.tries(passing).refusal).toBe('not_allowed');
+  expect(owner.tries({ ...passing, amount: lira(501) }).refusal).toBe('balance_too_low');
+  teammate.does(step('receive', owner.does(passing)));
+  expect([member, teammate, owner].map(balanceOf)).toEqual([lira(300), lira(200), 0]);
+});
+
+test('a hand-over to crew without an account asks the owners to confirm it', () => {
+  const { owner, member } = production();
+  const driver = owner.does({ type: 'crew.add', membershipId: newId(), name: 'Şoför' });
+  owner.gives(member, lira(500));
+  const { notices } = member.tries(handOver(member.id, driver.id, lira(200)));
+  expect(notices).toMatchObject([{ event: 'hand_over_to_confirm', to: 'owners' }]);
+});
+
+test('a giver takes a hand-over back until it is confirmed; then only an owner can, and both are told', () => {
+  const { owner, member, join } = production();
+  const teammate = join('Ayse');
+  owner.gives(member, lira(500));
+  const slip = member.handsOver(teammate, lira(500));
+  expect(teammate.tries(step('cancel', slip)).refusal).toBe('not_allowed');
+  member.does(step('cancel', slip));
+
+  const confirmed = teammate.does(step('receive', member.handsOver(teammate, lira(50))));
+  expect(member.tries(step('cancel', confirmed)).refusal).toBe('not_allowed');
+  const { notices } = owner.tries(step('cancel', confirmed));
+  expect(notices.map(({ to }) => to.membershipId)).toEqual([teammate.id, member.id]);
+  expect([member, teammate].map(balanceOf)).toEqual([lira(500), 0]);
 });
 
 test('a new expense is paid from an advance with cash in it, then from cash carried forward, then from the pocket', () => {

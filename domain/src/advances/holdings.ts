@@ -34,11 +34,15 @@ export function isDrawnOn(rows: MoneyRows, advanceId: string): boolean {
   return expenses.length + handOvers.length > 0;
 }
 
+/** The hand-overs to or from a person that count for nobody yet. */
+export const unconfirmedHandOvers = ({ advances }: MoneyRows, membershipId: string): Advance[] =>
+  [...advances.values()].filter(
+    (advance) => awaitsTeammate(advance) && [advance.fromMembershipId, advance.toMembershipId].includes(membershipId),
+  );
+
 /** The advance balance, less what is already on its way to a teammate. */
 export function freeToHandOver(rows: MoneyRows, membershipId: string): Kurus {
-  const onItsWay = [...rows.advances.values()].filter(
-    (advance) => advance.fromMembershipId === membershipId && awaitsTeammate(advance),
-  );
+  const onItsWay = unconfirmedHandOvers(rows, membershipId).filter((one) => one.fromMembershipId === membershipId);
   return subtract(
     statementOf(rows, membershipId).advanceBalance,
     sumOf(onItsWay, (advance) => advance.amount),

@@ -8,11 +8,14 @@ import {
   refuse,
   type Advance,
   type Decision,
+  type Membership,
+  type Notice,
   type Rules,
   type Situation,
 } from '../books';
 import { Id, optionalText, requiredText } from '../text';
 import { freeToHandOver } from './holdings';
+import { speaksFor, usesApp } from './parties';
 
 const NewAdvance = z.object({ advanceId: Id, amount: Amount, reason: optionalText(200) });
 type NewAdvance = z.infer<typeof NewAdvance>;
@@ -52,16 +55,19 @@ const requested = ({ advanceId, amount, reason }: NewAdvance, { me, madeAt }: Si
   sentAt: null,
 });
 
-function sendAtOnce(advance: Advance, { books, me, now }: Situation): Decision {
+/** A hand-over counts for nobody until it is confirmed, so whoever can confirm it is told. */
+const noticeOfSending = ({ id: subjectId, kind }: Advance, recipient: Membership): Notice =>
+  kind === 'handover' && !usesApp(recipient)
+    ? { event: 'hand_over_to_confirm', to: 'owners', subjectId }
+    : { event: 'advance_sent', to: { membershipId: recipient.id }, subjectId };
+
+function sendAtOnce(advance: Advance, { books, now }: Situation): Decision {
   const recipient = books.memberships.get(advance.toMembershipId);
   if (books.advances.has(advance.id)) return refuse('already_exists');
   if (!recipient || !isInCrew(recipient)) return refuse('not_in_crew');
   return accept(
-    {
-      ...lockCurrency(books),
-      advances: [{ ...advance, fromMembershipId: me.id, state: 'sent', decidedAt: now, sentAt: now }],
-    },
-    { event: 'advance_sent', to: { membershipId: recipient.id }, subjectId: advance.id },
+    { ...lockCurrency(books), advances: [{ ...advance, state: 'sent', decidedAt: now, sentAt: now }] },
+    noticeOfSending(advance, recipient),
   );
 }
 
@@ -82,8 +88,10 @@ export const openingRules: Rules<OpeningIntent> = {
     ...aboutAdvance,
     ownersOnly: true,
     needs: ({ advanceId, toMembershipId }) => ({ advanceIds: [advanceId], membershipId: toMembershipId }),
-    decide: (intent, situation) =>
-      sendAtOnce({ ...requested(intent, situation), toMembershipId: intent.toMembershipId }, situation),
+    decide(intent, situation) {
+      const parties = { fromMembershipId: situation.me.id, toMembershipId: intent.toMembershipId };
+      return sendAtOnce({ ...requested(intent, situation), ...parties }, situation);
+    },
   },
 
   'advance.handOver': {
@@ -94,15 +102,13 @@ export const openingRules: Rules<OpeningIntent> = {
       statementOf: fromMembershipId,
     }),
     decide(intent, situation) {
-      const { fromMembershipId, toMembershipId, sourceAdvanceId } = intent;
+      const { fromMembershipId: giverId, toMembershipId, sourceAdvanceId } = intent;
       const { books, me } = situation;
-      if (fromMembershipId !== me.id || toMembershipId === me.id) return refuse('not_allowed');
-      if (sourceAdvanceId && !isHeldBy(books.advances.get(sourceAdvanceId), me.id)) return refuse('advance_not_held');
-      if (intent.amount > freeToHandOver(books, me.id)) return refuse('balance_too_low');
-      return sendAtOnce(
-        { ...requested(intent, situation), kind: 'handover', toMembershipId, sourceAdvanceId },
-        situation,
-      );
+      if (!speaksFor(books, me, giverId) || toMembershipId === giverId) return refuse('not_allowed');
+      if (sourceAdvanceId && !isHeldBy(books.advances.get(sourceAdvanceId), giverId)) return refuse('advance_not_held');
+      if (intent.amount > freeToHandOver(books, giverId)) return refuse('balance_too_low');
+      const parties = { fromMembershipId: giverId, toMembershipId };
+      return sendAtOnce({ ...requested(intent, situation), ...parties, kind: 'handover', sourceAdvanceId }, situation);
     },
   },
 };

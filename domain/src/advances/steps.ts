@@ -8,6 +8,7 @@ import {
   refuse,
   type Advance,
   type AdvanceState,
+  type Books,
   type Decision,
   type NoticeEvent,
   type Rule,
@@ -17,6 +18,7 @@ import {
 import { Id, optionalText, requiredText } from '../text';
 import { isDrawnOn } from './holdings';
 import { aboutAdvance } from './opening';
+import { speaksFor } from './parties';
 
 const Step = z.object({ advanceId: Id });
 type Step = z.infer<typeof Step>;
@@ -51,27 +53,39 @@ const anOwner = (_: Advance, { me }: Situation) => isOwner(me);
 
 const theRequester = (advance: Advance, { me }: Situation) => actsFor(me, advance.toMembershipId);
 
-/** An owner answers for someone who cannot: crew without an account, or a person who has left. */
-function theRecipient(advance: Advance, { books, me }: Situation): boolean {
-  const recipient = books.memberships.get(advance.toMembershipId);
-  return recipient?.userId && recipient.status === 'active' ? recipient.id === me.id : isOwner(me);
+const theRecipient = (advance: Advance, { books, me }: Situation) => speaksFor(books, me, advance.toMembershipId);
+
+/** Until it is confirmed a hand-over is in nobody's books, so its giver may take a slip back too. */
+const anOwnerOrTheGiver = (advance: Advance, { me }: Situation) =>
+  isOwner(me) || (awaitsTeammate(advance) && advance.fromMembershipId === me.id);
+
+function isForCrew({ toMembershipId }: Advance, books: Books): boolean {
+  const recipient = books.memberships.get(toMembershipId);
+  return recipient !== undefined && isInCrew(recipient);
 }
 
-const announce = (event: NoticeEvent, advance: Advance, membershipId = advance.toMembershipId): Decision =>
-  accept({ advances: [advance] }, { event, to: { membershipId }, subjectId: advance.id });
+/** The teammate out of whose advance it came, if any. */
+const giversOf = ({ kind, fromMembershipId }: Advance) =>
+  kind === 'handover' && fromMembershipId ? [fromMembershipId] : [];
+
+const announce = (event: NoticeEvent, advance: Advance, told = [advance.toMembershipId]): Decision =>
+  accept(
+    { advances: [advance] },
+    ...told.map((membershipId) => ({ event, to: { membershipId }, subjectId: advance.id })),
+  );
 
 export const stepRules: Rules<StepIntent> = {
-  'advance.approve': stepFrom(['requested'], anOwner, (advance, { now }) =>
-    announce('advance_approved', { ...advance, state: 'approved', decidedAt: now }),
-  ),
+  'advance.approve': stepFrom(['requested'], anOwner, (advance, { books, now }) => {
+    if (!isForCrew(advance, books)) return refuse('not_in_crew');
+    return announce('advance_approved', { ...advance, state: 'approved', decidedAt: now });
+  }),
 
   'advance.reject': stepFrom(['requested'], anOwner, (advance, { now }, { reason }) =>
     announce('advance_rejected', { ...advance, state: 'rejected', decisionNote: reason, decidedAt: now }),
   ),
 
   'advance.send': stepFrom(['approved'], anOwner, (advance, { books, me, now }) => {
-    const recipient = books.memberships.get(advance.toMembershipId);
-    if (!recipient || !isInCrew(recipient)) return refuse('not_in_crew');
+    if (!isForCrew(advance, books)) return refuse('not_in_crew');
     return announce('advance_sent', { ...advance, state: 'sent', fromMembershipId: me.id, sentAt: now });
   }),
 
@@ -80,15 +94,16 @@ export const stepRules: Rules<StepIntent> = {
   ),
 
   'advance.decline': stepFrom(['sent'], theRecipient, (advance) =>
-    awaitsTeammate(advance) && advance.fromMembershipId
-      ? announce('advance_declined', { ...advance, state: 'declined' }, advance.fromMembershipId)
+    awaitsTeammate(advance)
+      ? announce('advance_declined', { ...advance, state: 'declined' }, giversOf(advance))
       : refuse('wrong_state'),
   ),
 
-  'advance.cancel': stepFrom(['approved', 'sent', 'received'], anOwner, (advance, { books }, { reason }) => {
+  'advance.cancel': stepFrom(['approved', 'sent', 'received'], anOwnerOrTheGiver, (advance, { books }, { reason }) => {
     if (advance.closingId || advance.giverClosingId) return refuse('covered_by_closing');
     if (isDrawnOn(books, advance.id)) return refuse('advance_drawn_on');
-    return announce('advance_cancelled', { ...advance, state: 'cancelled', decisionNote: reason });
+    const told = [advance.toMembershipId, ...giversOf(advance)];
+    return announce('advance_cancelled', { ...advance, state: 'cancelled', decisionNote: reason }, told);
   }),
 
   'advance.delete': {

@@ -1,10 +1,12 @@
-import { isOwner, type Books } from '@set-defteri/domain/books';
+import { speaksFor } from '@set-defteri/domain/advances';
+import { awaitsTeammate, isOwner, type Books } from '@set-defteri/domain/books';
 import type { ProjectView } from '../services';
 
 /** What waits for one person's next step in a project. */
 export interface Waiting {
   expensesToReview: number;
   expensesToCorrect: number;
+  /** Requests, and hand-overs to people who do not use the app. */
   advancesToDecide: number;
   advancesToSend: number;
   advancesToConfirm: number;
@@ -24,11 +26,13 @@ function count({ books, me }: ProjectView): Waiting {
     if (status === 'submitted' && owner) waiting.expensesToReview++;
     if (status === 'rejected' && membershipId === me.id) waiting.expensesToCorrect++;
   }
-  for (const { state, deleted, toMembershipId } of books.project.archived ? [] : books.advances.values()) {
+  for (const advance of books.project.archived ? [] : books.advances.values()) {
+    const { state, deleted, toMembershipId } = advance;
     if (deleted) continue;
     if (state === 'requested' && owner) waiting.advancesToDecide++;
     if (state === 'approved' && owner) waiting.advancesToSend++;
     if (state === 'sent' && toMembershipId === me.id) waiting.advancesToConfirm++;
+    else if (awaitsTeammate(advance) && speaksFor(books, me, toMembershipId)) waiting.advancesToDecide++;
   }
   return waiting;
 }

@@ -67,6 +67,7 @@ export const copyOfProject = ({ head: { project } }: Replica, me: Membership): C
 /** Someone who is no longer an owner is not sent what they entered for others, and cannot tell if it is lost. */
 export function canJudge({ intent }: Copy, confirmed: Lookup, me: Membership): boolean {
   if (isOwner(me)) return true;
+  if (intent.type === 'advance.handOver') return intent.fromMembershipId === me.id;
   if (intent.type !== 'expense.save') return intent.type !== 'advance.give';
   return intent.membershipId === me.id || !confirmed('memberships', intent.membershipId);
 }

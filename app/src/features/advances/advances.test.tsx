@@ -18,16 +18,16 @@ test('New Advance asks who it is for, and keeps the amount meanwhile', async () 
 
   await fill('Tutar', '1.250,5');
   await press('Avansı gönder');
-  expect(screen.getByRole('alert')).toHaveTextContent(/seçin/);
+  expect(screen.getByText('Birini seçin.')).toBeOnTheScreen();
   await press('Kime: Seçin');
   await choose('Emre');
   await press('Avansı gönder');
   expect([...books().advances.values()]).toMatchObject([{ toMembershipId: member.id, amount: 125_050, state: 'sent' }]);
 });
 
-test('an owner confirms an advance for crew without an account', async () => {
+test('an owner confirms an advance for crew without an account, and hands part of it on for them', async () => {
   const production = memoryProduction();
-  const { projectId, owner, books } = production;
+  const { projectId, owner, member, books } = production;
   const membershipId = newId();
   owner.does({ type: 'crew.add', membershipId, name: 'Hasan Çelik' });
   const advanceId = give(production, membershipId, lira(500));
@@ -35,6 +35,25 @@ test('an owner confirms an advance for crew without an account', async () => {
 
   await press('Teslim aldı');
   expect(books().advances.get(advanceId).state).toBe('received');
+
+  await press('Avans aktar');
+  await screen.findByText('Hasan Çelik adına');
+  await fill('Tutar', '200');
+  await press('Kime: Seçin');
+  await choose('Emre');
+  await press('Aktar');
+  const handed = { fromMembershipId: membershipId, toMembershipId: member.id, sourceAdvanceId: advanceId };
+  expect([...books().advances.values()]).toMatchObject([{}, { ...handed, amount: lira(200) }]);
+});
+
+test('a closing warns of cash that has been handed over and not yet confirmed', async () => {
+  const production = memoryProduction();
+  const { projectId, owner, member } = production;
+  member.does(handOver(member.id, owner.id, lira(200), give(production, member.id, lira(500))));
+  await renderApp(production, { as: owner, at: { name: 'closing', projectId, membershipId: member.id } });
+
+  expect(await screen.findByText('Giden aktarım: Selin')).toBeOnTheScreen();
+  expect(screen.getByText(/₺200,00 teyit bekliyor/)).toBeOnTheScreen();
 });
 
 test('a member who has overspent reads what they are owed, with no minus sign', async () => {

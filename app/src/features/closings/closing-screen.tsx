@@ -34,6 +34,7 @@ import { NotHere } from '../advances/not-here';
 import { WholeBooks } from '../advances/whole-books';
 import { ArchivedBanner } from '../projects/archived-banner';
 import { entryLines } from './entry-lines';
+import { HandOverBanners } from './hand-over-banners';
 import { strings } from './strings';
 import { Sums } from './sums';
 import { Direction, useCashForm, type CashForm } from './use-cash-form';
@@ -116,6 +117,7 @@ function ClosingForm({ person }: { person: Membership }) {
       <SummaryList lines={lines} emptyMessage={t('nothingCovered')}>
         <ArchivedBanner />
         <NeedsConnection message={t('closeOffline')} />
+        <HandOverBanners membershipId={person.id} />
         <CashInputs {...cashForm} />
         <Sums sums={closingSumsOf(covered, cash)} statement={covered} />
         {unapproved.length > 0 && <UnapprovedBanner expenses={unapproved} membershipId={person.id} />}

@@ -33,6 +33,7 @@ import { NeedsConnection } from '../advances/needs-connection';
 import { NotHere } from '../advances/not-here';
 import { useAdvanceTexts } from '../advances/use-advance-texts';
 import { WholeBooks } from '../advances/whole-books';
+import { History } from '../history';
 import { entryLines } from './entry-lines';
 import { strings } from './strings';
 import { Sums } from './sums';
@@ -113,7 +114,7 @@ function PastClosing({ closing }: OfClosing) {
       <Screen {...header} layout="form">
         <FramedCash closing={closing} />
         <Banner tone="muted" icon={Undo} message={t('isUndone')} />
-        <Signed closing={closing} />
+        <History subjectId={closing.id} version="undone" />
       </Screen>
     );
   }

@@ -11,6 +11,7 @@ import { advanceStrings } from '../advances/strings';
 import { WholeBooks } from '../advances/whole-books';
 import { ArchivedBanner } from '../projects/archived-banner';
 import { entryLines } from './entry-lines';
+import { HandOverBanners } from './hand-over-banners';
 import { PastClosings } from './past-closings';
 import { strings } from './strings';
 import { Sums } from './sums';
@@ -58,6 +59,7 @@ function OpenStatement({ person }: { person: Membership }) {
       <SummaryList lines={lines} emptyMessage={t('noEntries')}>
         <ToSettle {...{ statement, isMine }} />
         <ArchivedBanner />
+        <HandOverBanners membershipId={person.id} />
         <Sums sums={sumsOf(statement)} statement={statement} />
         <PastClosings membershipId={person.id} />
       </SummaryList>

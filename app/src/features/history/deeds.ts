@@ -5,6 +5,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -30,6 +31,8 @@ export const DEED_LOOKS = {
   received: { icon: Check, tone: 'good' },
   declined: { icon: X, tone: 'danger' },
   cancelled: { icon: Ban, tone: 'danger' },
+  closed: { icon: Lock },
+  undone: { icon: Undo },
 } as const;
 
 type Deed = keyof typeof DEED_LOOKS;
@@ -49,6 +52,8 @@ const DEEDS: Partial<Record<Intent['type'], Deed>> = {
   'advance.decline': 'declined',
   'advance.cancel': 'cancelled',
   'advance.delete': 'deleted',
+  'closing.close': 'closed',
+  'closing.undo': 'undone',
 };
 
 /** One command adds, edits, submits and restores. The one before it tells which. */

@@ -55,7 +55,7 @@ function StepRow({ step: { deed, edit, intent, conflict, membershipId, madeAt, r
 }
 
 interface HistoryProps {
-  /** An expense or an advance of the open project. */
+  /** An expense, advance or closing of the open project. */
   subjectId: string;
   /** Anything that changes whenever the row does, such as its revision or its state. */
   version: string;

@@ -1,10 +1,10 @@
-import { drawnOn, freeToHandOver } from '@set-defteri/domain/advances';
-import { actsFor, countsAsHeld, type Advance } from '@set-defteri/domain/books';
+import { drawnOn, freeToHandOver, speaksFor } from '@set-defteri/domain/advances';
+import { actsFor, countsAsHeld, isOwner, type Advance } from '@set-defteri/domain/books';
 import { useMemo } from 'react';
 import { useStrings } from '../../../core/i18n';
 import type { Route } from '../../../core/routes';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { Button, ButtonBar, Frame, Money, Screen, SummaryList, type ButtonProps } from '../../../ui';
+import { Button, ButtonBar, Frame, Money, Screen, SummaryList, Text, type ButtonProps } from '../../../ui';
 import { AttentionBanner } from '../../attention/attention-banner';
 import { useAdvanceName } from '../../expenses/field-texts';
 import { History } from '../../history';
@@ -20,7 +20,7 @@ import { WholeBooks } from '../whole-books';
 import { AdvanceFacts, StandingBanner } from './advance-facts';
 import { strings } from './strings';
 
-/** What its holder can do with an open advance. An owner can also enter an expense for them. */
+/** What its holder can do with an open advance. An owner can also enter for them. */
 function useWaysToDraw(advance: Advance): ButtonProps[] {
   const t = useStrings(strings);
   const name = useStrings(advanceStrings);
@@ -28,7 +28,10 @@ function useWaysToDraw(advance: Advance): ButtonProps[] {
   const { push } = useNavigation();
   const { id: advanceId, toMembershipId: membershipId } = advance;
   const projectId = project.id;
-  const hasCash = useMemo(() => membershipId === me.id && freeToHandOver(books, me.id) > 0, [books, me, membershipId]);
+  const hasCash = useMemo(
+    () => speaksFor(books, me, membershipId) && freeToHandOver(books, membershipId) > 0,
+    [books, me, membershipId],
+  );
   if (project.archived || advance.closingId || !countsAsHeld(advance) || !actsFor(me, membershipId)) return [];
 
   const handOver = () => push({ name: 'newAdvance', projectId, kind: 'hand-over', sourceAdvanceId: advanceId });
@@ -74,6 +77,7 @@ function Details({ advance }: { advance: Advance }) {
       {[...stepsAmong(['cancel']), ...stepsAmong(['delete'], back)].map((step) => (
         <Button key={step.label} {...step} />
       ))}
+      {isOwner(me) && lines.length > 0 && !advance.closingId && <Text variant="caption">{t('toCancel')}</Text>}
     </>
   );
 

@@ -21,6 +21,8 @@ export const strings = defineStrings({
     handoverSent: 'Teslim alındığı teyit edilene kadar aktaran kişinin hesabında kalır.',
     closed: '{{number}} numaralı kapamayla kapatıldı.',
     openClosing: 'Aç',
+    toCancel:
+      'Bu avans yanlış girildiyse önce harcamalarını başka bir kaynağa taşıyın, aktarımlarını iptal edin. Sonra avans da iptal edilebilir.',
     offline: 'Bu avansı yanıtlamak için bağlantı gerekiyor.',
   },
   en: {
@@ -43,6 +45,8 @@ export const strings = defineStrings({
     handoverSent: 'It stays in the giver’s balance until its receipt is confirmed.',
     closed: 'Settled by closing {{number}}.',
     openClosing: 'Open',
+    toCancel:
+      'If this advance is a mistake, first move its expenses to another source and cancel its hand-overs. Then it can be cancelled too.',
     offline: 'Answering this advance needs a connection.',
   },
 });

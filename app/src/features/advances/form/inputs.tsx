@@ -12,27 +12,27 @@ import { strings } from './strings';
 import { CARRIED_FORWARD, type AdvanceForm } from './values';
 
 /** An owner sees what each person already holds. */
-export function RecipientInput({ form, withSelf }: { form: AdvanceForm; withSelf: boolean }) {
+export function RecipientInput({ form, giverId }: { form: AdvanceForm; giverId?: string }) {
   const t = useStrings(strings);
   const { books, me } = useOpenProject();
   const { cashText } = useAdvanceTexts();
   const { holders } = useMemo(() => crewCashOf(books), [books]);
   const chosen = useWatch({ control: form.control, name: 'toMembershipId' });
   const options = holders
-    .filter((holder) => isInCrew(holder) && (withSelf || holder.id !== me.id))
+    .filter((holder) => isInCrew(holder) && holder.id !== giverId)
     .map((holder) => ({ value: holder.id, label: holder.name, detail: isOwner(me) ? cashText(holder) : undefined }));
   const hint = options.find(({ value }) => value === chosen)?.detail;
   return <FormSelect form={form} name="toMembershipId" label={t('recipient')} {...{ options, hint }} />;
 }
 
 /** It draws nothing where there is only one source. */
-export function SourceInput({ form }: { form: AdvanceForm }) {
+export function SourceInput({ form, giverId }: { form: AdvanceForm; giverId: string }) {
   const t = useStrings(strings);
-  const { books, me } = useOpenProject();
+  const { books } = useOpenProject();
   const { remainderText } = useAdvanceTexts();
   const titleOf = useAdvanceName();
   const remainderOf = useMemo(() => remaindersOf(books), [books]);
-  const { entries, carriedForward } = useMemo(() => statementOf(books, me.id), [books, me.id]);
+  const { entries, carriedForward } = useMemo(() => statementOf(books, giverId), [books, giverId]);
   const options: Option<string>[] = entries.received.map((advance) => ({
     value: advance.id,
     label: [titleOf(advance), remainderText(remainderOf(advance))].join(' · '),

@@ -9,6 +9,7 @@ import { FormMoney, FormText, orThrow, Screen, SubmitButton, Text, useFeedback, 
 import { ArchivedBanner } from '../../projects/archived-banner';
 import { NeedsConnection } from '../needs-connection';
 import { advanceStrings } from '../strings';
+import { useAdvanceTexts } from '../use-advance-texts';
 import { WholeBooks } from '../whole-books';
 import { RecipientInput, SourceInput } from './inputs';
 import { strings } from './strings';
@@ -20,7 +21,9 @@ function startOf(route: Route<'newAdvance'>, { books, me }: ProjectView, advance
   if (kind === 'request') return { ...blank, type: 'advance.request' };
   if (kind === 'give') return { ...blank, type: 'advance.give', toMembershipId };
   const sourceAdvanceId = route.sourceAdvanceId ?? defaultSource(books, me).advanceId ?? CARRIED_FORWARD;
-  return { ...blank, type: 'advance.handOver', fromMembershipId: me.id, toMembershipId, sourceAdvanceId };
+  // An owner comes here from the advance of someone who does not use the app.
+  const fromMembershipId = books.advances.get(sourceAdvanceId)?.toMembershipId ?? me.id;
+  return { ...blank, type: 'advance.handOver', fromMembershipId, toMembershipId, sourceAdvanceId };
 }
 
 function FormScreen({ route, title }: { route: Route<'newAdvance'>; title: string }) {
@@ -33,9 +36,11 @@ function FormScreen({ route, title }: { route: Route<'newAdvance'>; title: strin
   const { run } = useCommands(project.id);
   const { back } = useNavigation();
   const { toast } = useFeedback();
+  const { nameOf } = useAdvanceTexts();
   // One id for every try, so that a lost reply never makes two advances.
   const [defaults] = useState(() => startOf(route, view, newId()));
-  const free = useMemo(() => kurus(Math.max(0, freeToHandOver(books, me.id))), [books, me.id]);
+  const giverId = defaults.type === 'advance.handOver' ? defaults.fromMembershipId : undefined;
+  const free = useMemo(() => kurus(giverId ? Math.max(0, freeToHandOver(books, giverId)) : 0), [books, giverId]);
   const form: AdvanceForm = useForm({
     schema: schemaIn(format.language),
     defaults,
@@ -46,12 +51,12 @@ function FormScreen({ route, title }: { route: Route<'newAdvance'>; title: strin
       back();
     },
   });
-  const limit = kind === 'hand-over' ? t('free', { amount: format.money(free) }) : undefined;
+  const limit = giverId && t('free', { amount: format.money(free) });
 
   return (
     <Screen
       title={title}
-      subtitle={project.name}
+      subtitle={giverId && giverId !== me.id ? t('onBehalf', { name: nameOf(giverId) }) : project.name}
       layout="form"
       unsaved={form.unsaved}
       footer={<SubmitButton form={form} label={t(kind)} />}
@@ -59,8 +64,8 @@ function FormScreen({ route, title }: { route: Route<'newAdvance'>; title: strin
       <ArchivedBanner />
       <NeedsConnection message={kind === 'request' ? t('requestOffline') : undefined} />
       <FormMoney form={form} name="amount" next="reason" label={t('amount')} variant="hero" hint={limit} autoFocus />
-      {kind !== 'request' && <RecipientInput form={form} withSelf={kind === 'give'} />}
-      {kind === 'hand-over' && <SourceInput form={form} />}
+      {kind !== 'request' && <RecipientInput form={form} giverId={giverId} />}
+      {giverId ? <SourceInput form={form} giverId={giverId} /> : null}
       <FormText
         form={form}
         name="reason"

@@ -15,10 +15,11 @@ export const strings = defineStrings({
     giveNote:
       'Uygulama para transferi yapmaz. Elden ya da havaleyle verdiğiniz tutar, kişinin bakiyesine hemen yazılır.',
     requestNote: 'Talebiniz proje sahiplerine gider. Yanıt gelince haber veririz.',
-    'hand-overNote': 'Ekip arkadaşınız teslim aldığını onaylayana kadar tutar sizin hesabınızda kalır.',
+    'hand-overNote': 'Teslim alındığı teyit edilene kadar tutar aktaranın hesabında kalır.',
     giveDone: 'Avans gönderildi.',
     requestDone: 'Talebiniz kaydedildi.',
-    'hand-overDone': 'Aktarım, ekip arkadaşınızın teyidini bekliyor.',
+    'hand-overDone': 'Aktarım kaydedildi, teyit bekliyor.',
+    onBehalf: '{{name}} adına',
     requestOffline: 'Bağlantı yok. Talebiniz bu cihazda bekler, bağlantı gelince kendiliğinden iletilir.',
   },
   en: {
@@ -34,10 +35,11 @@ export const strings = defineStrings({
     'hand-over': 'Hand it over',
     giveNote: 'The app moves no money. What you gave in cash or by transfer counts in their balance at once.',
     requestNote: 'Your request goes to the project’s owners. We will tell you when they answer.',
-    'hand-overNote': 'The amount stays in your balance until your teammate confirms it.',
+    'hand-overNote': 'The amount stays in the giver’s balance until its receipt is confirmed.',
     giveDone: 'Advance sent.',
     requestDone: 'Your request is saved.',
-    'hand-overDone': 'The hand-over waits for your teammate to confirm it.',
+    'hand-overDone': 'The hand-over is saved, and awaits confirmation.',
+    onBehalf: 'For {{name}}',
     requestOffline: 'No connection. Your request waits on this device, and goes out by itself once you are online.',
   },
 });
