@@ -1,6 +1,7 @@
 import type { Feature } from '../core/shell';
 import { accounts } from './accounts';
 import { advances } from './advances';
+import { analytics } from './analytics';
 import { attention } from './attention';
 import { closings } from './closings';
 import { credits } from './credits';
@@ -20,6 +21,7 @@ export const FEATURES: Feature[] = [
   expenses,
   attention,
   scans,
+  analytics,
   reports,
   templates,
   credits,

@@ -47,6 +47,12 @@ const light: Colors = {
 export const COLORS = { dark, light };
 export type Scheme = keyof typeof COLORS;
 
+/** A pie's slices, largest first. Green, amber and red are left to status. */
+export const SERIES: Record<Scheme, string[]> = {
+  dark: [dark.accent, '#5B8DEF', '#B9A2FF', '#E87BC4', '#C4EEF7', '#1F8CA3'],
+  light: [light.accent, '#4C86EE', '#6A3FC0', '#CF5AA6', '#12344D', '#2FA0BA'],
+};
+
 /** The colours that text and icons may take. */
 export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'good' | 'warning' | 'danger';
 

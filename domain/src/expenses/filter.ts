@@ -1,16 +1,31 @@
-import type { Expense, ExpenseStatus } from '../books';
+import * as z from 'zod';
+import { countsAsSpent, ExpenseStatus, type Expense } from '../books';
 import type { Day } from '../calendar';
 import type { CategoryKey } from '../categories';
-import { fold } from '../text';
+import { fold, Id } from '../text';
+import { rateKeysOf } from './rates';
 
-export interface ExpenseFilter {
-  membershipId?: string;
-  category?: CategoryKey;
-  status?: ExpenseStatus;
-  episodeId?: string;
-  departmentId?: string;
+/** `counted` is whatever counts as spent. */
+export const StatusFilter = z.enum([...ExpenseStatus.options, 'counted']);
+
+/** In an episode's or a department's place, for the expenses that have none. */
+export const UNFILED = 'none';
+export const FilingFilter = z.union([Id, z.literal(UNFILED)]);
+
+/** Either end may be open. */
+export interface Period {
   from?: Day;
   to?: Day;
+}
+
+export interface ExpenseFilter extends Period {
+  membershipId?: string;
+  category?: CategoryKey;
+  status?: z.infer<typeof StatusFilter>;
+  episodeId?: string;
+  departmentId?: string;
+  /** A `RateKey`. */
+  vatRate?: string;
   search?: string;
 }
 
@@ -30,15 +45,16 @@ function searchText(expense: Expense): string {
 export const prepareSearch = (expenses: readonly Expense[]): void => expenses.forEach(searchText);
 
 export function matching(filter: ExpenseFilter): (expense: Expense) => boolean {
-  const { membershipId, category, status, episodeId, departmentId, from, to, search = '' } = filter;
+  const { membershipId, category, status, episodeId, departmentId, vatRate, from, to, search = '' } = filter;
   const words = fold(search).split(/\s+/).filter(Boolean);
   return (expense) =>
     !expense.deleted &&
     (!membershipId || expense.membershipId === membershipId) &&
     (!category || expense.category === category) &&
-    (!status || expense.status === status) &&
-    (!episodeId || expense.episodeId === episodeId) &&
-    (!departmentId || expense.departmentId === departmentId) &&
+    (!status || (status === 'counted' ? countsAsSpent(expense) : expense.status === status)) &&
+    (!episodeId || (expense.episodeId ?? UNFILED) === episodeId) &&
+    (!departmentId || (expense.departmentId ?? UNFILED) === departmentId) &&
+    (!vatRate || rateKeysOf(expense).includes(vatRate)) &&
     (!from || expense.date >= from) &&
     (!to || expense.date <= to) &&
     words.every((word) => searchText(expense).includes(word));

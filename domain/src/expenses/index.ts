@@ -5,4 +5,5 @@ export * from './filing';
 export * from './filter';
 export * from './order';
 export * from './problems';
+export * from './rates';
 export * from './summary';

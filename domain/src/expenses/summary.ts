@@ -1,6 +1,7 @@
 import { countsAsSpent, spentOn, vatSpentOn, type Expense } from '../books';
 import type { Day } from '../calendar';
 import { add, ZERO, type Kurus } from '../money';
+import { vatSpentAt } from './rates';
 
 export interface Summary {
   count: number;
@@ -10,12 +11,13 @@ export interface Summary {
   vat: Kurus;
 }
 
-export function summaryOf(expenses: readonly Expense[]): Summary {
+/** Given a rate, `vat` leaves out what mixed documents carry at other rates. */
+export function summaryOf(expenses: readonly Expense[], rateKey?: string): Summary {
   const summary = { count: expenses.length, uncounted: 0, spent: ZERO, vat: ZERO };
   for (const expense of expenses) {
     if (!countsAsSpent(expense)) summary.uncounted++;
     summary.spent = add(summary.spent, spentOn(expense));
-    summary.vat = add(summary.vat, vatSpentOn(expense));
+    summary.vat = add(summary.vat, rateKey ? vatSpentAt(rateKey, expense) : vatSpentOn(expense));
   }
   return summary;
 }

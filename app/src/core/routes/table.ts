@@ -1,7 +1,7 @@
-import { ExpenseStatus } from '@set-defteri/domain/books';
+import { Dimension } from '@set-defteri/domain/analytics';
 import { Day } from '@set-defteri/domain/calendar';
 import { CategoryKey } from '@set-defteri/domain/categories';
-import { SortKey } from '@set-defteri/domain/expenses';
+import { FilingFilter, RateKey, SortKey, StatusFilter } from '@set-defteri/domain/expenses';
 import { Id } from '@set-defteri/domain/text';
 import * as z from 'zod';
 
@@ -13,13 +13,8 @@ const maybe = <Schema extends z.ZodType>(schema: Schema) => schema.optional().ca
 
 const text = maybe(z.string());
 const invited = { invitation: text, email: text };
-const filed = {
-  membershipId: maybe(Id),
-  episodeId: maybe(Id),
-  departmentId: maybe(Id),
-  from: maybe(Day),
-  to: maybe(Day),
-};
+const period = { from: maybe(Day), to: maybe(Day) };
+const filed = { membershipId: maybe(Id), episodeId: maybe(Id), departmentId: maybe(Id), ...period };
 
 const screen = <Shape extends z.ZodRawShape>(access: Access, path: string, shape: Shape) => ({
   access,
@@ -54,8 +49,11 @@ export const ROUTES = {
 
   expenses: inProject('member', '/expenses', {
     ...filed,
+    episodeId: maybe(FilingFilter),
+    departmentId: maybe(FilingFilter),
     category: maybe(CategoryKey),
-    status: maybe(ExpenseStatus),
+    status: maybe(StatusFilter),
+    vatRate: maybe(RateKey),
     search: text,
     sortBy: maybe(SortKey),
     order: maybe(z.enum(['ascending', 'descending'])),
@@ -79,7 +77,7 @@ export const ROUTES = {
   closing: inProject('owner', '/team/:membershipId/closing', { membershipId: Id }),
   pastClosing: inProject('member', '/team/:membershipId/closings/:closingId', { membershipId: Id, closingId: Id }),
 
-  analytics: inProject('member', '/analytics', {}),
+  analytics: inProject('member', '/analytics', { by: maybe(Dimension), ...period }),
   /** The order being put together, which outlasts a trip to the Credits store. `format` is a template's id. */
   reports: inProject('owner', '/reports', {
     ...filed,

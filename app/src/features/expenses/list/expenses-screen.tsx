@@ -46,7 +46,11 @@ export default function ExpensesScreen(route: Route<'expenses'>) {
           <ProgressBar label={t('arriving')} {...progress} />
         </Stack>
       )}
-      {picking.isOn && !wide ? <PickAllBox picking={picking} /> : listed.length > 0 && <TotalsLine {...summary} />}
+      {picking.isOn && !wide ? (
+        <PickAllBox picking={picking} />
+      ) : (
+        listed.length > 0 && <TotalsLine {...summary} vatRate={filter.vatRate} />
+      )}
     </Stack>
   );
   const actions = wide ? (

@@ -1,5 +1,5 @@
 import { addDays, formatNumericDay, startOfWeek, type Day } from '@set-defteri/domain/calendar';
-import type { ExpenseFilter } from '@set-defteri/domain/expenses';
+import type { Period } from '@set-defteri/domain/expenses';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import * as z from 'zod';
@@ -8,8 +8,6 @@ import { useToday } from '../../../core/services';
 import { Chip, ChipRow, FormDate, Sheet, SubmitButton, TypedDay, useForm } from '../../../ui';
 import { fieldNames } from '../field-names';
 import { strings } from './strings';
-
-type Period = Pick<ExpenseFilter, 'from' | 'to'>;
 
 const OptionalDay = z
   .string()

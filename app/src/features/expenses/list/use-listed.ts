@@ -38,6 +38,6 @@ export function useListed(filter: ExpenseFilter, { key, descending }: Sort<SortK
   usePreparedSearch(expenses());
   return useMemo(() => {
     const listed = sorted.filter(matching(filter));
-    return { listed, summary: summaryOf(listed), hasAny: sorted.length > 0 };
+    return { listed, summary: summaryOf(listed, filter.vatRate), hasAny: sorted.length > 0 };
   }, [sorted, filter]);
 }

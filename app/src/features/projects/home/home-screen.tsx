@@ -38,7 +38,7 @@ export default function HomeScreen() {
             </Stack>
           </Stack>
           {!wide && <WaitingForYou />}
-          {owner ? wide && <TopCategories /> : <ProjectSpending />}
+          {owner ? <TopCategories count={wide ? 5 : 3} /> : <ProjectSpending />}
         </Stack>
         <Stack gap={24}>
           {wide && <WaitingForYou />}

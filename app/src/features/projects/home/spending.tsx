@@ -8,6 +8,7 @@ import { useNavigation, useOpenProject } from '../../../core/shell';
 import { Frame, Group, Money, Section, Stack, Stat } from '../../../ui';
 import { BudgetGauge } from '../budget-gauge';
 import { StatusTag } from '../status-tag';
+import { AnalyticsLink } from './analytics-link';
 import { strings } from './strings';
 
 /** From here on, two figures side by side fit a phone only in the smaller type. */
@@ -51,7 +52,7 @@ export function RecentSpending() {
 export function ProjectSpending() {
   const t = useStrings(strings);
   return (
-    <Section title={t('wholeProject')} gap={8}>
+    <Section title={t('wholeProject')} action={<AnalyticsLink />} gap={8}>
       <Group>
         <Stack pad={16}>
           <Budget />

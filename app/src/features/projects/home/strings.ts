@@ -25,6 +25,7 @@ export const strings = defineStrings({
     noExpenses: 'Henüz harcama yok',
     noExpensesHint: 'İlk fişi tarayın ya da elle ekleyin.',
     topCategories: 'En çok harcanan',
+    analytics: 'Analiz',
     downloading: 'Kayıtlar indiriliyor. Bu sırada harcama girebilirsiniz.',
   },
   en: {
@@ -56,6 +57,7 @@ export const strings = defineStrings({
     noExpenses: 'No expenses yet',
     noExpensesHint: 'Scan the first receipt, or add one by hand.',
     topCategories: 'Top categories',
+    analytics: 'Analytics',
     downloading: 'The books are downloading. You can add expenses meanwhile.',
   },
 });

@@ -1,0 +1,3 @@
+import type { Feature } from '../../core/shell';
+
+export const analytics: Feature = { screens: { analytics: () => import('./analytics-screen') } };
