@@ -13,7 +13,7 @@ export const strings = defineStrings({
 
     ownSpending: 'Sizin harcamanız',
     totalVat: 'Toplam KDV',
-    pace: '{{count}} günlük ortalama',
+    pace: 'Günlük ortalama, {{count}} gün',
     crewHolds: 'Ekibin elindeki avans',
     runway: 'Bu hızla bütçe sonu',
     ends: '{{day}} · {{count}} gün sonra',
@@ -62,7 +62,8 @@ export const strings = defineStrings({
 
     ownSpending: 'Your spending',
     totalVat: 'Total VAT',
-    pace: '{{count}}-day average',
+    pace: 'Daily average, {{count}} days',
+    pace_one: 'Daily average, 1 day',
     crewHolds: 'Cash out with the crew',
     runway: 'Budget ends, at this pace',
     ends: '{{day}} · {{count}} days',

@@ -109,6 +109,6 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
-  shared: { flexGrow: 1, flexShrink: 1 },
+  shared: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
   open: { borderColor: colors.accent },
 }));
