@@ -27,5 +27,6 @@ export function expenseLines(title: string, expenses: Expense[]): Line[] {
 export function advanceLines(title: string, advances: Advance[], { named = false } = {}): Line[] {
   const sorted = advances.toSorted((a, b) => b.createdAt - a.createdAt);
   const lines = linesOf('advance', sorted, (advance) => <AdvanceRow {...{ advance, named }} />);
-  return titled(title, lines, total(sumOf(advances.filter(countsAsHeld), ({ amount }) => amount)));
+  const counted = sumOf(advances.filter(countsAsHeld), ({ amount }) => amount);
+  return titled(title, lines, counted > 0 && total(counted));
 }
