@@ -129,10 +129,13 @@ export const cluesOf = (papers: Paper[]) => ({
   ettns: papers.flatMap(({ ettn }) => ettn?.toLowerCase() || []),
 });
 
+export function sharesClueWith(papers: Paper[]): (row: Paper) => boolean {
+  const clues = new Set<string | undefined>(Object.values(cluesOf(papers)).flat());
+  return ({ date, receipt, ettn }) => clues.has(date) || clues.has(receipt?.hash) || clues.has(ettn?.toLowerCase());
+}
+
 /** For asking about a few papers: each one's match among `rows`, in the papers' order. */
 export function findDuplicates<Row extends Paper>(papers: Paper[], rows: Row[]): (Duplicate<Row> | undefined)[] {
-  const clues = new Set<string | undefined>(Object.values(cluesOf(papers)).flat());
-  const isNear = ({ date, receipt, ettn }: Paper) =>
-    clues.has(date) || clues.has(receipt?.hash) || clues.has(ettn?.toLowerCase());
+  const isNear = sharesClueWith(papers);
   return papers.map(index(rows.filter((row) => isNear(row) && stands(row))));
 }
