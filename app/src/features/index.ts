@@ -9,6 +9,7 @@ import { expenses } from './expenses';
 import { notifications } from './notifications';
 import { projects } from './projects';
 import { reports } from './reports';
+import { review } from './review';
 import { scans } from './scans';
 import { settings } from './settings';
 import { team } from './team';
@@ -19,6 +20,7 @@ export const FEATURES: Feature[] = [
   settings,
   projects,
   expenses,
+  review,
   attention,
   scans,
   analytics,

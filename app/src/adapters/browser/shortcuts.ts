@@ -1,8 +1,15 @@
 import type { Shortcuts } from '../../ports/shortcuts';
 
-function isSpokenFor({ key, target, ctrlKey, altKey, metaKey, repeat, defaultPrevented }: KeyboardEvent): boolean {
+/** Null for a chord that is the browser's own. */
+function nameOf({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): string | null {
+  const name = key.length === 1 ? key.toLowerCase() : key;
+  if (!ctrlKey && !metaKey && !altKey) return name;
+  return name === 'z' && !altKey && !shiftKey ? 'Undo' : null;
+}
+
+function isSpokenFor({ key, target, repeat, defaultPrevented }: KeyboardEvent): boolean {
   const isWithin = (selector: string) => target instanceof Element && target.closest(selector) !== null;
-  if (ctrlKey || altKey || metaKey || defaultPrevented) return true;
+  if (defaultPrevented) return true;
   // Holding a key may run down a list, but must not approve it.
   if (repeat && !key.startsWith('Arrow')) return true;
   if ((key === 'Enter' || key === ' ') && isWithin('a, button, [tabindex="0"]')) return true;
@@ -13,7 +20,7 @@ export const shortcuts: Shortcuts = {
   bind(actions) {
     const onKeyDown = (event: KeyboardEvent) => {
       if (isSpokenFor(event)) return;
-      const action = actions[event.key] ?? actions[event.key.toLowerCase()];
+      const action = actions[nameOf(event) ?? ''];
       if (!action) return;
       event.preventDefault();
       action();

@@ -29,7 +29,7 @@ function useTypedPapers({ control }: ExpenseForm, id: string): Paper[] {
   return useMemo(() => JSON.parse(settled), [settled]);
 }
 
-function Warning({ certainty, twinId }: Suspicion) {
+export function TwinBanner({ certainty, twinId }: Suspicion) {
   const t = useStrings(strings);
   const format = useFormat();
   const { project, books } = useOpenProject();
@@ -60,5 +60,5 @@ interface DuplicateWarningProps {
 /** Stands above a form's buttons, and never keeps them from working. */
 export function DuplicateWarning({ form, expenseId, drafts }: DuplicateWarningProps) {
   const suspicion = useSuspicions(useTypedPapers(form, expenseId), drafts).suspicionOf(expenseId);
-  return suspicion && <Warning {...suspicion} />;
+  return suspicion && <TwinBanner {...suspicion} />;
 }

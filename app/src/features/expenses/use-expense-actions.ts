@@ -5,6 +5,7 @@ import { defineStrings, useStrings, useWording } from '../../core/i18n';
 import { useCan, useCommands } from '../../core/services';
 import { useNavigation, useOpenProject } from '../../core/shell';
 import { orThrow, useFeedback } from '../../ui';
+import { useRejectionReason } from './use-rejection-reason';
 
 const strings = defineStrings({
   tr: {
@@ -16,10 +17,6 @@ const strings = defineStrings({
     notApproved: '{{count}} tanesi onaylanamadı.',
     rejected: 'Harcama reddedildi.',
     reopened: 'Harcama yeniden onay bekliyor.',
-    rejectTitle: 'Harcama neden reddediliyor?',
-    rejectMessage: 'Harcayan gerekçeyi görür; düzeltip yeniden gönderebilir.',
-    reject: 'Reddet',
-    usualReasons: 'Fiş okunmuyor|Tutar fişle tutmuyor|Mükerrer|Fatura gerekiyor|Yapım gideri değil',
   },
   en: {
     deleted: 'Expense deleted.',
@@ -31,18 +28,18 @@ const strings = defineStrings({
     notApproved: '{{count}} could not be approved.',
     rejected: 'Expense rejected.',
     reopened: 'The expense awaits approval again.',
-    rejectTitle: 'Why is it rejected?',
-    rejectMessage: 'The person who spent sees the reason, and can correct and resubmit.',
-    reject: 'Reject',
-    usualReasons: 'Unreadable receipt|Amount differs from the receipt|Duplicate|Needs an invoice|Not a production cost',
   },
 });
 
 /** A verdict names the revision that was on the screen. */
 const seen = ({ id, revision }: Expense) => ({ expenseId: id, revision });
-const approval = (expense: Expense): Intent => ({ type: 'expense.approve', ...seen(expense) });
-const reopening = (expense: Expense): Intent => ({ type: 'expense.reopen', ...seen(expense) });
-const rejection = (expense: Expense, reason = ''): Intent => ({ type: 'expense.reject', ...seen(expense), reason });
+export const approval = (expense: Expense): Intent => ({ type: 'expense.approve', ...seen(expense) });
+export const reopening = (expense: Expense): Intent => ({ type: 'expense.reopen', ...seen(expense) });
+export const rejection = (expense: Expense, reason = ''): Intent => ({
+  type: 'expense.reject',
+  ...seen(expense),
+  reason,
+});
 
 /** What can be done to the open project's expenses. Each deed says how it went, and offers Undo where there is one. */
 export function useExpenseActions() {
@@ -52,7 +49,8 @@ export function useExpenseActions() {
   const can = useCan(project.id);
   const { run, runAll } = useCommands(project.id);
   const { push } = useNavigation();
-  const { toast, askReason } = useFeedback();
+  const { toast } = useFeedback();
+  const askReason = useRejectionReason();
   const latest = (expense: Expense) => books.expenses.get(expense.id) ?? expense;
 
   async function approveAll(expenses: readonly Expense[]): Promise<void> {
@@ -76,8 +74,7 @@ export function useExpenseActions() {
     const offer = (...deed: Parameters<typeof perform>) => (can(deed[0]) ? () => perform(...deed) : undefined);
 
     async function reject() {
-      const question = { title: t('rejectTitle'), message: t('rejectMessage'), action: t('reject'), danger: true };
-      const reason = await askReason({ ...question, suggestions: t('usualReasons').split('|') });
+      const reason = await askReason();
       if (reason) await perform(rejection(expense, reason), t('rejected'), reopening);
     }
 

@@ -15,6 +15,8 @@ export interface ReasonQuestion extends Question {
   optional?: boolean;
   /** Common reasons, each one tap away. */
   suggestions?: string[];
+  /** Filled in and selected, so that Enter takes it and typing replaces it. */
+  likely?: string;
 }
 
 export interface OpenQuestion extends ReasonQuestion {

@@ -28,10 +28,12 @@ interface FieldFactsProps {
   membershipId: string;
   /** Absent for a project that the person has left. */
   books: Books | undefined;
+  /** Those that the screen shows elsewhere. */
+  except?: (typeof TOLD)[number][];
 }
 
 /** Every field that has something to say, but for the amount. */
-export function FieldFacts({ fields, membershipId, books }: FieldFactsProps) {
+export function FieldFacts({ fields, membershipId, books, except }: FieldFactsProps) {
   const t = useStrings(strings);
   const name = useStrings(fieldNames);
   const format = useFormat();
@@ -58,7 +60,7 @@ export function FieldFacts({ fields, membershipId, books }: FieldFactsProps) {
           <Money amount={signed(fields, amount)} />
         </Fact>
       ))}
-      {TOLD.filter((field) => texts[field]).map((field) => (
+      {TOLD.filter((field) => texts[field] && !except?.includes(field)).map((field) => (
         <Fact key={field} label={name(field)}>
           {texts[field]}
         </Fact>
@@ -67,6 +69,8 @@ export function FieldFacts({ fields, membershipId, books }: FieldFactsProps) {
   );
 }
 
-export function ExpenseFacts({ expense }: { expense: Expense }) {
-  return <FieldFacts fields={expense} membershipId={expense.membershipId} books={useOpenProject().books} />;
+export function ExpenseFacts({ expense, except }: { expense: Expense } & Pick<FieldFactsProps, 'except'>) {
+  return (
+    <FieldFacts fields={expense} membershipId={expense.membershipId} books={useOpenProject().books} except={except} />
+  );
 }

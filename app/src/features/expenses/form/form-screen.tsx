@@ -66,7 +66,12 @@ export function ExpenseFormScreen(props: FormScreenProps) {
       <ArchivedBanner />
       {children}
 
-      <ExpenseInputs form={form} isNew={baseRevision === null} autoFocus={!start.amount} receipt={!wide && receipt} />
+      <ExpenseInputs
+        form={form}
+        isNew={baseRevision === null}
+        autoFocus={wide || !start.amount}
+        receipt={!wide && receipt}
+      />
     </ReceiptScreen>
   );
 }

@@ -81,13 +81,13 @@ export function ReceiptPicture({ receipt, expenseId = '', height }: ReceiptPictu
 }
 
 /** Fetches an expense's picture ahead of time, so that it is there when the expense is shown. */
-export function usePrefetchReceipt(): (expense: Expense) => void {
+export function usePrefetchReceipt(): (expense: Expense) => Promise<void> {
   const app = useApp();
   const projectId = useOpenProject().project.id;
   return useCallback(
-    (expense) => {
+    async (expense) => {
       if (expense.receipt)
-        void app.services.queries.prefetchQuery(pictureQuery(app, projectId, expense.receipt, expense));
+        await app.services.queries.prefetchQuery(pictureQuery(app, projectId, expense.receipt, expense));
     },
     [app, projectId],
   );

@@ -1,0 +1,3 @@
+import type { Feature } from '../../core/shell';
+
+export const review: Feature = { screens: { review: () => import('./review-screen') } };

@@ -1,0 +1,34 @@
+import type { Expense } from '@set-defteri/domain/books';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useScreenActive } from '../../ui';
+import { usePrefetchReceipt } from '../expenses/receipt/receipt-picture';
+
+/** Longer than the gap in a doubled key or a double tap, and shorter than anyone takes to read a receipt. */
+const GLANCE_MS = 400;
+
+/** Whether this version of the expense has stood on the screen, with its picture, for long enough to be judged. */
+export function useSeen(expense: Expense, upcoming: Expense[]): boolean {
+  const prefetch = usePrefetchReceipt();
+  const showing = useScreenActive() ? expense.revision : null;
+  const [seen, setSeen] = useState<string>();
+  const fetchOwn = useEffectEvent(() => prefetch(expense));
+  const fetchUpcoming = useEffectEvent(() => Promise.all(upcoming.map(prefetch)));
+
+  useEffect(() => {
+    if (!showing) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isOver = false;
+    void fetchOwn().then(() => {
+      if (isOver) return;
+      timer = setTimeout(() => setSeen(showing), GLANCE_MS);
+      void fetchUpcoming();
+    });
+    return () => {
+      isOver = true;
+      clearTimeout(timer);
+      setSeen(undefined);
+    };
+  }, [showing]);
+
+  return seen === showing;
+}
