@@ -25,6 +25,8 @@ export default defineConfig({
     locale: LOCALES.tr,
     timezoneId: 'Europe/Istanbul',
     contextOptions: { reducedMotion: 'reduce' },
+    // Each new browser would download the whole app. The tests of opening offline allow it again.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {

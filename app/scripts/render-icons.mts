@@ -14,6 +14,8 @@ const square = rounded.replace(/ rx="\d+"/, '');
 const mark = rounded.replace(/<rect id="ground".*/, '');
 const markWithMargin = (margin: number) =>
   mark.replace(/viewBox=".*?"/, `viewBox="${-margin} ${-margin} ${72 + 2 * margin} ${72 + 2 * margin}"`);
+/** A browser may cut it to a circle of four fifths of its width. */
+const maskable = markWithMargin(6).replace('>', '><rect x="-6" y="-6" width="84" height="84" fill="#0B0E11"/>');
 
 async function render(svg: string, pixels: number, file: string) {
   const picture = sharp(Buffer.from(svg)).resize(pixels);
@@ -23,7 +25,8 @@ async function render(svg: string, pixels: number, file: string) {
 }
 
 await render(rounded, 192, 'public/icon-192.png');
-await render(square, 512, 'public/icon-512.png');
+await render(rounded, 512, 'public/icon-512.png');
+await render(maskable, 512, 'public/icon-maskable.png');
 await render(square, 180, 'public/apple-touch-icon.png');
 await render(square, 1024, `${IOS}/AppIcon.appiconset/icon.png`);
 await render(mark, 576, `${IOS}/Mark.imageset/mark.png`);

@@ -1,8 +1,8 @@
 /** Collects what the pages of a test complain of. */
 export function createConsoleWatch() {
   const complaints = [];
-  // Only a test that has cut the connection itself can cause this one.
-  const allowed = [/net::ERR_INTERNET_DISCONNECTED/];
+  // Only a test itself can cause these, by cutting the connection or by blocking the service worker.
+  const allowed = [/net::ERR_INTERNET_DISCONNECTED/, /Service Worker registration blocked by Playwright/];
   return {
     watch(context) {
       context.on('weberror', (fault) => complaints.push(fault.error().stack || fault.error().message));
