@@ -1,12 +1,15 @@
 import { span, type DumpCell, type LineField } from '@set-defteri/domain/templates';
 import { guessFrom, type Guess } from './column-titles';
 import type { Header } from './headers';
+import type { Sense } from './meanings';
 import type { SheetView } from './sheet-view';
 
 /** A guess, with what the cells under its title show. */
 export interface Candidate extends Guess {
   first: DumpCell | undefined;
   samples: DumpCell[];
+  /** What its drop-down list offers, or else what its samples say. */
+  entries: Sense[];
   holdsMoney: boolean;
   width: number;
   /** Its formula builds on the row above, as a running total does. */
@@ -28,10 +31,13 @@ export function candidatesUnder(view: SheetView, header: Header, startRow: numbe
     const isSummed = sums.some(
       ({ top, bottom, left, right }) => left === column && right <= box.right && top <= startRow && bottom > startRow,
     );
+    const samples = first?.text ? cells.flatMap((cell) => (cell?.text && !cell.formula ? cell : [])) : [];
+    const offered = view.choicesAt({ row: startRow, column });
     return {
       ...guessFrom(view, title),
       first,
-      samples: first?.text ? cells.flatMap((cell) => (cell?.text && !cell.formula ? cell : [])) : [],
+      samples,
+      entries: (offered ?? samples.map(({ text }) => text)).map((text) => view.sense(text)),
       width: view.dump.widths.slice(column - 1, box.right).reduce((sum, width) => sum + width, 0),
       holdsMoney: box.left === column && (isSummed || first?.format === 'decimal'),
       runs:

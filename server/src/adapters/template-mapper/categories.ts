@@ -1,5 +1,5 @@
 import { DefaultCategory } from '@set-defteri/domain/categories';
-import { contains, type ColumnUse, type Position } from '@set-defteri/domain/templates';
+import type { ColumnUse, Position } from '@set-defteri/domain/templates';
 import { fold } from '@set-defteri/domain/text';
 import { says, type Sense } from './meanings';
 import type { SheetView } from './sheet-view';
@@ -24,6 +24,7 @@ const NOT_MONEY: Meaning[] = [
   'description',
   'purpose',
   'merchant',
+  'payee',
   'kind',
   'remark',
   'vat',
@@ -54,7 +55,7 @@ export function categoriesTakenBy(taker: NamesCategories, rivals: NamesCategorie
 
 /** The words that the form expects in a category's cell, each with the categories of ours that it stands for. */
 export function ownCategoryNames(view: SheetView, cell: Position): NonNullable<ColumnUse['names']> {
-  const options = view.dump.choices.find(({ area }) => contains(area, cell))?.options ?? [];
+  const options = view.choicesAt(cell) ?? [];
   const named = options.map((name) => ({ name, categories: categoriesIn(view.sense(name), name) }));
   return named.map((own) => ({ name: own.name, categories: categoriesTakenBy(own, named) }));
 }

@@ -1,4 +1,5 @@
 import { LineField } from '@set-defteri/domain/templates';
+import { fold } from '@set-defteri/domain/text';
 import { categoriesIn, type NamesCategories } from './categories';
 import type { Title } from './headers';
 import { fits, says, type Pattern, type Sense } from './meanings';
@@ -14,11 +15,12 @@ export interface Guess extends NamesCategories {
 }
 
 const MONEY: Meaning[] = ['amount', 'total', 'price', 'measure', 'lira', 'sign'];
+const SELLER: Meaning[] = ['merchant', 'payee'];
 const PAPER: Meaning[] = ['document', 'receipt'];
 
 /** The first pattern that fits decides. Null is a column that reports leave alone. */
 const RULES: [Pattern, LineField | null, score: number][] = [
-  [['merchant', ['name', 'description']], 'merchant', 1],
+  [[SELLER, ['name', 'description']], 'merchant', 1],
   [['taxId'], 'taxId', 1],
   [['vat', 'number'], 'taxId', 1],
   [['description', 'receipt'], 'note', 0.8],
@@ -28,10 +30,10 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['date', ['payment', 'paid', 'start', 'income', 'sequence']], 'date', 0.7],
   [['date'], 'date', 0.9],
   [['description'], 'note', 1],
-  [[['unrelated', 'signature', 'approval', 'balance', 'opening']], null, 0],
-  [['merchant', PAPER, 'number'], 'receiptNo', 1],
-  [['merchant', ['number', 'code', 'kind', 'category']], null, 0],
-  [['merchant'], 'merchant', 1],
+  [[['unrelated', 'included', 'signature', 'approval', 'balance', 'opening']], null, 0],
+  [[SELLER, PAPER, 'number'], 'receiptNo', 1],
+  [[SELLER, ['number', 'code', 'kind', 'category']], null, 0],
+  [[SELLER], 'merchant', 1],
   [['person', 'advance'], 'member', 0.9],
   [[['income', 'advance']], null, 0],
   [['exchange'], 'exchangeRate', 1],
@@ -110,7 +112,7 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['author', PAPER], 'merchant', 0.8],
   [['name', 'expense'], 'note', 0.8],
   [[['paid', 'lira', 'sign']], 'amount', 0.7],
-  [['payment'], 'paidFrom', 0.6],
+  [[['payment', 'method']], 'paidFrom', 0.6],
   [['day'], 'date', 0.6],
   [[PAPER], 'receiptNo', 0.55],
   [['name'], 'member', 0.5],
@@ -152,9 +154,14 @@ const isBare = ({ meanings, unknownWords }: Sense) =>
   unknownWords === 0 &&
   [...meanings].every(
     (meaning) =>
-      [...MONEY, ...QUALIFIERS, 'name', 'number', 'kind', 'code', 'method', 'filler'].includes(meaning) &&
+      [...MONEY, ...QUALIFIERS, 'name', 'number', 'kind', 'code', 'method', 'handed', 'filler'].includes(meaning) &&
       meaning !== 'taxi',
   );
+
+/** `Fiş var mı`, `Receipt?` and `Paid (Y/N)` ask for a tick, and not for the thing that they name. */
+const YES_OR_NO =
+  /\bm[iu]\W*$|\b(?:y|yes|e|evet|var) ?\/ ?(?:n|no|h|hayir|yok)\b|^(?!.*\b(?:wh|how|ne|nicin|kim|kac|hangi)).*\?$/;
+const asksYesOrNo = (text: string) => YES_OR_NO.test(text) && !/\bm[iu]\b.+\bm[iu]\b|\bor\b/.test(text);
 
 export function guessFrom(view: SheetView, { column, text, above }: Title): Guess {
   const main = text.replace(/\(.*?(?:\)|$)/gs, ' ');
@@ -165,7 +172,10 @@ export function guessFrom(view: SheetView, { column, text, above }: Title): Gues
     /\p{L}/u.test(main) ? (isChatty ? [] : QUALIFIERS) : undefined,
   );
   const group = view.sense(above);
-  const sense = joined(own, group, isBare(own) ? undefined : says(own, 'description') ? ['other'] : GROUPS);
+  // Under `Belge Bilgileri`, `No` is the document's number and no description.
+  const subject = [...group.meanings].filter((meaning) => meaning !== 'description');
+  const sense = joined(own, group, isBare(own) ? subject : says(own, 'description') ? ['other'] : GROUPS);
+  if (asksYesOrNo(fold(text))) sense.meanings = new Set(['unrelated']);
   const [, field = null, score = 0] = ruleFor(sense) ?? [];
   const guess = {
     column,

@@ -1,7 +1,8 @@
 import { SURE } from '@set-defteri/domain/scans';
-import { LINE_FIELDS, type ColumnUse, type LineField } from '@set-defteri/domain/templates';
+import type { ColumnUse, LineField } from '@set-defteri/domain/templates';
 import { become, candidatesUnder, holding, type Candidate } from './candidates';
 import { categoriesTakenBy, ownCategoryNames } from './categories';
+import { dropContradicted, useEntries, useFormulas } from './cell-evidence';
 import { isKnownTitle } from './column-titles';
 import type { Header } from './headers';
 import { says } from './meanings';
@@ -38,9 +39,7 @@ function useLayout(candidates: Candidate[]): void {
     samples.length >= 2 && samples.every(({ text }, index) => text.replace(/[.)-]$/, '') === String(index + 1));
 
   for (const candidate of candidates) {
-    const { field, runs, sense, column, first, score } = candidate;
-    const kind = field && LINE_FIELDS[field].kind;
-    if ((runs && kind === 'money') || (first?.formula && kind === 'text' && score <= SURE)) become(candidate, null);
+    const { field, sense, column } = candidate;
     // A bare "No" counts the lines where it comes first, and is the document's anywhere else.
     const isBareNumber = field === 'rowNo' && !says(sense, 'sequence');
     if (isBareNumber && column > (candidates[0]?.column ?? 0) && !isNumbered(candidate))
@@ -90,10 +89,18 @@ function findTextColumns(candidates: Candidate[]): void {
         !first?.format,
     );
   const [, secondName] = holding(candidates, 'member');
-  const [, secondCategory] = holding(candidates, 'category').filter(({ score }) => score === 1);
-  if (!holding(candidates, 'note')[0]) become(spare() ?? secondCategory, 'note');
+  const [, widerCategory] = holding(candidates, 'category')
+    .filter(({ score }) => score === 1)
+    .sort((a, b) => a.width - b.width);
+  if (!holding(candidates, 'note')[0]) become(spare() ?? widerCategory, 'note');
   if (!holding(candidates, 'merchant')[0])
     become(secondName && !says(secondName.sense, 'person') ? secondName : spare(), 'merchant');
+  // With nothing else to say what a line was, a bare `Name` does.
+  if (!holding(candidates, 'note', 'merchant')[0])
+    become(
+      holding(candidates, 'member').find(({ score }) => score < SURE),
+      'note',
+    );
   const [, ...spareNotes] = holding(candidates, 'note');
   const isBareExpense = ({ sense }: Candidate) =>
     sense.meanings.size === 1 && sense.unknownWords === 0 && says(sense, 'expense');
@@ -108,11 +115,21 @@ function findTextColumns(candidates: Candidate[]): void {
 /** These hold nothing of the expense's own, and are filled only for a formula that needs them. */
 const ONLY_AS_INPUT: LineField[] = ['quantity', 'unitPrice', 'netUnitPrice', 'exchangeRate'];
 
+const STEPS = [
+  dropContradicted,
+  findCategoryColumns,
+  useEntries,
+  useFormulas,
+  useLayout,
+  findTextColumns,
+  tellRateFromVat,
+  tellNetFromGross,
+];
+
 /** The likeliest column for each field comes first. */
 export function mapColumns(view: SheetView, header: Header, startRow: number): MappedColumn[] {
   const candidates = candidatesUnder(view, header, startRow);
-  for (const step of [findCategoryColumns, useLayout, findTextColumns, tellRateFromVat, tellNetFromGross])
-    step(candidates);
+  for (const step of STEPS) step(candidates);
 
   const byCategory = holding(candidates, 'categoryAmount', 'categoryNet');
   const isRead = ({ column }: Candidate) => candidates.some(({ first }) => readsColumn(first, column));

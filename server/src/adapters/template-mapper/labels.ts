@@ -1,13 +1,7 @@
-import {
-  CELL_FIELDS,
-  contains,
-  span,
-  type Area,
-  type CellField,
-  type DumpCell,
-  type Position,
-} from '@set-defteri/domain/templates';
-import { fits, says, type Pattern, type Sense } from './meanings';
+import { contains, span, type Area, type CellField, type DumpCell, type Position } from '@set-defteri/domain/templates';
+import { besideOf, figureFor } from './figures';
+import { fieldOf, isFormWord, isMoneyField } from './label-fields';
+import { says } from './meanings';
 import { holdsWords, looksLike, type SheetView } from './sheet-view';
 
 /** A cell outside the table that a label asks to have filled. */
@@ -16,42 +10,6 @@ export interface Blank extends Position {
   unsure: boolean;
 }
 
-/** The first pattern that fits decides. Null is a label that reports leave alone. */
-const RULES: [Pattern, CellField | null][] = [
-  [[['unrelated', 'signature', 'taxId', 'code', 'exchange', 'price']], null],
-  [['start', 'end'], 'period'],
-  [['start', ['date', 'period']], 'periodStart'],
-  [['end', ['date', 'period']], 'periodEnd'],
-  [['period', 'number'], null],
-  [['period', 'total'], 'total'],
-  [['opening'], null],
-  [['period'], 'period'],
-  [['date', ['advance', 'approval', 'payment', 'income', 'owed']], null],
-  [['date'], 'date'],
-  [['episode'], 'episode'],
-  [['department'], 'department'],
-  [[['number', 'kind']], null],
-  [['purpose'], 'project'],
-  [['balance'], 'balance'],
-  [['owed'], 'balance'],
-  [['approval', ['amount', 'total']], null],
-  [['approval'], 'approver'],
-  [['person', 'paid'], 'balance'],
-  [['person', 'project'], null],
-  [[['person', 'author']], 'member'],
-  [['advance'], 'advance'],
-  [['income', ['cash', 'amount']], 'advance'],
-  [['gross'], 'total'],
-  [[['net', 'subtotal']], 'netTotal'],
-  [['vat'], 'vatTotal'],
-  [['total'], 'total'],
-  [[['paid', 'expense'], 'amount'], 'total'],
-  [[['company', 'merchant', 'account']], null],
-  [['project'], 'project'],
-  [['unit'], 'department'],
-  [['name'], 'member'],
-];
-
 /** `Proje: ........` is its own blank. */
 const OWN_BLANK = /:\s*[._…][\s._…/]{2,}/;
 const TWO_DAYS = /^(?:\d+[./]){2}\d+ ?[-–] ?(?:\d+[./]){2}\d+$/;
@@ -59,23 +17,9 @@ const MAX_REACH = 3;
 const MAX_VALUE_WORDS = 4;
 const SENTENCE_LENGTH = 50;
 
-const isFormWord = ({ meanings, unknownWords }: Sense) =>
-  unknownWords === 0 && RULES.some(([pattern]) => pattern.flat().some((meaning) => meanings.has(meaning)));
-
 /** A label's words, up to its colon and without asides. */
 const wordsOf = (view: SheetView, text: string) =>
   text.replace(/:.*/s, '').replace(/\(.*?\)/gs, (aside) => (says(view.sense(aside), 'net', 'gross') ? aside : ''));
-
-function fieldOf(sense: Sense, text: string): CellField | null {
-  // A sentence, a heading or a value that is already typed in is no label.
-  if (sense.unknownWords > 1 || /:.*\p{L}{3}/su.test(text)) return null;
-  if (says(sense, 'heading') && !says(sense, 'date', 'period', 'total', 'author')) return null;
-  if (says(sense, 'rate') && sense.numbers.length === 0) return null;
-  if (/^\s*(?:from|to)\W*$/i.test(text)) return says(sense, 'start') ? 'periodStart' : 'periodEnd';
-  // A crew's groups are its departments.
-  if (/^grubu\W*$/i.test(text)) return 'department';
-  return RULES.find(([pattern]) => fits(sense, pattern))?.[1] ?? null;
-}
 
 /** A label's value goes to its right, or under it where labels stand in a row. */
 function blankFor(view: SheetView, label: DumpCell, table: Area): (Position & { unsure: boolean }) | undefined {
@@ -115,29 +59,6 @@ function blankFor(view: SheetView, label: DumpCell, table: Area): (Position & { 
   return blank && { ...blank, unsure: blank === under || (holdsWords(cellAt(blank)) && !cellAt(blank)?.formula) };
 }
 
-/** A sum's label may stand far to the left of its figure. */
-function figureFor(view: SheetView, label: DumpCell, amountColumn: number | undefined): Position | undefined {
-  const { top: row, right } = view.box(label);
-  const next = view
-    .row(row)
-    .find((cell) => cell.column > right && holdsWords(cell) && !cell.formula && cell.text.length > 2);
-  const places = span(right + 1, (next?.column ?? view.dump.widths.length + 2) - 1).map((column) => ({ row, column }));
-  const isRead = (at: Position) =>
-    view.dump.cells.some(({ reads }) =>
-      reads?.some((area) => area.bottom - area.top < MAX_REACH && contains(area, at)),
-    );
-  const figures = places.filter((at) => {
-    const cell = view.at(row, at.column);
-    return (
-      view.box(at).left === at.column &&
-      (cell?.formula || cell?.number !== undefined || cell?.format === 'decimal' || isRead(at))
-    );
-  });
-  const underAmounts = places.find((at) => at.column === amountColumn && view.box(at).left === at.column);
-  if (figures.length > 0) return figures.find((at) => at === underAmounts) ?? figures[0];
-  return underAmounts && (view.at(row, underAmounts.column) || !view.at(row, right + 1)) ? underAmounts : undefined;
-}
-
 /** Another table's header, or a line for signatures, holds no labels. */
 function isOtherBusiness(view: SheetView, { row }: DumpCell, field: CellField): boolean {
   const cells = view.row(row).filter((cell) => holdsWords(cell) && cell.text.length < SENTENCE_LENGTH);
@@ -160,11 +81,12 @@ function blankOf(view: SheetView, label: DumpCell, table: Area, amountColumn: nu
   const text = label.text.replace(/^(?:less|eksi|add):/i, '');
   if (row < table.top && TWO_DAYS.test(text)) return { row, column, field: 'period', unsure: true };
   const sense = view.sense(wordsOf(view, text));
-  const field = holdsWords(label) && fieldOf(sense, text);
+  const field = holdsWords(label) && fieldOf(sense, text, besideOf(view, label));
   if (!field || isOtherBusiness(view, label, field)) return undefined;
-  const isMoney = CELL_FIELDS[field].kind === 'money';
+  const isMoney = isMoneyField(field);
   // Under the table, names and dates belong to signatures.
-  if (!isMoney && row >= table.top) return undefined;
+  const isBesideTable = row <= table.bottom && (column < table.left || column > table.right);
+  if (!isMoney && row >= table.top && !isBesideTable) return undefined;
   if (OWN_BLANK.test(text)) return { row, column, field, unsure: sense.unknownWords > 0 };
 
   const figure = isMoney && figureFor(view, label, row > table.bottom ? amountColumn : undefined);

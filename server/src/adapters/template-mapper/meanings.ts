@@ -26,7 +26,7 @@ for (const meaning of Object.keys(VOCABULARY) as Meaning[]) {
 const WORDS = new Set([...ENTRIES.keys()].flatMap((phrase) => phrase.split('-')));
 
 /** The plural, possessive and case endings that Turkish titles take, and the English plural. */
-const ENDING = /^(?:s|(?:l[ae]r)?(?:[sy]?[iu])?(?:n?[iu]n|n?[dt][ae]n?)?)$/;
+const ENDING = /^(?:s|(?:l[ae]r)?(?:[sy]?[iu])?(?:n[iu]z|n?[iu]n|n?[dt][ae]n?)?)$/;
 const SHORTEST_STEM = 4;
 const SHORTEST_MISSPELT = 5;
 const LONGEST_PHRASE = 3;
@@ -64,6 +64,7 @@ function wordsIn(text: string): string[] {
     .replace(/n°/g, ' no ')
     .replace(/\+ ?(?:kdv|vat|tax)/, ' gross ')
     .replace(/\bin\s*$/, ' income ')
+    .replace(/\bw\/([ce])\b/, (_, edge) => (edge === 'c' ? 'week commencing' : 'week ending'))
     // K.D.V. and T A R İ H
     .replace(/\b[a-z](?:(?:[./]| )[a-z]\b)+/g, (letters) => letters.replace(/[^a-z]/g, ''));
   return spaced.match(/[a-z]+|\d+|[%#₺$€£]/g) ?? [];
@@ -88,6 +89,9 @@ export function senseOf(text: string): Sense {
     } else if (Number.isFinite(number)) sense.numbers.push(number);
     else sense.unknownWords++;
   }
+  // `KDV dahil` is the gross amount, and `Receipt included` is not.
+  const isAboutMoney = sense.meanings.size === 1 || says(sense, 'vat', 'amount', 'total', 'price');
+  if (isAboutMoney && sense.meanings.delete('included')) sense.meanings.add('gross');
   return sense;
 }
 

@@ -9,14 +9,21 @@ import {
 } from '@set-defteri/domain/templates';
 import { senseOf, type Sense } from './meanings';
 
+const isOneCell = ({ top, left, bottom, right }: Area) => top === bottom && left === right;
+
 /** A sheet's dump, arranged for looking things up. */
 export class SheetView {
   readonly dump: SheetDump;
+  /** Each single cell that a subtraction reads. */
+  readonly differences: { formula: string; area: Area }[];
   readonly #rows = new Map<number, DumpCell[]>();
   readonly #senses = new Map<string, Sense>();
 
   constructor(dump: SheetDump) {
     this.dump = dump;
+    this.differences = dump.cells.flatMap(({ formula = '', reads = [] }) =>
+      formula.includes('-') ? reads.filter(isOneCell).map((area) => ({ formula, area })) : [],
+    );
     for (const cell of dump.cells) this.#rows.set(cell.row, [...(this.#rows.get(cell.row) ?? []), cell]);
   }
 
@@ -38,6 +45,9 @@ export class SheetView {
 
   /** The merged area that a cell is in, or the cell alone. */
   box = (at: Position): Area => mergeAt(this.dump.merges, at);
+
+  /** The words that the form expects in a cell, such as those of its drop-down list. */
+  choicesAt = (at: Position): string[] | undefined => this.dump.choices.find(({ area }) => contains(area, at))?.options;
 
   sense(text: string): Sense {
     const sense = this.#senses.get(text) ?? senseOf(text);

@@ -119,7 +119,12 @@ export function withTotals(view: SheetView, lines: Area, columns: MappedColumn[]
       !contains(lines, cell) &&
       cell.reads?.some((area) => contains(area, advance)),
   );
-  const others = [...as('balance', [balance]), ...labelled.filter(({ field }) => !TOTAL_FIELDS.includes(field))];
+  // `Period:` before `From` and `To` only introduces them.
+  const isLeadIn = ({ field, unsure }: Blank) => field === 'period' && unsure && labelledAs('periodStart').length > 0;
+  const others = [
+    ...as('balance', [balance]),
+    ...labelled.filter((blank) => !TOTAL_FIELDS.includes(blank.field) && !isLeadIn(blank)),
+  ];
   return [
     ...as('total', [gross, ...typedGross]),
     ...as('netTotal', [net, ...typedNet, ...inTotalsRow('netAmount')]),

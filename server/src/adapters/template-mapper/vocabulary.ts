@@ -6,59 +6,82 @@ import type { Language } from '@set-defteri/domain/text';
  */
 export const VOCABULARY = {
   date: { tr: 'tarih tar trh', en: 'date dated dt' },
-  day: { tr: 'gün günü zaman', en: 'day when' },
+  day: { tr: 'gün günü zaman ne-zaman', en: 'day when' },
   period: { tr: 'dönem tarihleri hafta ay ayı aralık aralığı periyot', en: 'period week month range dates' },
-  start: { tr: 'başlangıç başlama başı ilk gidiş', en: 'start starting begin beginning from first commencing' },
-  end: { tr: 'bitiş son sonu dönüş', en: 'end ending ended until through last' },
+  start: {
+    tr: 'başlangıç başlama başı ilk gidiş',
+    en: 'start starting begin beginning from first commencing departure',
+  },
+  end: { tr: 'bitiş son sonu dönüş', en: 'end ending ended until through last return' },
   number: { tr: 'no nosu nu numara sayı referans', en: '# nr num number id ref reference' },
-  code: { tr: 'kod kodu', en: 'code coding gl charge-to charged-to' },
+  code: { tr: 'kod kodu', en: 'code coding gl nominal charge-to charged-to' },
   sequence: { tr: 'sıra s sn satır', en: 'line ln row sr sl serial seq entry index' },
-  receipt: { tr: 'fiş fişi fişin makbuz dekont', en: 'receipt rcpt voucher slip ticket docket' },
-  document: { tr: 'belge seri-sıra evrak evrağın fatura ft fat ftr vesika', en: 'document doc invoice inv bill' },
-  taxId: { tr: 'vkn tckn vn tc kimlik', en: 'tin ein abn reg registration' },
+  receipt: {
+    tr: 'fiş fişi fişin makbuz dekont pusula adisyon',
+    en: 'receipt rcpt voucher slip ticket docket proof tax-receipt vat-receipt',
+  },
+  document: {
+    tr: 'belge seri-sıra evrak evrağın fatura ft fat ftr vesika',
+    en: 'document doc invoice inv bill tax-invoice vat-invoice',
+  },
+  taxId: { tr: 'vkn tckn vn v-no tc kimlik', en: 'tin ein abn reg registration' },
 
   amount: {
-    tr: 'tutar karşılığı bedel meblağ ücret maliyet değer para',
-    en: 'amount amt cost value sum fee charge equivalent how-much',
+    tr: 'tutar karşılığı bedel meblağ ücret maliyet değer para ne-kadar',
+    en: 'amount amt cost value sum fee charge money funds outlay equivalent how-much',
   },
   price: { tr: 'fiyat fiat', en: 'price' },
   total: { tr: 'toplam top yekün', en: 'total tot' },
   gross: {
-    tr: 'dahil dhl kdvli vergili kdv-li kdv-ile brüt',
-    en: 'gross inc incl including included inclusive with-vat with-tax w-tax w-vat after-tax',
+    tr: 'kdvli vergili kdv-li kdv-ile brüt',
+    en: 'gross with-vat with-tax w-tax w-vat after-tax',
   },
+  included: { tr: 'dahil dhl', en: 'inc incl including included inclusive' },
   net: {
     tr: 'hariç hrç kdvsiz vergisiz kdv-siz matrah öncesi',
     en: `net nett ex exc excl excluding excluded exclusive before pre-tax pre-vat pretax without wo less-vat less-tax
-      taxable base`,
+      taxable vatable base`,
   },
   subtotal: { tr: 'ara-toplam aratoplam', en: 'subtotal sub-total' },
   vat: { tr: 'kdv kdvsi vergi katma-değer', en: 'vat tax taxes gst hst vat-included-in tax-included-in' },
   rate: { tr: 'oran yüzde dilim', en: '% rate percent percentage pct' },
   paid: {
     tr: 'ödenen ödenecek harcanan talep',
-    en: 'paid spent spend claimed claim payable requested reimbursable reimbursement',
+    en: 'paid spent spend purchased claimed claim payable request requested reimbursable reimbursement',
   },
-  payment: { tr: 'ödeme', en: 'payment pmt paid-by paid-with paid-from paid-via how-paid tender' },
+  payment: {
+    tr: 'ödeme',
+    en: 'payment pay pmt paid-by paid-with paid-from paid-via how-paid tender payment-source funding-source',
+  },
   lira: { tr: 'tl try ₺ lira', en: '' },
-  sign: { tr: 'dolar', en: '$ € £ usd eur euro gbp cad aud dollar' },
+  sign: { tr: 'dolar', en: '$ € £ sterling pound usd eur euro gbp cad aud dollar' },
   currency: { tr: 'para-birim para-cinsi döviz-cinsi döviz-türü pb', en: 'currency curr cur ccy' },
   foreign: { tr: 'döviz yabancı', en: 'foreign fx original local' },
   exchange: { tr: 'kur kuru', en: 'exchange exch fx-rate conversion' },
   quantity: { tr: 'adet adedi', en: 'quantity qty units' },
   measure: { tr: 'miktar', en: '' },
   unit: { tr: 'birim br', en: 'unit each per' },
-  debit: { tr: 'borç çıkan çıkış tediye', en: 'debit dr out outflow outgoing withdrawal disbursement disbursed' },
+  debit: {
+    tr: 'borç çıkan çıkış tediye',
+    en: 'debit dr out outflow outgoing withdrawal withdrawn disbursement disbursed',
+  },
   income: {
     tr: 'alacak giren giriş gelen gelir tahsilat',
-    en: 'credit cr income inflow deposit received money-in cash-in paid-in top-up',
+    en: 'credit cr income inflow deposit deposited received money-in cash-in paid-in top-up',
   },
   cash: { tr: 'nakit nakden peşin cepten', en: 'cash out-of-pocket' },
   card: { tr: 'kart kk havale eft', en: 'card credit-card debit-card cc company-paid' },
-  advance: { tr: 'avans', en: 'advance advanced float imprest' },
-  balance: { tr: 'kalan bakiye fark kümülatif', en: 'balance remaining left on-hand running cumulative difference' },
+  advance: { tr: 'avans ön-ödeme', en: 'advance advanced float imprest' },
+  handed: { tr: 'alınan verilen teslim-alınan teslim-edilen', en: 'given issued provided drawn taken' },
+  balance: {
+    tr: 'kalan artan bakiye fark kümülatif',
+    en: 'balance remaining left unspent unused on-hand running cumulative difference',
+  },
   owed: { tr: 'iade vade', en: 'due owed owing returned refund' },
-  opening: { tr: 'devir devreden açılış nakli-yekün', en: 'opening brought-forward carried-forward bf' },
+  opening: {
+    tr: 'devir devreden açılış önceki nakli-yekün',
+    en: 'opening previous brought-forward carried-forward bf',
+  },
 
   expense: {
     tr: 'masraf harcama gider sarf alım alış alışveriş satınalma işlem',
@@ -66,22 +89,23 @@ export const VOCABULARY = {
   },
   merchant: {
     tr: `firma satıcı satan işyeri iş-yeri işletme mağaza dükkan tedarikçi ünvan cari kurum kuruluş müessese esnaf
-      kimden kime nereden nereye alındığı alınan-yer alacaklı lehtar karşı-taraf muhatap kesen istasyon market
-      bayi sağlayıcı yüklenici taşeron hizmet-veren hak-sahibi belge-sahibi mükellef satış-noktası ödeme-alan
-      mekan-adı ödenen-kişi ödeme-yapılan`,
-    en: `merchant vendor supplier payee seller store shop retailer provider establishment outlet trader counterparty
-      firm party paid-to payable-to to-whom bought-from purchased-from business-name contractor beneficiary
-      recipient organisation organization creditor issuer entity sold-by billed-by issued-by purchased-at
-      receipt-from`,
+      kimden kime nereden nereye alındığı alınan-yer alacaklı karşı-taraf muhatap kesen istasyon market bayi sağlayıcı
+      yüklenici taşeron hizmet-veren belgeyi-veren belge-sahibi mükellef satış-noktası ödeme-alan mekan-adı ödenen-kişi
+      ödeme-yapılan`,
+    en: `merchant vendor supplier seller store shop retailer provider establishment outlet trader counterparty firm
+      party paid-to to-whom who-to who-from you-pay bought-from purchased-from business-name contractor organisation
+      organization creditor issuer entity sold-by billed-by issued-by purchased-at receipt-from`,
   },
+  /** The merchant on a line, and the member above the lines. */
+  payee: { tr: 'lehtar hak-sahibi', en: 'payee pay-to payable-to beneficiary recipient' },
   company: { tr: 'şirket', en: 'company business contact' },
-  place: { tr: 'yer yeri nerede', en: 'where place' },
+  place: { tr: 'yer yeri nerede', en: 'where place source' },
   description: {
     tr: 'açıklama açık açk izahat izah detay ayrıntı konu içerik içeriği mahiyet tanım bilgi',
     en: 'description desc descr detail detailed particulars explanation narrative narration subject text',
   },
   purpose: {
-    tr: 'amaç amacı neden sebep sebebi gerekçe niçin ne-için ne-alındı',
+    tr: 'amaç amacı neden sebep sebebi gerekçe niçin ne ne-için ne-alındı',
     en: 'purpose reason what why justification activity used-for',
   },
   goods: {
@@ -94,57 +118,64 @@ export const VOCABULARY = {
     en: 'category categories cat class classification head heading group tag cost-item spend-type',
   },
   kind: { tr: 'tür türü türleri tip tipi cins çeşit çeşidi nevi nitelik niteliği', en: 'type kind nature' },
-  method: { tr: 'şekil şekli yöntem biçim kaynak kaynağı', en: 'method mode source' },
-  account: { tr: 'hesap hesabı bütçe muhasebe', en: 'account acct acc nominal ledger budget' },
+  method: { tr: 'şekil şekli yöntem biçim kaynak kaynağı', en: 'method mode' },
+  account: { tr: 'hesap hesabı bütçe muhasebe', en: 'account acct acc ledger budget' },
 
   person: {
-    tr: `personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen
-      ekip-üyesi kullanan kullanıcı şoför sürücü beyan-eden kasa-sorumlusu`,
+    tr: `personel çalışan harcayan yapan kişi soyad soyisim sorumlu sahibi kim talep-eden avans-alan ödeyen ekip-üyesi
+      kullanan kullanıcı şoför sürücü beyan-eden kasa-sorumlusu görevli satın-alan hamil yetkili mutemet mutemedi`,
     en: `employee staff claimant member person crew who requestor requester traveler traveller purchaser buyer
       custodian cardholder holder user driver check-payable cheque-payable spender surname spent-by submitted-by
-      requested-by claimed-by purchased-by incurred-by`,
+      requested-by claimed-by purchased-by bought-by incurred-by issued-to applicant submitter freelancer officer emp
+      shopper participant student volunteer`,
   },
-  author: { tr: 'hazırlayan düzenleyen dolduran teslim-eden', en: 'prepared completed' },
-  name: { tr: 'ad adı isim ismi', en: 'name' },
+  author: { tr: 'hazırlayan düzenleyen dolduran teslim-eden', en: 'prepared completed compiled filled kept' },
+  name: { tr: 'ad adı adınız isim ismi', en: 'name' },
   department: {
-    tr: 'departman dpt dep ekip ekibi masraf-merkezi',
+    tr: 'departman dpt dep ekip ekibi masraf-merkezi çalıştığı-bölüm çalışma-grubu',
     en: 'department dept division team cost-centre cost-center business-unit',
   },
   episode: { tr: 'bölüm böl blm', en: 'episode ep epi eps' },
   project: {
-    tr: 'proje yapım film dizi prodüksiyon işin iş-adı',
-    en: 'project production show job picture series charge-these',
+    tr: 'proje yapım film dizi prodüksiyon işin iş-adı eser kampanya etkinlik',
+    en: 'project production show job picture series programme program movie campaign working-title charge-these',
   },
   approval: {
     tr: 'onay onaylayan onaylanan yönetici amir müdür',
     en: 'approved approver approval authorized authorised manager supervisor',
   },
-  signature: { tr: 'imza paraf kaşe teslim kontrol', en: 'signature signed sign initials checked' },
+  signature: {
+    tr: 'imza paraf kaşe teslim kontrol',
+    en: 'signature signed sign initials checked reviewed audited verified',
+  },
   heading: {
-    tr: 'form liste rapor cetvel çizelge tablo beyan döküm bordro icmal kapama',
-    en: 'report sheet log statement summary envelope',
+    tr: `form liste rapor cetvel çizelge tablo beyan döküm bordro icmal kapama kapatma kapanış bildirim tutanak
+      tutanağı`,
+    en: 'report sheet log statement summary envelope settlement reconciliation declaration',
   },
   /** Things that forms ask for and that the books do not hold. */
   unrelated: {
-    tr: `km kilometre litre plaka saat daire vd durum adres telefon tel iban banka sicil görev stopaj tevkifat
-      iskonto indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa kuruş krş`,
+    tr: `km kilometre litre plaka saat daire vd durum adres telefon tel iban banka sicil görev stopaj tevkifat iskonto
+      indirim ötv öiv kkeg konaklama-vergisi limit planlanan tahmini müşteri şehir sayfa kuruş krş sahne sipariş çek
+      yevmiye fotoğraf görsel dosya nereden-nereye sözleşme`,
     en: `mile mileage distance odometer hours time status address phone email bank position discount withholding
-      planned estimated budgeted variance client customer city country page attached billable points count
-      required yn`,
+      planned estimated budgeted variance client customer city country page attached billable points count required yn
+      scene po purchase-order cheque photo image link attachment contract`,
   },
   /** Words that change nothing. */
   filler: {
-    tr: `ve veya ile seri kaç olduğu teslim-alınan teslim-edilen ait ilgili yapılan yapıldığı edilen alınan
-      verilen genel hesaplanan indirilecek iş set çekim olan türk gg aa yyyy e`,
-    en: `of the and or for to in by on at a this full your grand less taken overall actual incurred purchased bought
-      title covered submitted submission sales petty dd mm yy`,
+    tr: `ve veya ile seri kaç olduğu ait ilgili yapılan yapıldığı edilen edilecek mahsup varsa içerdiği içindeki
+      düzenleme düzenlenme tanzim hazırlama hazırlanma doldurma başvuru yıl genel hesaplanan indirilecek iş set çekim
+      olan türk gg aa yyyy e`,
+    en: `of the and or for to in by on at a this full your grand less overall actual incurred bought title covered
+      submitted submission sales petty today todays year dd mm yy`,
   },
 
   meals: {
     tr: 'yemek yemeği yeme yiyecek içecek gıda iaşe ikram kahvaltı kumanya mutfak restoran',
     en: 'meal food catering breakfast lunch dinner subsistence refreshment dining craft',
   },
-  transport: { tr: 'ulaşım yol seyahat taşıma', en: 'transport transportation travel transit' },
+  transport: { tr: 'ulaşım yol seyahat taşıma vasıta', en: 'transport transportation travel transit' },
   vehicle: {
     tr: 'yakıt akaryakıt benzin mazot araç otopark nakliye köprü otoyol',
     en: 'fuel gas petrol car auto vehicle parking toll',
@@ -160,7 +191,7 @@ export const VOCABULARY = {
   venue: { tr: 'mekan kira plato lokasyon', en: 'venue location site studio' },
   art_equipment: { tr: 'sanat ekipman dekor aksesuar teknik hırdavat', en: 'art equipment prop dressing' },
   costume: { tr: 'kostüm giyim kıyafet', en: 'costume wardrobe clothing' },
-  other: { tr: 'diğer muhtelif çeşitli sair', en: 'other misc miscellaneous sundry sundries incidental' },
+  other: { tr: 'diğer muhtelif çeşitli sair öteki', en: 'other misc miscellaneous sundry sundries incidental' },
 } satisfies Record<string, Record<Language, string>>;
 
 export type Meaning = keyof typeof VOCABULARY;
