@@ -19,10 +19,14 @@ function remembered<Value>(read: (typed: string) => Value | undefined): Kind<Val
   return (given) => known.get(given) ?? known.set(given, read(String(given))).get(given);
 }
 
+/** Latin letters and plain punctuation, which need no cleaning. */
+const PLAIN = /^[ -~¡-ſ]*$/;
+
+const cleaned = (text: string) => (PLAIN.test(text) ? text : storable(text).replaceAll('\u00a0', ' ').normalize());
+
 export const TEXT: Kind<string> = {
   wanted: `text of at most ${MAX_TEXT_LENGTH} characters`,
-  read: (given) =>
-    String(given).length <= MAX_TEXT_LENGTH ? storable(String(given)).replaceAll('\u00a0', ' ').normalize() : undefined,
+  read: (given) => (String(given).length <= MAX_TEXT_LENGTH ? cleaned(String(given)) : undefined),
 };
 
 export const MONEY: Kind<Kurus> = {

@@ -70,7 +70,7 @@ export const FURNISHED_FORM = edited(file, {
     drawing: '../drawings/drawing1.xml',
     vmlDrawing: '../drawings/notes.vml',
   }),
-  'xl/tables/table1.xml': `<table ${MAIN} id="1" name="Gider" displayName="Gider" ref="A2:F6" totalsRowCount="1"><autoFilter ref="A2:F5"/>
+  'xl/tables/table1.xml': `<table ${MAIN} id="1" name="Gider" displayName="Gider" ref="A2:F6" insertRow="1" totalsRowCount="1"><autoFilter ref="A2:F5"/>
     <tableColumns count="6">${['Tarih', 'Firma', 'Tutar', 'KDV', 'Matrah', 'Pay'].map((name, id) => `<tableColumn id="${id + 1}" name="${name}"/>`).join('')}</tableColumns></table>`,
   'xl/comments1.xml': `<comments ${MAIN}><authors><author/></authors><commentList><comment ref="A7" authorId="0"><text><t>Islak imza</t></text></comment></commentList></comments>`,
   'xl/drawings/notes.vml': `<xml xmlns:v="urn:schemas-microsoft-com:vml" xmlns:x="urn:schemas-microsoft-com:office:excel"><v:shape>

@@ -39,6 +39,8 @@ function* partFaults(book, path) {
   }
   for (const list of NEVER_EMPTY.flatMap((name) => all(root, name)))
     if (childrenOf(list).length === 0) yield `empty ${list.localName}`;
+  if (root.localName === 'sst' && root.hasAttribute('count') !== root.hasAttribute('uniqueCount'))
+    yield 'one count without the other';
   const links = all(root, 'Relationship').filter((link) => !link.hasAttribute('TargetMode'));
   const named = [
     ...links.map((link) => link.getAttribute('Target')),
@@ -73,6 +75,7 @@ function* tableFaults(book, table) {
   const isOn = (sheet) =>
     titles.every((title, index) => sheet.value(columnLetter(area.left + index) + area.top) === title);
   if (!book.sheets.some(isOn)) yield 'titles differ from the header';
+  if (table.hasAttribute('insertRow')) yield 'marked as empty';
   for (const filter of all(table, 'autoFilter')) {
     if (areaOf(filter.getAttribute('ref')).bottom !== area.bottom - table.getAttribute('totalsRowCount'))
       yield 'wrong filter';

@@ -1,9 +1,18 @@
-import { columnLetter } from '@set-defteri/domain/templates';
+import { columnLetter, span } from '@set-defteri/domain/templates';
 import { CellError, inOrder, UNKNOWN, type Cell, type Row, type Scalar } from './cell';
 import type { SharedStrings } from './strings';
 import { attributesXml, escapeContent, escapeText } from './xml';
 
 export type RowWriter = ReturnType<typeof rowWriter>;
+
+const DECIMALS = span(0, 99).map((hundredths) => String(hundredths / 100).slice(1));
+
+/** As `String` gives it. Most numbers are money, and whole numbers are far quicker to print than fractions. */
+function digitsOf(number: number): string {
+  const hundredths = Math.round(number * 100);
+  const isMoney = number > 0 && number < 1e9 && hundredths / 100 === number;
+  return isMoney ? `${Math.floor(number)}${DECIMALS[hundredths % 100]}` : String(number);
+}
 
 /** Writes a sheet's rows as XML. `prefix` is that of the sheet's own elements, with its colon. */
 export function rowWriter(prefix: string, strings: SharedStrings) {
@@ -27,7 +36,7 @@ export function rowWriter(prefix: string, strings: SharedStrings) {
       return (array ? attributesXml(array.cell) : '') + withResult(xml, value);
     }
     if (source !== undefined) return source;
-    if (typeof value === 'number') return openNumber + value + closeValue;
+    if (typeof value === 'number') return openNumber + digitsOf(value) + closeValue;
     // Text is stored as text, so nothing that a person typed can run as a formula.
     return typeof value === 'string' ? openText + strings.numberOf(value) + closeValue : '/>';
   }

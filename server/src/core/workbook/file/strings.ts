@@ -45,8 +45,9 @@ export class SharedStrings {
   *content(): Generator<string> {
     const [tag = '', prefix = '', attributes = ''] = /<([\w.-]+:|)sst\b([^>]*?)\/?>/.exec(this.#xml) ?? [];
     const start = this.#xml.indexOf(tag) + tag.length;
+    // The two counts are optional, but each requires the other.
     const uncounted = attributes.replace(/\s(?:count|uniqueCount)=(["'])\d*\1/g, '');
-    yield `${XML_DECLARATION}<${prefix}sst${uncounted} uniqueCount="${this.own.length + this.#added.size}">`;
+    yield `${XML_DECLARATION}<${prefix}sst${uncounted}>`;
     yield this.#xml.slice(start, Math.max(start, this.#xml.search(/<(?:[\w.-]+:)?extLst|<\/(?:[\w.-]+:)?sst/)));
     for (const text of this.#added.keys()) {
       yield `<${prefix}si><${prefix}t xml:space="preserve">${escapeText(text)}</${prefix}t></${prefix}si>`;

@@ -90,6 +90,8 @@ export function clearSamples<Line>(sheet: Sheet, block: Area, { columns }: Filli
       if (typed && !stays) cells.set(column, { value: null, ...preprinted, style: typed.style });
     }
   }
+  // Excel marks a table that was saved empty, and would go on taking its last row for a blank.
+  for (const table of sheet.tables) if (overlap(areaOf(table), block)) table.removeAttribute('insertRow');
   descendants(sheet.frame, 'hyperlink')
     .filter((link) => overlap(areaOf(link), block))
     .forEach(remove);

@@ -11,7 +11,6 @@ import { fontScale, textWidth } from './widths';
 /** How one cell of a line looks. */
 interface Slot {
   column: number;
-
   style: number;
   /** How wide a text fits on one line. */
   room: number;

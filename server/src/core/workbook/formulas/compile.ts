@@ -40,7 +40,8 @@ const choose = cellByCell((test, yes = null, no = null) => (toBoolean(test) ? ye
 const unlessError = cellByCell((value = null, fallback = null) => (value instanceof CellError ? fallback : value));
 const isError = cellByCell((value) => value instanceof CellError);
 
-function compileExpression(formula: string, place: Place, reader: Reader): Step {
+/** `within` holds the names being spelt out, so that one which names itself ends. */
+function compileExpression(formula: string, place: Place, reader: Reader, within: string[] = []): Step {
   /** Counts the parts met so far whose value differs from row to row. */
   let movingParts = 0;
 
@@ -136,10 +137,10 @@ function compileExpression(formula: string, place: Place, reader: Reader): Step 
 
   function named(name: string): Step {
     const meaning = namedFormula(name, place);
+    if (!meaning || within.includes(meaning)) return unknown;
     // A relative name is stored as if it stood in A1, and wraps around the sheet's edge.
-    if (!meaning || /ROW\(/i.test(meaning) || targetsOf(meaning, place).some(({ moves }) => moves.bottom))
-      return unknown;
-    return compileExpression(meaning, place, reader);
+    if (/ROW\(/i.test(meaning) || targetsOf(meaning, place).some(({ moves }) => moves.bottom)) return unknown;
+    return compileExpression(meaning, place, reader, [...within, meaning]);
   }
 
   function compile(node: Node): Step {

@@ -166,6 +166,15 @@ test('a formula that only Excel can compute keeps its value if it reads nothing 
   expect(['A1', 'B1'].map(readXlsx(reportOf(booksWith([{ amount: 100 }]), saved)).sheet().value)).toEqual([6, null]);
 });
 
+test('a name that is defined by itself is left to Excel', () => {
+  const form = edited(drawForm('|=Pay\nH|Tarih|Firma|Tutar\n2|').file, {
+    'xl/workbook.xml': (xml) =>
+      xml.replace('</sheets>', '$&<definedNames><definedName name="Pay">Pay+Pay</definedName></definedNames>'),
+  });
+  const sheet = readXlsx(reportOf(booksWith([{ amount: 100 }]), form)).sheet();
+  expect(sheet.cell('A1')).toMatchObject({ formula: 'Pay', value: null });
+});
+
 test('a sheet that keeps Lotus 1-2-3’s rules counts an empty text as zero', () => {
   const { file } = drawForm('|=""|=A1+C3\nH|Tarih|Firma|Tutar\n2|');
   const lotus = edited(file, {
