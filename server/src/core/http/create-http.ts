@@ -1,7 +1,14 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../feature';
 import { failureOf } from './failures';
@@ -17,12 +24,27 @@ export async function createHttp(
   authenticate: Authenticate,
   { log, monitor, settings }: Services,
 ): Promise<FastifyInstance> {
+  function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+    const known = failureOf(error);
+    if (!known) {
+      request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+      monitor.report(error, {
+        kind: 'request_failed',
+        projectId: (request.params as { projectId?: string }).projectId,
+      });
+    }
+    const { status, failure } = known ?? { status: 500, failure: { code: 'server_error' } };
+    return reply.code(status).type('application/json').send(failure);
+  }
+
   const loggerInstance: FastifyBaseLogger = log;
   const http = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: JSON_LIMIT_BYTES,
     trustProxy: settings.trustedProxies,
+    // An address that is too long or badly escaped fails before it has a route.
+    frameworkErrors: answerFailure,
   });
   http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
 
@@ -38,18 +60,7 @@ export async function createHttp(
   });
 
   http.setNotFoundHandler((_, reply) => reply.code(404).send({ code: 'not_found' }));
-  http.setErrorHandler((error: FastifyError, request, reply) => {
-    const known = failureOf(error);
-    if (!known) {
-      request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-      monitor.report(error, {
-        kind: 'request_failed',
-        projectId: (request.params as { projectId?: string }).projectId,
-      });
-    }
-    const { status, failure } = known ?? { status: 500, failure: { code: 'server_error' } };
-    return reply.code(status).type('application/json').send(failure);
-  });
+  http.setErrorHandler(answerFailure);
 
   await http.register(cookie);
   // Request bodies stay as they came: a compressed one could unpack far past its limit.
