@@ -4,7 +4,7 @@ import { newId, settings } from '@set-defteri/domain/test/production';
 import { expect, test } from 'vitest';
 import { addCredits } from '../../src/features/credits';
 import { deviceOf, production } from '../production';
-import { ROUTES } from './routes';
+import { nameOf, ROUTES } from './routes';
 import { startWholeServer } from './whole-server';
 
 const { server, served } = await startWholeServer();
@@ -84,8 +84,6 @@ async function expectAccess(endpoint, allowed, requestFor, refusals = REFUSALS) 
 
   expect(outcomes).toEqual({ ...refusals, ...letIn });
 }
-
-const nameOf = ({ method, path, pattern = path }) => `${method} ${pattern}`;
 
 test('the table has every route that the server answers', () => {
   expect(new Set(ROUTES.map(([endpoint]) => nameOf(endpoint)))).toEqual(new Set(served));

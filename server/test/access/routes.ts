@@ -22,6 +22,8 @@ const CREW = 'owner member teammate';
 const SIGNED_IN = `${CREW} invited removed stranger`;
 const ANYONE = `${SIGNED_IN} nobody`;
 
+export const nameOf = ({ method, path, pattern = path }) => `${method} ${pattern}`;
+
 const page = (path, pattern = path) => ({ method: 'GET', path, pattern });
 const newAddress = () => `${newId()}@example.com`;
 const sending = (body, answer?) => () => ({ body, answer });

@@ -9,7 +9,7 @@ import { startServerWithDrive } from '../drive-production';
 import { formReader } from '../reporting';
 
 /** The API and the site as production has them. `served` is what the router was given, documented or not. */
-export async function startWholeServer() {
+export async function startWholeServer(ports = {}) {
   const routesOf = new Map();
   subscribe('fastify.initialization', ({ fastify }) => {
     const routes = [];
@@ -23,7 +23,7 @@ export async function startWholeServer() {
   for (const name of ['index.html', 'assets/main.js']) await writeFile(join(appFolder, name), '');
 
   const reader = { ...formReader, readReceipt: async () => ({ ok: true, reading: reading() }) };
-  const { server } = await startServerWithDrive({ reader });
+  const { server } = await startServerWithDrive({ reader, ...ports });
   const phoneApp = { id: 'com.setdefteri.app', teamId: 'TEAM', certificates: [] };
   await serveSite(server.http, { ...server.settings, appFolder, phoneApp });
   // Fastify answers HEAD with the GET route's own handler.
