@@ -21,9 +21,14 @@ function freeze(server) {
   return () => server.signal('SIGCONT');
 }
 
-async function freezeHoldingALock({ query }, server) {
+async function freezeHoldingALock({ database, query }, server) {
   for (;;) {
-    await setTimeout(Math.random() * 10);
+    await new Promise((resolve) =>
+      database.fromNowOn((piece) => {
+        passes(piece);
+        if (piece.bytes.includes('pg_advisory_xact_lock')) resolve();
+      }),
+    );
     const thaw = freeze(server);
     await setTimeout(20);
     const held = await query(

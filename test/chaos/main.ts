@@ -55,6 +55,11 @@ async function run() {
   const enough = new AbortController();
   const load = Promise.all(productions.map((production) => keepBusy(production, enough.signal))).catch(fail);
 
+  // Each worker loads the reader's models at its first scan.
+  await unlessStuck(
+    'Warming up',
+    until(() => productions.every(({ scans }) => scans.length > 2)),
+  );
   for (const [name, strike] of faults) {
     await setTimeout(CALM_MS);
     await unlessStuck(name, suffer(cluster, api, name, strike));
