@@ -5,8 +5,8 @@ import { downloadReport, downloadReportReceipts, listReports } from '@set-defter
 import { addressOf, MAX_REPORT_LINES } from '@set-defteri/domain/templates';
 import { newExpense, newId } from '@set-defteri/domain/test/production';
 import { unzipSync } from 'fflate';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { copyExpense } from '../../../test/copy-expense';
 import { formReader, reporting } from '../../../test/reporting';
 import { startTestServer } from '../../../test/test-server';
 
@@ -14,11 +14,6 @@ const server = await startTestServer({ reader: formReader });
 
 const cellAt = (sheet, address) => sheet.cells.find((cell) => addressOf(cell) === address);
 const numbersOf = (sheets) => sheets.flatMap(({ cells }) => cells.flatMap(({ number }) => number ?? []));
-
-const copyExpense = (id, times) =>
-  sql`insert into expenses select copy.* from expenses original, generate_series(1, ${times}::int) number,
-      jsonb_populate_record(original, jsonb_build_object('id', md5(number || ${id})::uuid, 'position', -number)) copy
-    where original.id = ${id}`.execute(server.db);
 
 test('three of 10,05 at 20% have 1,68 of VAT each and 5,04 in all, in the default workbook', async () => {
   const { member, grant, generate, sheetsOf } = await reporting(server);
@@ -74,7 +69,7 @@ test('a report holds what its scope names, and never a rejected expense', async 
 
 test('books of several pages are read whole', async () => {
   const { member, grant, confirmedForm, generate } = await reporting(server);
-  await copyExpense((await member.spends(lira(1))).id, 10_000);
+  await copyExpense(server, await member.spends(lira(1)), 10_000);
   await grant(1);
 
   const { tally } = await generate({ templateId: await confirmedForm() });
@@ -127,7 +122,7 @@ test('only the owners of its own project order, list or fetch a report', async (
 
 test('an order of more than 200.000 lines is refused at once, and a narrower one is taken', async () => {
   const { member, grant, order, listed } = await reporting(server);
-  await copyExpense((await member.spends(lira(1))).id, MAX_REPORT_LINES);
+  await copyExpense(server, await member.spends(lira(1)), MAX_REPORT_LINES);
   await grant(1);
 
   expect(await order()).toMatchObject({ status: 422, body: { code: 'too_many_lines' } });
