@@ -1,10 +1,10 @@
 // Each of these takes a sound sample and `chance`, and answers with a damaged copy.
 
 const ODD_TEXTS = [
-  ...['', ' ', '\0', '\ud83d', '\uffff', '\u202e', '\r\n', '\t', 'İı', 's\u0327', 'ß', '🎬', '٣', '\\', '"', "'"],
-  ...['<', '&', '%', '-', '.', ',', '/', ':', '(', '=', '!', '$', '0', '-1', '1e999', 'NaN', '9'.repeat(13)],
-  ...['9'.repeat(400), ' '.repeat(5000), 'a.'.repeat(5000), 'constructor', '__proto__'],
-];
+  ['', ' ', '\0', '\ud83d', '\uffff', '\u202e', '\r\n', '\t', 'İı', 's\u0327', 'ß', '🎬', '٣', '\\', '"', "'"],
+  ['<', '&', '%', '-', '.', ',', '/', ':', '(', '=', '!', '$', '0', '-1', '1e999', 'NaN', '9'.repeat(13)],
+  ['9'.repeat(400), ' '.repeat(5000), 'a.'.repeat(5000), 'constructor', '__proto__'],
+].flat();
 const ODD_DAYS = ['0000-01-01', '0001-01-01', '1899-12-30', '2026-02-30', '9999-12-31'];
 const ODD_NUMBERS = [0, -1, 1, 0.5, 16_385, 1_048_576, 2 ** 31, 2 ** 53 - 1, 1 - 2 ** 53, 1e21];
 const ODD_VALUES = [undefined, null, true, [], {}, [[]], '', 0];

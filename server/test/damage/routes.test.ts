@@ -101,7 +101,7 @@ for (const name of served) {
   }
   const count = endpoint.body ? 20 : 8;
   trials(`${name} is answered`, count, damaged, (request) =>
-    expectAnswered(people[allowed.split(' ')[0]], { ...endpoint, path }, request),
+    expectAnswered(people[allowed.split(' ')[0]], { method: endpoint.method, path }, request),
   );
 }
 

@@ -35,18 +35,18 @@ afterAll(() => reader.close());
 const server = await startTestServer({ reader });
 
 const fromBothSides = (limits) =>
-  limits.flatMap(([limit, what, past, use]) => [
-    [limit + 1, what, past, use],
-    [limit, what, DONE, use],
+  limits.flatMap(([limit, what, past, setUp]) => [
+    [limit + 1, what, past, setUp],
+    [limit, what, DONE, setUp],
   ]);
-const prepare = async (use, size) => use({ ...(await reporting(server)), server }, size);
+const prepare = async (setUp, size) => setUp({ ...(await reporting(server)), server }, size);
 
 if (import.meta.env.MODE === 'limits') {
   test.each(fromBothSides([...QUICK, ...SLOW]))(
     '%i %s: %s',
     { timeout: 600_000 },
-    async (size, what, expected, use) => {
-      const { outcome, seconds, megabytes } = await costOf(await prepare(use, size));
+    async (size, what, expected, setUp) => {
+      const { outcome, seconds, megabytes } = await costOf(await prepare(setUp, size));
       process.stdout.write(`${size} ${what}: ${outcome} in ${seconds.toFixed(1)} s and ${Math.round(megabytes)} MB\n`);
       expect(outcome).toBe(expected);
       expect(megabytes).toBeLessThan(CAPS.megabytes);
@@ -54,8 +54,8 @@ if (import.meta.env.MODE === 'limits') {
     },
   );
 } else {
-  test.each(fromBothSides(QUICK))('%i %s: %s', async (size, _, expected, use) => {
-    const work = await prepare(use, size);
+  test.each(fromBothSides(QUICK))('%i %s: %s', async (size, _, expected, setUp) => {
+    const work = await prepare(setUp, size);
     expect(await work()).toBe(expected);
   });
 }
