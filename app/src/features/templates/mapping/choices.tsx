@@ -16,6 +16,10 @@ import type { SheetLayout } from './sheet-layout';
 import { strings } from './strings';
 import type { Draft, RowEnd } from './use-draft';
 
+/** The lists are long, so agreeing with a guess should take no scrolling. */
+const ledBy = <Field,>(chosen: Field | undefined, fields: Field[]) =>
+  chosen ? [...new Set([chosen, ...fields])] : fields;
+
 function CategoriesSheet({ draft, letter, use }: { draft: Draft; letter: string; use: ColumnUse }) {
   const t = useStrings(strings);
   const language = useLanguage();
@@ -73,11 +77,15 @@ export function Choices({ draft, layout }: { draft: Draft; layout: SheetLayout }
   }
 
   if (target.kind === 'cell') {
+    const chosen = mapping.cells[target.address]?.field;
     return (
       <OptionSheet<CellField | null>
-        label={t('cell', target)}
-        options={[nothing, ...CellField.options.map((value) => ({ value, label: CELL_FIELDS[value][language] }))]}
-        value={mapping.cells[target.address]?.field ?? null}
+        label={[t('cell', target), layout.labelOf(mapping, target.address)].filter(Boolean).join(': ')}
+        options={[
+          nothing,
+          ...ledBy(chosen, CellField.options).map((value) => ({ value, label: CELL_FIELDS[value][language] })),
+        ]}
+        value={chosen ?? null}
         onChange={(field) => change(withCell(mapping, target.address, field))}
         onClose={onClose}
       />
@@ -97,7 +105,10 @@ export function Choices({ draft, layout }: { draft: Draft; layout: SheetLayout }
   return (
     <OptionSheet<LineField | null>
       label={[t('column', { letter }), layout.titleOf(mapping, column)].filter(Boolean).join(': ')}
-      options={[nothing, ...LineField.options.map((value) => ({ value, label: LINE_FIELDS[value][language] }))]}
+      options={[
+        nothing,
+        ...ledBy(use?.field, LineField.options).map((value) => ({ value, label: LINE_FIELDS[value][language] })),
+      ]}
       value={use?.field ?? null}
       onChange={choose}
       onClose={onClose}

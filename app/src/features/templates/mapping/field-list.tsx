@@ -92,6 +92,7 @@ export function FieldList({ draft, layout }: { draft: Draft; layout: SheetLayout
                   place={address}
                   use={use}
                   title={CELL_FIELDS[use.field][language]}
+                  detail={layout.labelOf(mapping, address)}
                   onPress={() => open({ kind: 'cell', address })}
                 />
               ))}

@@ -48,7 +48,10 @@ function Guidance({ draft, problem, previewed }: GuidanceProps) {
   if (previewed !== undefined) {
     return <Text variant="caption">{previewed > 0 ? t('previewOf', { count: previewed }) : t('noPreview')}</Text>;
   }
-  if (doubts > 0) return <Banner tone="warning" icon={CircleQuestion} message={t('doubts', { count: doubts })} />;
+  if (doubts > 0) {
+    const next = <Button kind="quiet" label={t('nextDoubt')} onPress={draft.openNextDoubt} />;
+    return <Banner tone="warning" icon={CircleQuestion} message={t('doubts', { count: doubts })} action={next} />;
+  }
   return <Text variant="caption">{t('tapToCorrect')}</Text>;
 }
 
@@ -68,6 +71,7 @@ export function FormView({ draft, layout, problem, sheetNames, filled }: FormVie
   const view = useOpenProject();
   const { mapping } = draft;
   const preview = useMemo(() => (filled ? previewOverlay(mapping, view, today) : null), [filled, mapping, view, today]);
+  const overlay = useMemo(() => preview?.overlay ?? fieldOverlay(mapping, language), [preview, mapping, language]);
 
   return (
     <Stack grow gap={12}>
@@ -90,11 +94,7 @@ export function FormView({ draft, layout, problem, sheetNames, filled }: FormVie
         <Guidance draft={draft} problem={problem} previewed={preview?.lineCount} />
       </Stack>
       <Stack grow padX={wide ? 16 : 0}>
-        <Grid
-          key={mapping.sheet}
-          {...{ draft, layout, filled }}
-          overlay={preview?.overlay ?? fieldOverlay(mapping, language)}
-        />
+        <Grid key={mapping.sheet} {...{ draft, layout, filled, overlay }} />
       </Stack>
     </Stack>
   );

@@ -1,22 +1,20 @@
-import { columnLetter } from '@set-defteri/domain/templates';
+import { columnLetter, columnNumber, positionOf } from '@set-defteri/domain/templates';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import CircleQuestion from 'lucide-react-native/icons/circle-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import { useStrings } from '../../../core/i18n';
 import { Icon, Row, SIZE, Text, Touchable } from '../../../ui';
 import { SheetRow, type GridProps } from './grid-row';
 import { sized, useGridStyles } from './grid-styles';
 import { useColumnName } from './overlay';
-import type { Piece } from './sheet-layout';
+import { layOut, type Piece } from './sheet-layout';
 import { strings } from './strings';
 import type { Draft } from './use-draft';
 
-/** Dates and amounts need more room than the fields' names. */
-const FILLED_WIDENING = 1.45;
-/** A form with a long top opens at its table. */
-const ROWS_ABOVE_LINES = 6;
+/** A form whose top is longer than a screen opens at its table. */
+const ROWS_ABOVE_LINES = 9;
 
 function ColumnHead({ draft, piece }: { draft: Draft; piece: Piece }) {
   const t = useStrings(strings);
@@ -66,16 +64,28 @@ function Gap({ count, onPress }: { count: number; onPress?: () => void }) {
   );
 }
 
+/** The layout again, with room for the overlay and the columns' names. */
+function useFittedLayout({ draft: { mapping }, layout: { sheet }, overlay }: GridProps) {
+  const nameOf = useColumnName();
+  return useMemo(() => {
+    const laid = [...overlay].map(([address, text]) => ({ ...positionOf(address), ...text }));
+    for (const [letter, use] of Object.entries(mapping.columns))
+      laid.push({ row: mapping.startRow, column: columnNumber(letter), text: nameOf(use) });
+    return layOut(sheet, laid);
+  }, [sheet, mapping, overlay, nameOf]);
+}
+
 /** The sheet as Excel lays it out, under a pinned line that names what each column takes. */
 export function Grid(props: GridProps) {
-  const { draft, layout, filled } = props;
+  const { draft } = props;
+  const layout = useFittedLayout(props);
   const styles = useGridStyles();
   const [folded, setFolded] = useState(true);
   const unfold = () => setFolded(false);
   const rows = layout.rowsOf(draft.mapping, folded && !draft.picking);
   return (
     <ScrollView horizontal testID="form-grid" style={styles.sheet} contentContainerStyle={{ flexGrow: 1 }}>
-      <View style={{ flexGrow: 1, width: layout.width * (filled ? FILLED_WIDENING : 1) + SIZE.target }}>
+      <View style={{ flexGrow: 1, width: layout.width + SIZE.target }}>
         <View style={styles.heads}>
           <View style={[styles.edge, styles.number]} />
           {layout.piecesOf(draft.isBlank ? 0 : draft.mapping.startRow).map((piece) => (
@@ -91,7 +101,7 @@ export function Grid(props: GridProps) {
           windowSize={3}
           renderItem={({ item: row }) =>
             typeof row === 'number' ? (
-              <SheetRow row={row} {...props} />
+              <SheetRow row={row} {...props} layout={layout} />
             ) : (
               <Gap count={row.last - row.first + 1} onPress={row.unfolds ? unfold : undefined} />
             )

@@ -15,6 +15,7 @@ import {
   type ValueKind,
 } from '@set-defteri/domain/templates';
 import type { Language } from '@set-defteri/domain/text';
+import { useCallback } from 'react';
 import { useLanguage } from '../../../core/i18n';
 import type { ProjectView } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
@@ -53,6 +54,9 @@ export function previewOverlay(mapping: Mapping, { books, expenses }: ProjectVie
 export function useColumnName(): (use: ColumnUse) => string {
   const language = useLanguage();
   const { project } = useOpenProject();
-  return ({ field, categories }) =>
-    categories.map((key) => categoryLabel(project, key, language)).join(', ') || LINE_FIELDS[field][language];
+  return useCallback(
+    ({ field, categories }) =>
+      categories.map((key) => categoryLabel(project, key, language)).join(', ') || LINE_FIELDS[field][language],
+    [project, language],
+  );
 }

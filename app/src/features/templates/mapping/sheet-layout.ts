@@ -2,6 +2,7 @@ import {
   addressOf,
   columnNumber,
   mergeAt,
+  positionOf,
   span,
   type Area,
   type DumpCell,
@@ -9,10 +10,7 @@ import {
   type Position,
   type SheetDump,
 } from '@set-defteri/domain/templates';
-
-/** Narrower than in Excel, so that a usual form fits a desk whole. */
-const PIXELS = { character: 4.5, spacer: 24, least: 48, most: 120 };
-const SPACER_CHARACTERS = 3;
+import { columnWidths, type CellText } from './column-widths';
 
 /** How many of the line rows stay in sight when the rest are folded away. The preview fills them. */
 export const OPEN_LINES = 5;
@@ -28,15 +26,10 @@ export type GridRow = number | { first: number; last: number; unfolds: boolean }
 export const isLineRow = ({ startRow, lastRow }: Mapping, row: number): boolean =>
   row >= startRow && row <= (lastRow ?? row);
 
-function pixelsOf(characters: number): number {
-  if (characters < SPACER_CHARACTERS) return characters && PIXELS.spacer;
-  return Math.round(Math.min(PIXELS.most, Math.max(PIXELS.least, characters * PIXELS.character)));
-}
-
-/** Where a sheet's cells lie on the screen. */
-export function layOut(sheet: SheetDump) {
+/** Where a sheet's cells lie on the screen, with room for what is `laid` over them. */
+export function layOut(sheet: SheetDump, laid: CellText[] = []) {
   const cells = new Map(sheet.cells.map((cell) => [addressOf(cell), cell]));
-  const widths = sheet.widths.map(pixelsOf);
+  const widths = columnWidths(sheet, laid);
   const widthOf = (left: number, right: number) => widths.slice(left - 1, right).reduce((sum, width) => sum + width, 0);
   const cellAt = (position: Position): DumpCell | undefined => cells.get(addressOf(position));
 
@@ -49,19 +42,36 @@ export function layOut(sheet: SheetDump) {
     });
   }
 
+  function cornerOf(position: Position): Position {
+    const { top, left } = mergeAt(sheet.merges, position);
+    return { row: top, column: left };
+  }
+
   function titleOf({ headerRow, startRow }: Mapping, column: number): string {
-    const texts = span(Math.max(headerRow, startRow - 2), startRow - 1).map((row) => {
-      const { top, left } = mergeAt(sheet.merges, { row, column });
-      return cellAt({ row: top, column: left })?.text ?? '';
-    });
+    const texts = span(Math.max(headerRow, startRow - 2), startRow - 1).map(
+      (row) => cellAt(cornerOf({ row, column }))?.text ?? '',
+    );
     return [...new Set(texts)].join(' ').replace(/\s+/g, ' ').trim();
   }
 
   return {
+    sheet,
     width: widthOf(1, widths.length),
     cellAt,
     piecesOf,
     titleOf,
+
+    /** The form's own words to the left of a cell, or else above it. */
+    labelOf(mapping: Mapping, address: string): string | undefined {
+      const { row, column } = positionOf(address);
+      const neighbours = [
+        { row, column: column - 1 },
+        { row: row - 1, column },
+      ].map((position) => cellAt(cornerOf(position)));
+      return neighbours.find(
+        (cell) => cell?.text && !cell.formula && cell.number === undefined && !mapping.cells[addressOf(cell)],
+      )?.text;
+    },
 
     /** Those that have a title or are mapped. */
     columnsOf(mapping: Mapping): number[] {

@@ -1,5 +1,5 @@
 import { withLastRow, withStartRow, type MappedTemplate } from '@set-defteri/domain/reports';
-import { blankMapping, type Mapping } from '@set-defteri/domain/templates';
+import { blankMapping, columnNumber, type Mapping } from '@set-defteri/domain/templates';
 import { useState } from 'react';
 import { useLanguage } from '../../../core/i18n';
 
@@ -29,6 +29,15 @@ export function useDraft({ mapping: saved, sheetNames }: MappedTemplate) {
     pick(known ? null : 'last');
   }
 
+  function openNextDoubt() {
+    const [letter, address] = [mapping.columns, mapping.cells].map((uses) =>
+      Object.keys(uses).find((place) => uses[place]?.unsure),
+    );
+    if (mapping.rowsUnsure) pick('start');
+    else if (letter) open({ kind: 'column', column: columnNumber(letter) });
+    else if (address) open({ kind: 'cell', address });
+  }
+
   return {
     mapping,
     /** Nothing has been said of this sheet yet, so its rows are not to be marked. */
@@ -40,6 +49,7 @@ export function useDraft({ mapping: saved, sheetNames }: MappedTemplate) {
     target,
     change,
     open,
+    openNextDoubt,
     pick,
     setRow,
     setSheet,
