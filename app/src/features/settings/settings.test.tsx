@@ -9,9 +9,9 @@ import { happen, renderApp } from '../../../test/render-app';
 const press = (name) => happen(() => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 const bodiesOf = ({ calls }, endpoint) => calls.filter((call) => call.endpoint === endpoint).map(({ body }) => body);
 
-async function openSettings({ driveState, ports } = {}) {
+async function openSettings({ driveState, push = [], ports } = {}) {
   const production = memoryProduction();
-  production.server.serve(getServices, () => ({ drive: driveState !== undefined, stores: [], push: [] }));
+  production.server.serve(getServices, () => ({ drive: driveState !== undefined, stores: [], push }));
   production.server.serve(getDriveStatus, () => ({ state: driveState, account: null, folders: [] }));
   const app = await renderApp(production, { as: production.member, at: { name: 'settings' }, ports });
   return { ...production, app };
@@ -41,6 +41,17 @@ test('Drive shows as off on a server that has none', async () => {
   await openSettings();
   expect(await screen.findByText(/Drive yedeği kurulu değil/)).toBeVisible();
   expect(screen.queryByRole('button', { name: /bağlan/ })).toBeNull();
+});
+
+test.each([
+  ['fcm', true],
+  ['apns', false],
+])('an iPhone whose server pushes only by %s is told that a closed app hears nothing: %s', async (service, told) => {
+  const never = () => () => {};
+  const notifications = { permission: async () => 'granted', watchTaps: never, watchPushAddress: never };
+  await openSettings({ push: [service], ports: { notifications } });
+  await screen.findByText(/Drive yedeği kurulu değil/);
+  expect(screen.queryByText(/yalnız uygulama açıkken/) !== null).toBe(told);
 });
 
 test('a full Drive says that the receipts are safe', async () => {

@@ -20,6 +20,7 @@ export const strings = defineStrings({
     language: 'Dil',
     notifications: 'Bildirimler',
     notificationsHint: 'Davetler, avanslar, reddedilen harcamalar ve raporlar bu cihazda bildirilsin.',
+    pushOff: 'Burada yalnız uygulama açıkken gelirler.',
     notificationsBlocked:
       'Bu cihaz bildirimlere izin vermiyor. İzni cihazın ya da tarayıcının ayarlarından açabilirsiniz.',
     backup: 'Fiş yedeği',
@@ -75,6 +76,7 @@ export const strings = defineStrings({
     language: 'Language',
     notifications: 'Notifications',
     notificationsHint: 'Hear of invitations, advances, rejected expenses and reports on this device.',
+    pushOff: 'Here they arrive only while the app is open.',
     notificationsBlocked: "This device does not allow them. You can change that in its own or the browser's settings.",
     backup: 'Receipt backup',
     drive: 'Google Drive',
