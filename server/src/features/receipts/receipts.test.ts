@@ -15,6 +15,7 @@ import { startTestServer } from '../../../test/test-server';
 const server = await startTestServer();
 const sample = (name) => readFile(new URL(`../../../../samples/receipts/${name}`, import.meta.url));
 const [meal, taxi, invoice] = await Promise.all(['meal.jpg', 'taxi.jpg', 'invoice.pdf'].map(sample));
+const heic = await readFile(new URL('../../adapters/reader/fixtures/meal.heic', import.meta.url));
 
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const receiptOf = (bytes) => ({ receipt: { hash: hashOf(bytes), mediaType: 'image/jpeg' } });
@@ -120,6 +121,7 @@ test("a scanned file becomes the receipt without a second upload, but never anot
 
 test.each([
   ['a photo', meal],
+  ["an iPhone's HEIC", heic],
   ['a PDF', invoice],
 ])('%s has a JPEG thumbnail, which is drawn once', async (_, file) => {
   const { upload, download } = await awaiting(file);
