@@ -21,12 +21,20 @@ function driveOf({ drive, PUBLIC_URL }: Settings) {
 const storesOf = ({ appStore, play, APP_ID }: Settings) => ({
   apple:
     appStore &&
-    createAppleVerifier({
-      rootCertificate: appStore.APP_STORE_ROOT_FILE,
-      appAppleId: appStore.APP_STORE_APPLE_ID,
-      bundleId: APP_ID,
-      onlineChecks: true,
-    }),
+    createAppleVerifier(
+      {
+        rootCertificate: appStore.APP_STORE_ROOT_FILE,
+        appAppleId: appStore.APP_STORE_APPLE_ID,
+        bundleId: APP_ID,
+        apiKey: {
+          key: appStore.APP_STORE_KEY_FILE,
+          keyId: appStore.APP_STORE_KEY_ID,
+          issuerId: appStore.APP_STORE_ISSUER_ID,
+        },
+        onlineChecks: true,
+      },
+      fetch,
+    ),
   google: play && createGoogleVerifier({ packageName: APP_ID, serviceAccount: play.PLAY_KEY_FILE }, fetch),
 });
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createCollectingMonitor, createMailOutbox } from '../../server/dev/stand-ins';
+import { noHistory } from '../../server/dev/stand-ins/store';
 import { createAppleVerifier } from '../../server/src/adapters/purchases/apple';
 import { createLocalReader } from '../../server/src/adapters/reader';
 import { createS3FileStore } from '../../server/src/adapters/s3';
@@ -19,7 +20,7 @@ const telling =
 const server = await createServer(settings, {
   files: { ...files, get: telling('get'), put: telling('put') },
   reader: createLocalReader(),
-  stores: { apple: createAppleVerifier(trust) },
+  stores: { apple: createAppleVerifier(trust, noHistory) },
   mail: createMailOutbox(),
   monitor: createCollectingMonitor(),
   log: createLogger(logLevel),

@@ -32,6 +32,8 @@ export interface AppleVerifier extends PurchaseVerifier {
     signedPayload: string,
     environment: 'production' | 'sandbox',
   ): Promise<StorePurchase | 'irrelevant' | null>;
+  /** What the last 30 days' notifications said, also those that never reached us. */
+  listNotified(): AsyncIterable<StorePurchase>;
 }
 
 export interface GoogleVerifier extends PurchaseVerifier {

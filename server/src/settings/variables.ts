@@ -34,6 +34,9 @@ const ServiceAccount = z.object({ project_id: text, client_email: text, private_
 const serviceAccountFile = file("a service account's JSON key", (bytes) =>
   ServiceAccount.parse(JSON.parse(String(bytes))),
 );
+const appleKeyFile = file('a .p8 key', (bytes) =>
+  String(createPrivateKey(bytes).export({ type: 'pkcs8', format: 'pem' })),
+);
 
 export const CORE = z.object({
   PUBLIC_URL: origin('https://defter.example.com'),
@@ -71,6 +74,9 @@ export const DRIVE = z.object({ DRIVE_CLIENT_ID: text, DRIVE_CLIENT_SECRET: text
 export const APP_STORE = z.object({
   APP_STORE_APPLE_ID: text.regex(/^\d+$/, "must be the app's number in App Store Connect").transform(Number),
   APP_STORE_ROOT_FILE: file("Apple's root certificate", (bytes) => new X509Certificate(bytes).raw),
+  APP_STORE_KEY_FILE: appleKeyFile,
+  APP_STORE_KEY_ID: text,
+  APP_STORE_ISSUER_ID: text,
 });
 
 export const PLAY = z.object({ PLAY_KEY_FILE: serviceAccountFile });
@@ -78,7 +84,7 @@ export const PLAY = z.object({ PLAY_KEY_FILE: serviceAccountFile });
 export const FCM = z.object({ FCM_KEY_FILE: serviceAccountFile });
 
 export const APNS = z.object({
-  APNS_KEY_FILE: file('a .p8 key', (bytes) => String(createPrivateKey(bytes).export({ type: 'pkcs8', format: 'pem' }))),
+  APNS_KEY_FILE: appleKeyFile,
   APNS_KEY_ID: text,
   APNS_ENVIRONMENT: oneOf('production', 'sandbox').default('production'),
   APPLE_TEAM_ID: text,

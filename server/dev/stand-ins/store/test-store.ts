@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { generateKeyPairSync, randomInt, randomUUID } from 'node:crypto';
 import type { JWSTransactionDecodedPayload as Transaction } from '@apple/app-store-server-library';
 import { SignJWT } from 'jose';
 import { createAppleVerifier } from '../../../src/adapters/purchases/apple';
@@ -9,10 +9,12 @@ const APP = { bundleId: 'test.setdefteri', appAppleId: 1 };
 /** Apple marks its intermediate and its signing certificate with an extension whose value is ASN.1 NULL. */
 const appleMark = (oid: string) => [new Extension(oid, false, new Uint8Array([5, 0]))];
 
+export const noHistory: typeof fetch = async () => Response.json({ notificationHistory: [], hasMore: false });
+
 export type TestStore = Awaited<ReturnType<typeof createTestStore>>;
 
 /** Signs as the App Store does, under a root of its own, which the real verifier is told to trust. */
-export async function createTestStore() {
+export async function createTestStore(askApi = noHistory) {
   const root = await certify('Test Store Root', { authority: true });
   const intermediate = await certify('Test Store CA', {
     issuer: root,
@@ -24,6 +26,9 @@ export async function createTestStore() {
     extensions: appleMark('1.2.840.113635.100.6.11.1'),
   });
   const x5c = [leaf, intermediate, root].map(({ certificate }) => certificate.toString('base64'));
+  const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const apiKey = { key: String(privateKey.export({ type: 'pkcs8', format: 'pem' })), keyId: 'KEY', issuerId: 'issuer' };
+  const rootCertificate = Buffer.from(root.certificate.rawData);
 
   let signedDate = 0;
   function sign(payload: object): Promise<string> {
@@ -31,12 +36,13 @@ export async function createTestStore() {
     return new SignJWT({ ...payload, signedDate }).setProtectedHeader({ alg: 'ES256', x5c }).sign(leaf.privateKey);
   }
 
-  const trust = { ...APP, rootCertificate: Buffer.from(root.certificate.rawData), onlineChecks: false };
+  const trust = { ...APP, rootCertificate, apiKey, onlineChecks: false };
 
   return {
     /** The settings of a verifier that takes this store's word. */
     trust,
-    verifier: createAppleVerifier(trust),
+    verifier: createAppleVerifier(trust, askApi),
+    apiPublicKey: publicKey,
 
     sign,
 

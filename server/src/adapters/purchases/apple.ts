@@ -8,11 +8,13 @@ import {
   type JWSTransactionDecodedPayload as Transaction,
 } from '@apple/app-store-server-library';
 import type { AppleVerifier, StorePurchase } from '../../ports/purchase-verifier';
+import { sentNotifications, type AppleKey } from './apple-history';
 
 export interface AppleSettings {
   rootCertificate: Buffer;
   bundleId: string;
   appAppleId: number;
+  apiKey: AppleKey;
   /** Ask the certificates' issuer whether they were revoked. */
   onlineChecks: boolean;
 }
@@ -49,13 +51,28 @@ function toPurchase(transaction: Transaction): StorePurchase | null {
   };
 }
 
-export function createAppleVerifier(settings: AppleSettings): AppleVerifier {
-  const { rootCertificate, onlineChecks, bundleId, appAppleId } = settings;
+export function createAppleVerifier(settings: AppleSettings, send: typeof fetch): AppleVerifier {
+  const { rootCertificate, onlineChecks, bundleId, appAppleId, apiKey } = settings;
   // Never Xcode or LocalTesting, for which the library checks no signature.
   const verifiers = {
     production: new SignedDataVerifier([rootCertificate], onlineChecks, Environment.PRODUCTION, bundleId, appAppleId),
     sandbox: new SignedDataVerifier([rootCertificate], onlineChecks, Environment.SANDBOX, bundleId),
   };
+
+  async function readNotification(signedPayload: string, environment: keyof typeof verifiers) {
+    const verifier = verifiers[environment];
+    try {
+      const { notificationType, data, signedDate = 0 } = await verifier.verifyAndDecodeNotification(signedPayload);
+      if (!RELEVANT.includes(notificationType) || !data?.signedTransactionInfo) return 'irrelevant';
+      // The library leaves the transaction inside a notification unchecked.
+      const purchase = toPurchase(await verifier.verifyAndDecodeTransaction(data.signedTransactionInfo));
+      if (!purchase) return 'irrelevant';
+      const reversed = notificationType === NotificationTypeV2.REFUND_REVERSED;
+      return reversed ? { ...purchase, refund: { share: 0, at: signedDate } } : purchase;
+    } catch (error) {
+      return nullIfForged(error);
+    }
+  }
 
   return {
     verify: (proof) =>
@@ -68,18 +85,12 @@ export function createAppleVerifier(settings: AppleSettings): AppleVerifier {
         })
         .then(toPurchase, nullIfForged),
 
-    async readNotification(signedPayload, environment) {
-      const verifier = verifiers[environment];
-      try {
-        const { notificationType, data, signedDate = 0 } = await verifier.verifyAndDecodeNotification(signedPayload);
-        if (!RELEVANT.includes(notificationType) || !data?.signedTransactionInfo) return 'irrelevant';
-        // The library leaves the transaction inside a notification unchecked.
-        const purchase = toPurchase(await verifier.verifyAndDecodeTransaction(data.signedTransactionInfo));
-        if (!purchase) return 'irrelevant';
-        const reversed = notificationType === NotificationTypeV2.REFUND_REVERSED;
-        return reversed ? { ...purchase, refund: { share: 0, at: signedDate } } : purchase;
-      } catch (error) {
-        return nullIfForged(error);
+    readNotification,
+
+    async *listNotified() {
+      for await (const signedPayload of sentNotifications(apiKey, bundleId, send)) {
+        const purchase = await readNotification(signedPayload, 'production');
+        if (purchase && purchase !== 'irrelevant') yield purchase;
       }
     },
   };

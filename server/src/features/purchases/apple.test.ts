@@ -5,11 +5,14 @@ import { getServices } from '@set-defteri/domain/services';
 import { UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { createTestStore } from '../../../dev/stand-ins/store';
+import { hurryJobs } from '../../../test/hurry-jobs';
+import { startLoopbackAppStore } from '../../../test/loopback/app-store';
 import { startTestServer } from '../../../test/test-server';
+import { defineJob } from '../../core/jobs';
 import { spendCredit } from '../credits';
 
-const store = await createTestStore();
-const { db, call, signUp, skip } = await startTestServer({ stores: { apple: store.verifier } });
+const store = await startLoopbackAppStore();
+const { db, workers, call, signUp, skip } = await startTestServer({ stores: { apple: store.verifier } });
 
 const redeem = async (person, proof) => (await person.call(redeemPurchase, { body: { store: 'apple', proof } })).body;
 const creditsOf = async (person) => (await person.call(getCredits)).body;
@@ -103,6 +106,30 @@ test('a proof kept back until after its refund grants nothing', async () => {
   const { buyer, transaction, proof } = await bought('credits_50', { appAccountToken: undefined });
   await deliver(await store.notify('REFUND', transaction));
   expect(await redeem(buyer, proof)).toMatchObject({ state: 'refunded', balance: 0 });
+});
+
+async function rereadHistory() {
+  await defineJob('reread-apple-history').enqueue(db, {});
+  await workers.drain();
+}
+
+test("a purchase and a refund whose notifications never arrived are found in Apple's history, once", async () => {
+  const { buyer, transaction: refunded, proof } = await bought('credits_50');
+  await redeem(buyer, proof);
+  const { transaction: unheardOf } = await bought('credits_5', {}, buyer);
+  store.history.push(
+    await store.notify('CONSUMPTION_REQUEST', refunded),
+    await store.notify('REFUND', refunded),
+    await store.notify('ONE_TIME_CHARGE', unheardOf),
+  );
+
+  store.refusals.push([429, 4_290_000]);
+  await rereadHistory();
+  await hurryJobs({ db, workers });
+  expect((await creditsOf(buyer)).balance).toBe(5);
+
+  await rereadHistory();
+  expect((await creditsOf(buyer)).entries.map(({ change }) => change)).toEqual([5, -50, 50]);
 });
 
 test('a notification is refused if it is forged or comes to the wrong address', async () => {

@@ -24,6 +24,7 @@ type Outcome = Omit<PurchaseResult, 'balance'>;
 
 const recheckPurchase = defineJob<Claim>('recheck-purchase');
 const collectPlayRefunds = defineJob('collect-play-refunds', { cron: '17 */6 * * *', maxAttempts: 8 });
+const rereadAppleHistory = defineJob('reread-apple-history', { cron: '23 2 * * *', maxAttempts: 8 });
 
 const RECHECK_MS = { first: 60_000, longest: 3_600_000, giveUp: 30 * 86_400_000 };
 
@@ -84,6 +85,10 @@ export function purchases({ db, stores = {}, rateLimit, monitor, log, now }: Ser
       collectPlayRefunds.handle(async () => {
         for await (const { id, refund } of stores.google?.listRefunds() ?? [])
           await settleRefund(db, 'google', id, refund, now());
+      }),
+      rereadAppleHistory.handle(async () => {
+        for await (const bought of stores.apple?.listNotified() ?? [])
+          await settlePurchase(db, 'apple', bought, null, now());
       }),
     ],
   };
