@@ -6,7 +6,7 @@ import type { Styles } from '../file/styles';
 import { attribute, attributesXml, child } from '../file/xml';
 import { startsLikeFormula } from './entries';
 import type { LineValues } from './line-values';
-import { fontScale, textWidth } from './widths';
+import { fontScale, wrappedLines } from './widths';
 
 /** How one cell of a line looks. */
 interface Slot {
@@ -25,8 +25,6 @@ interface Pattern {
 
 const POINTS_PER_FONT_POINT = 1.32;
 const MAX_ROW_HEIGHT = 409;
-/** Words do not fill a line to its end. */
-const WRAP_LOSS = 1.1;
 
 /**
  * The row of the blank form that a line takes its look from. Added rows carry on the form's stripes, and a last row
@@ -112,9 +110,9 @@ export function* lineRows<Line>(
         ? (cellAt(sheet, { row, column }) ?? { style, value: null })
         : values.cell(row, column, style);
       if (feeds[column] && typeof cell.value === 'string') {
-        const [overflow, quoted] = [textWidth(cell.value) / room, startsLikeFormula(cell.value)];
-        if (overflow > 1) textLines = Math.max(textLines, Math.ceil(overflow * WRAP_LOSS));
-        if (overflow > 1 || quoted) cell.style = styles.variant(style, { wrap: overflow > 1, quoted });
+        const [needed, quoted] = [wrappedLines(cell.value, room), startsLikeFormula(cell.value)];
+        textLines = Math.max(textLines, needed);
+        if (needed > 1 || quoted) cell.style = styles.variant(style, { wrap: needed > 1, quoted });
       }
       if (feeds[column]) onCell(column, cell);
       xml += write.cell(number, column, cell);

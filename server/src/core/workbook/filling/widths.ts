@@ -8,6 +8,8 @@ import type { LineValues } from './line-values';
 const PADDING = 0.8;
 const MAX_TEXT_COLUMN = 40;
 const SAMPLED_LINES = 500;
+/** Words do not fill a line to its end. */
+const WRAP_LOSS = 1.1;
 
 /** An estimate, in the widths of a digit. */
 export function textWidth(text: string): number {
@@ -18,6 +20,13 @@ export function textWidth(text: string): number {
     width += code < 48 ? 0.5 : isCapital ? 1.2 : code >= 97 ? 0.92 : 1;
   }
   return width;
+}
+
+/** How many lines a text takes in a cell of this width, with its own line breaks. */
+export function wrappedLines(text: string, room: number): number {
+  if (text.includes('\n')) return text.split('\n').reduce((count, line) => count + wrappedLines(line, room), 0);
+  const overflow = textWidth(text) / room;
+  return overflow > 1 ? Math.ceil(overflow * WRAP_LOSS) : 1;
 }
 
 /** How much wider a style's letters are than those in which columns are measured. */

@@ -66,6 +66,12 @@ test('a control character cannot break the file', () => {
   ).toBe('Büfe');
 });
 
+test('a note of three lines gets a row tall enough for them', () => {
+  const sheet = filled('H|Tarih|Açıklama|Tutar\n1|', [{ amount: 100, merchant: '', note: 'su\nçay\nsimit' }]);
+  expect(sheet.value('B2')).toBe('su\nçay\nsimit');
+  expect(Number(sheet.attributes('row', 'ht')[1])).toBeGreaterThanOrEqual(3 * 13);
+});
+
 test('sample rows are cleared, and what every blank row has stays', () => {
   const sheet = filled(
     `H|Sıra|Tarih|Firma|Plaka|Birim|Tutar
