@@ -16,7 +16,7 @@ export interface FileReply {
 
 /** One person's receipt files on this device, named by their hashes. */
 export interface PhotoStore {
-  /** Shrinks a photo and moves it out of the cache. A PDF is kept as it came. */
+  /** Shrinks a photo, erases where it was taken, and moves it out of the cache. A PDF is kept as it came. */
   keep(file: LocalFile): Promise<Receipt>;
   /** An address that an image can show, or null where the file is not here. */
   uriOf(hash: string): Promise<string | null>;

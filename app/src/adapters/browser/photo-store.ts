@@ -1,6 +1,7 @@
 import { ReceiptMediaType } from '@set-defteri/domain/books';
 import { del, get, keys, set } from 'idb-keyval';
 import type { OpenPhotoStore } from '../../ports/photo-store';
+import { eraseLocation } from '../photo-location';
 import { durableStore } from './durable-store';
 import { exchangeFile } from './exchange-file';
 import { shrinkPhoto } from './shrink-photo';
@@ -30,6 +31,7 @@ export const openPhotoStore: OpenPhotoStore = (name) => {
       const original = new Blob([await (await fetch(uri)).blob()], { type: mediaType });
       const kept = await shrinkPhoto(original);
       const photo: StoredPhoto = { bytes: await kept.arrayBuffer(), type: kept.type };
+      if (photo.type !== 'application/pdf') eraseLocation(new Uint8Array(photo.bytes));
       const hash = await sha256(photo.bytes);
       await set(hash, photo, store);
       return { hash, mediaType: ReceiptMediaType.parse(photo.type) };

@@ -1,9 +1,11 @@
 import { ReceiptMediaType } from '@set-defteri/domain/books';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { Image as Compressor } from 'react-native-compressor';
 import { Images } from 'react-native-nitro-image';
 import { v4 as uuid } from 'uuid';
 import type { LocalFile } from '../../ports/local-file';
 import type { OpenPhotoStore } from '../../ports/photo-store';
+import { eraseLocation } from '../photo-location';
 import { JPEG_QUALITY, shrunkSize } from '../photo-size';
 import { uploadFile } from './file-requests';
 import { fs, makeFolder, pathOfUri, putInPlace, remove, uriOfPath } from './files';
@@ -36,6 +38,13 @@ async function shrunkCopy(file: LocalFile): Promise<{ path: string; mediaType: s
   return { path, mediaType: file.mediaType };
 }
 
+/** The gallery hands a photo over with its EXIF, and the compressor copies that across. */
+async function eraseLocationAt(path: string): Promise<void> {
+  const photo = toByteArray(await fs.readFile(path, 'base64'));
+  eraseLocation(photo);
+  await fs.writeFile(path, fromByteArray(photo), 'base64');
+}
+
 export const openPhotoStore: OpenPhotoStore = (name) => {
   // iOS moves the app's folder at each update, so no path is ever stored.
   const folder = `${fs.dirs.DocumentDir}/photos/${name}`;
@@ -44,6 +53,7 @@ export const openPhotoStore: OpenPhotoStore = (name) => {
   return {
     async keep(file) {
       const copy = await shrunkCopy(file);
+      if (copy.mediaType !== 'application/pdf') await eraseLocationAt(copy.path);
       const receipt = { hash: await fs.hash(copy.path, 'sha256'), mediaType: ReceiptMediaType.parse(copy.mediaType) };
       await makeFolder(folder);
       await putInPlace(copy.path, pathOf(receipt.hash));
