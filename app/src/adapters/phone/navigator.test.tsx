@@ -66,6 +66,22 @@ test('a screen that the system closes is forgotten', async () => {
   expect(stack()).toEqual(['/app/projects active']);
 });
 
+test("Android's Back leads from a tab to Home and on to Projects, and only then leaves the app", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const navigator = await start();
+  const [, pressBack] = listen.mock.lastCall;
+  const projectId = crypto.randomUUID();
+  await go(() => navigator.switchTo({ name: 'expenses', projectId, search: 'büfe' }));
+
+  await go(() => navigator.push({ name: 'inbox' }));
+  expect(await go(pressBack)).toBe(false);
+  await go(() => navigator.back({ name: 'projects' }));
+
+  expect([await go(pressBack), navigator.current()]).toEqual([true, { name: 'home', projectId }]);
+  expect([await go(pressBack), navigator.current()]).toEqual([true, { name: 'projects' }]);
+  expect(await go(pressBack)).toBe(false);
+});
+
 test('a held screen answers the back button itself and cannot be swiped away, until it is released', async () => {
   const navigator = await start();
   await go(() => navigator.push({ name: 'newProject' }));

@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 import { Navigation, type NavigationProps } from 'react-native-navigation';
 import { createStore, useStore } from 'zustand';
 import type { Route } from '../../core/routes';
+import { parentOf } from '../../core/shell/places';
 import type { Navigator, ScreenRoot } from '../../ports/navigator';
 import { followAppearance, UNANIMATED } from './screen-options';
 
@@ -53,6 +54,14 @@ export function createNavigator() {
     if (leaving !== root) command(() => Navigation.popToRoot(leaving.id, UNANIMATED));
   }
 
+  /** A tab or a linked screen has nothing under it, so Android's Back would leave the app. */
+  function goUpFromOnlyScreen(): boolean {
+    const [only, above] = slots();
+    const parent = only && !above && parentOf(only.route);
+    if (parent) replace(parent);
+    return Boolean(parent);
+  }
+
   const navigator: Navigator = {
     current: () => top()?.route ?? null,
     replace,
@@ -101,6 +110,8 @@ export function createNavigator() {
       return shown && <app.ScreenRoot route={shown} active={active} />;
     }
 
+    // Later listeners are asked first, so a held screen still has its say.
+    BackHandler.addEventListener('hardwareBackPress', goUpFromOnlyScreen);
     Navigation.registerComponent(SCREEN, () => Screen);
     Navigation.events().registerScreenPoppedListener(({ componentId }) =>
       stack.setState({ slots: slots().filter(({ id }) => id !== componentId) }),
