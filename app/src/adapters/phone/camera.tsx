@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
@@ -6,14 +6,27 @@ import {
   useCameraDevice,
   usePhotoOutput,
   VisionCamera,
+  type CameraRef,
 } from 'react-native-vision-camera';
 import type { Camera, ViewfinderProps } from '../../ports/camera';
+import { watchForeground } from './device';
 import { localFileAt } from './files';
 
 function Viewfinder({ active, torch, onReady, onFailure }: ViewfinderProps) {
   const device = useCameraDevice('back');
   const photos = usePhotoOutput({ containerFormat: 'jpeg' });
   const [running, setRunning] = useState(false);
+  const view = useRef<CameraRef>(null);
+
+  // On Android the library keeps the camera, and its torch, running behind another app.
+  const [inFront, setInFront] = useState(true);
+  useEffect(() => watchForeground(setInFront), []);
+
+  // The `torchMode` prop would report a torch that fails, as on a double tap, as the failure of the whole camera.
+  useEffect(() => {
+    if (running && device?.hasTorch) view.current?.controller?.setTorchMode(torch ? 'on' : 'off').catch(() => {});
+  }, [running, device, torch]);
+
   if (!device) return null;
 
   const capture = async () => {
@@ -22,17 +35,13 @@ function Viewfinder({ active, torch, onReady, onFailure }: ViewfinderProps) {
     return localFileAt(filePath, 'photo.jpg', 'image/jpeg');
   };
 
-  // Even turning it off fails on a camera that has no torch, or has yet to start.
-  const canLight = running && device.hasTorch;
-  const light = torch ? 'on' : 'off';
-
   return (
     <CameraView
+      ref={view}
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[photos]}
-      isActive={active}
-      torchMode={canLight ? light : undefined}
+      isActive={active && inFront}
       // A phone held flat over a receipt cannot sense which way is up.
       orientationSource="interface"
       enableNativeTapToFocusGesture
