@@ -12,10 +12,12 @@ test('a printed VAT wins over the formula, which fills in where only the rate wa
   expect(prefill(reading({ vatAmount: null, vatLines: [] }), 'TRY').vatAmount).toBe(lira(120));
 });
 
-test('a document in another currency fills in no figure', () => {
+test('a document in another currency fills in no figure, and no VAT rate but the one that it prints', () => {
   const euros = reading({ currency: 'EUR' });
   const { amount, vatAmount, vatLines, merchant } = prefill(euros, 'TRY');
-  expect([amount, vatAmount, vatLines, merchant]).toEqual([undefined, undefined, undefined, 'Kadıköy Büfe']);
+  expect([amount, vatAmount, merchant]).toEqual([undefined, undefined, 'Kadıköy Büfe']);
+  expect(vatLines).toEqual([{ rate: 10, amount: 0, vat: 0 }]);
+  expect(prefill({ ...euros, vatRate: null }, 'TRY').vatLines).toEqual([{ rate: 0, amount: 0, vat: 0 }]);
   expect(unsureFields(euros, 'TRY', TODAY)).toEqual(['amount', 'vatAmount']);
   expect(prefill(euros, 'EUR').amount).toBe(lira(1320));
 });

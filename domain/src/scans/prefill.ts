@@ -1,13 +1,16 @@
 import type { ExpenseFields } from '../books';
 import type { Day } from '../calendar';
-import type { Currency } from '../money';
+import { ZERO, type Currency } from '../money';
 import { vatWithin } from '../tax';
 import { ScannedField, SURE, type Reading } from './reading';
 
 export const isForeign = (reading: Reading, currency: Currency): boolean => reading.currency !== currency;
 
+/** A line with no amount yet, whose VAT follows whatever is typed. */
+const rateAlone = (rate: number): Partial<ExpenseFields> => ({ vatLines: [{ rate, amount: ZERO, vat: ZERO }] });
+
 function figuresOf({ amount, vatAmount, vatRate, vatLines }: Reading): Partial<ExpenseFields> {
-  if (!amount) return {};
+  if (!amount) return vatRate === null ? {} : rateAlone(vatRate);
   const total = { amount, scannedAmount: amount };
   if (vatRate === null) return vatAmount === null ? total : { ...total, vatAmount, vatLines };
   const vat = vatAmount ?? vatWithin(amount, vatRate);
@@ -16,7 +19,7 @@ function figuresOf({ amount, vatAmount, vatRate, vatLines }: Reading): Partial<E
 
 /** What a reading fills in. Figures in another currency than the project's are left for the person to type. */
 export const prefill = (reading: Reading, currency: Currency): Partial<ExpenseFields> => ({
-  ...(!isForeign(reading, currency) && figuresOf(reading)),
+  ...(isForeign(reading, currency) ? rateAlone(reading.vatRate ?? 0) : figuresOf(reading)),
   ...(reading.date && { date: reading.date }),
   merchant: reading.merchant ?? '',
   category: reading.category,

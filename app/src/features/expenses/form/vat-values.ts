@@ -30,7 +30,8 @@ export function vatValuesOf(
   language: Language,
 ): VatValues {
   const typed = (amount: Kurus) => formatMoney(amount, language);
-  const stated = (line: VatLine) => (source === 'scan' || !followsFormula(line) ? typed(line.vat) : null);
+  const stated = (line: VatLine) =>
+    line.amount > 0 && (source === 'scan' || !followsFormula(line)) ? typed(line.vat) : null;
   const rowsFor = (lines: VatLine[]) =>
     [
       ...lines.map((line) => ({ rate: line.rate, amount: typed(line.amount), vat: stated(line) })),
