@@ -1,3 +1,4 @@
 export * from './endpoints';
+export * from './known-seller';
 export * from './prefill';
 export * from './reading';

@@ -73,7 +73,7 @@ test('a document in another currency is not booked until its amount is typed', a
 
   await fill('Tutar', '66.000');
   await press('Onayla');
-  expect(expenses()).toMatchObject([{ amount: lira(66_000) }]);
+  expect(expenses()).toMatchObject([{ amount: lira(66_000), vatAmount: lira(6000) }]);
 });
 
 test('one tap confirms the sure drafts, and leaves the unsure, the foreign and the suspected duplicates', async () => {
@@ -104,6 +104,26 @@ test('in a batch, leaving a draft for later or confirming it opens the next', as
   expect(expenses()).toMatchObject([{ merchant: 'second' }]);
   expect(valueOf(/^İş yeri/)).toBe('third');
   expect(screen.getByText('2 / 2 · Kısa Film')).toBeVisible();
+});
+
+test("correcting one of a shop's receipts names and files the others that wait", async () => {
+  const gallery = ['first', 'same shop', 'other shop'];
+  const { reads, expenses } = await openScan({ gallery });
+  await press('Galeri');
+  await press(/1\. fiş/);
+  const misread = { merchant: 'Yilmaz Ins', confidence: { merchant: 0.4, category: 0.3 } };
+  await reads('first', { ...misread, sellerTaxId: '4789650926' });
+  await reads('same shop', { ...misread, sellerTaxId: '4789650926', date: '2026-05-13' });
+  await reads('other shop', { ...misread, date: '2026-05-12' });
+
+  await fill(/^İş yeri/, 'Yılmaz Taksi');
+  await choose('Taksi');
+  await press('Onayla');
+  expect(screen.queryByText('Emin olamadık. Fişle karşılaştırın.')).toBeNull();
+  await press('Onayla');
+  const corrected = { merchant: 'Yılmaz Taksi', category: 'taxi' };
+  expect(expenses()).toMatchObject([corrected, corrected]);
+  expect(valueOf(/^İş yeri/)).toBe('Yilmaz Ins');
 });
 
 test('confirming a draft that another tab has just confirmed makes no second expense', async () => {

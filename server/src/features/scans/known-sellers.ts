@@ -1,6 +1,4 @@
-import { offeredCategories } from '@set-defteri/domain/projects';
-import type { Reading } from '@set-defteri/domain/scans';
-import { isValidTaxId } from '@set-defteri/domain/tax';
+import { asConfirmed, sellerOf, type Reading } from '@set-defteri/domain/scans';
 import type { Database } from '../../core/database';
 
 const lastConfirmed = (db: Database, projectId: string, sellerTaxId: string) =>
@@ -17,12 +15,7 @@ const lastConfirmed = (db: Database, projectId: string, sellerTaxId: string) =>
 
 /** Gives a seller the name and the category that the project's people last confirmed for its tax id. */
 export async function withKnownSeller(db: Database, projectId: string, reading: Reading): Promise<Reading> {
-  const { sellerTaxId, confidence } = reading;
-  const known = sellerTaxId && isValidTaxId(sellerTaxId) && (await lastConfirmed(db, projectId, sellerTaxId));
-  if (!known) return reading;
-
-  const { merchant, category } = known;
-  return offeredCategories(known).includes(category)
-    ? { ...reading, merchant, category, confidence: { ...confidence, merchant: 1, category: 1 } }
-    : { ...reading, merchant, confidence: { ...confidence, merchant: 1 } };
+  const seller = sellerOf(reading);
+  const known = seller && (await lastConfirmed(db, projectId, seller));
+  return known ? asConfirmed(reading, known, { customCategories: known.customCategories }) : reading;
 }

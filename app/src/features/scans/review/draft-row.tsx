@@ -3,7 +3,7 @@ import { categoryLabel } from '@set-defteri/domain/projects';
 import Trash from 'lucide-react-native/icons/trash';
 import { useFormat, useStrings, useWording } from '../../../core/i18n';
 import { useNavigation, useOpenProject } from '../../../core/shell';
-import { IconButton, ListRow, Money, Row, SIZE, Stack, Tag, Text, useWide } from '../../../ui';
+import { IconButton, ListRow, Money, Row, SIZE, Stack, SwipeRow, Tag, Text, useWide } from '../../../ui';
 import { DraftThumbnail } from '../draft-picture';
 import type { Draft } from '../drafts/draft';
 import { STANDINGS, standingStrings, type Standing } from '../standing';
@@ -28,25 +28,27 @@ export function DraftRow({ draft, number, standing }: { draft: Draft; number: nu
 
   return (
     <Stack testID="draft">
-      <ListRow
-        leading={<DraftThumbnail draft={draft} />}
-        title={merchant || name('numbered', { number })}
-        detail={draft.state === 'failed' ? word(draft.problem) : facts.filter(Boolean).join(' · ')}
-        trailing={
-          amount !== undefined && (
-            <>
-              <Money amount={signed({ kind }, amount)} />
-              {vatAmount !== undefined && (
-                <Text variant="caption">{t('vat', { amount: format.money(vatAmount) })}</Text>
-              )}
-            </>
-          )
-        }
-        after={wide && <IconButton icon={Trash} tone="muted" label={t('discard')} onPress={() => discard(draft)} />}
-        onPress={open}
-      >
-        <Tag label={name(standing)} {...STANDINGS[standing]} />
-      </ListRow>
+      <SwipeRow onDelete={wide ? undefined : () => discard(draft)}>
+        <ListRow
+          leading={<DraftThumbnail draft={draft} />}
+          title={merchant || name('numbered', { number })}
+          detail={draft.state === 'failed' ? word(draft.problem) : facts.filter(Boolean).join(' · ')}
+          trailing={
+            amount !== undefined && (
+              <>
+                <Money amount={signed({ kind }, amount)} />
+                {vatAmount !== undefined && (
+                  <Text variant="caption">{t('vat', { amount: format.money(vatAmount) })}</Text>
+                )}
+              </>
+            )
+          }
+          after={wide && <IconButton icon={Trash} tone="muted" label={t('discard')} onPress={() => discard(draft)} />}
+          onPress={open}
+        >
+          <Tag label={name(standing)} {...STANDINGS[standing]} />
+        </ListRow>
+      </SwipeRow>
       {draft.state === 'failed' && (
         <Row style={{ paddingLeft: SIZE.gutter + SIZE.row + 4 }}>
           <FailureChoices draft={draft} onType={open} />

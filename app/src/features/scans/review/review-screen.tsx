@@ -8,6 +8,7 @@ import type { Draft } from '../drafts/draft';
 import { useDrafts } from '../drafts/use-drafts';
 import { DraftEditor } from './draft-editor';
 import { DraftList } from './draft-list';
+import { withKnownSellers } from './known-sellers';
 import { paperOf } from './start';
 import { strings } from './strings';
 
@@ -28,8 +29,10 @@ export default function ReviewScreen({ projectId, draftId }: Route<'scanReview'>
   const t = useStrings(strings);
   const { back, replace } = useNavigation();
   const { scrolls } = useHost();
-  const { currency } = useOpenProject().project;
-  const drafts = useDrafts(projectId);
+  const { books } = useOpenProject();
+  const { currency } = books.project;
+  const asRead = useDrafts(projectId);
+  const drafts = useMemo(() => asRead && withKnownSellers(asRead, books), [asRead, books]);
   const papers = useMemo(() => drafts?.map((draft) => paperOf(draft, currency)) ?? [], [drafts, currency]);
   const [shielded, setShielded] = useState(false);
 
