@@ -1,14 +1,7 @@
 import type { Expense, ReceiptMediaType } from '../books';
 import { formatMoney, type Currency } from '../money';
+import { RECEIPT_FILE_TYPES } from '../receipts';
 import { fileStem, type Language } from '../text';
-
-const EXTENSIONS: Record<ReceiptMediaType, string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/webp': 'webp',
-  'image/heic': 'heic',
-  'application/pdf': 'pdf',
-};
 
 type Named = Pick<Expense, 'id' | 'date' | 'merchant' | 'amount'> & { mediaType: ReceiptMediaType; spender: string };
 
@@ -16,5 +9,5 @@ type Named = Pick<Expense, 'id' | 'date' | 'merchant' | 'amount'> & { mediaType:
 export function backupFileName(expense: Named, currency: Currency, language: Language): string {
   const { id, date, merchant, amount, spender, mediaType } = expense;
   const name = fileStem([date, merchant, `${formatMoney(amount, language)} ${currency}`, spender, id.slice(-6)]);
-  return `${name}.${EXTENSIONS[mediaType]}`;
+  return `${name}.${RECEIPT_FILE_TYPES[mediaType].extension}`;
 }

@@ -2,6 +2,8 @@ import type { DropListener, FilePicker } from '../../ports/file-picker';
 import type { LocalFile } from '../../ports/local-file';
 import { localFileOf } from './local-file';
 
+const localFilesOf = (files: ArrayLike<File>) => Promise.all(Array.from(files, localFileOf));
+
 function pick(accept: string, most: number): Promise<LocalFile[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true, accept });
   input.multiple = most > 1;
@@ -9,7 +11,7 @@ function pick(accept: string, most: number): Promise<LocalFile[]> {
   document.body.append(input);
   return new Promise((resolve) => {
     const finish = () => {
-      resolve(Array.from(input.files ?? [], localFileOf));
+      resolve(localFilesOf(input.files ?? []));
       input.remove();
     };
     input.addEventListener('change', finish);
@@ -37,7 +39,7 @@ function watchDrops(listener: DropListener) {
   on('drop', (dragged) => {
     depth = 0;
     listener.onHover(false);
-    listener.onDrop(Array.from(dragged.files, localFileOf));
+    void localFilesOf(dragged.files).then((files) => listener.onDrop(files));
   });
   return () => watching.abort();
 }

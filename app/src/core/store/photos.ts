@@ -13,9 +13,9 @@ export type PhotoProblem = 'file_type_unsupported' | 'file_too_large' | 'file_da
 export type KeptPhoto = { ok: true; receipt: Receipt } | { ok: false; code: PhotoProblem };
 
 function problemWith({ mediaType, bytes }: LocalFile): PhotoProblem | undefined {
+  if (bytes === 0) return 'file_damaged';
   if (!ReceiptMediaType.safeParse(mediaType).success) return 'file_type_unsupported';
-  if (bytes > RECEIPT_LIMITS.bytes) return 'file_too_large';
-  return bytes === 0 ? 'file_damaged' : undefined;
+  return bytes > RECEIPT_LIMITS.bytes ? 'file_too_large' : undefined;
 }
 
 export async function keepPhoto(store: Store, photos: PhotoStore, file: LocalFile): Promise<KeptPhoto> {

@@ -1,22 +1,23 @@
+import { RECEIPT_FILE_TYPES } from '@set-defteri/domain/receipts';
 import { downloadScanPicture } from '@set-defteri/domain/scans';
 import { useQuery } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useStrings } from '../../core/i18n';
 import { useApp } from '../../core/shell';
 import { Icon, SIZE, Stack, Thumbnail, useColors, ZoomablePicture } from '../../ui';
-import { PictureNotice } from '../expenses/receipt/picture-notice';
+import { PictureFailure, PictureNotice } from '../expenses/receipt/picture-notice';
 import { strings } from '../expenses/receipt/strings';
 import type { Draft } from './drafts/draft';
 
 /** This device's own file, or the server's picture of a PDF or a HEIC once it is there. */
 function usePictureOf({ projectId, receipt: { hash, mediaType }, sent }: Draft) {
   const { services, ports } = useApp();
-  const isDrawable = mediaType !== 'application/pdf' && mediaType !== 'image/heic';
+  const { drawable } = RECEIPT_FILE_TYPES[mediaType];
   return useQuery({
     queryKey: ['scan', hash],
-    enabled: isDrawable || sent,
+    enabled: drawable || sent,
     async queryFn() {
-      if (isDrawable) return services.workspace().photos.uriOf(hash);
+      if (drawable) return services.workspace().photos.uriOf(hash);
       const { uri } = await services.api.download(downloadScanPicture, { params: { projectId, hash } }, (request) =>
         ports.transfers.fetchPicture(request),
       );
@@ -27,8 +28,9 @@ function usePictureOf({ projectId, receipt: { hash, mediaType }, sent }: Draft) 
 
 export function DraftPicture({ draft, height }: { draft: Draft; height?: number }) {
   const t = useStrings(strings);
-  const { data: uri, isLoading } = usePictureOf(draft);
+  const { data: uri, isLoading, error, refetch } = usePictureOf(draft);
   if (uri) return <ZoomablePicture uri={uri} label={t('picture')} height={height} />;
+  if (error) return <PictureFailure height={height} error={error} onRetry={refetch} />;
   return <PictureNotice height={height} {...(!isLoading && { icon: FileText, message: t('unsent') })} />;
 }
 

@@ -1,4 +1,3 @@
-export * from './file-type';
 export * from './pages';
 export * from './pixels';
 export * from './receipt-picture';

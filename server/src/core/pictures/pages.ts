@@ -1,6 +1,6 @@
+import { mediaTypeOf } from '@set-defteri/domain/receipts';
 import { RECEIPT_LIMITS } from '@set-defteri/domain/scans';
 import sharp, { type Sharp } from 'sharp';
-import { receiptFileType } from './file-type';
 import { fromPixels, toPixels, type Pixels } from './pixels';
 import { decoding, UnreadableFile } from './unreadable-file';
 
@@ -80,7 +80,7 @@ async function openPdf(bytes: Uint8Array): Promise<Pages> {
 /** Opening, and drawing a page, throw `UnreadableFile` for a file that is damaged, of another type, or past a limit. */
 export async function openPages(bytes: Uint8Array): Promise<Pages> {
   if (bytes.length > RECEIPT_LIMITS.bytes) throw new UnreadableFile('file_too_large');
-  const mediaType = receiptFileType(bytes)?.mediaType;
+  const mediaType = mediaTypeOf(bytes);
   if (!mediaType) throw new UnreadableFile(bytes.length === 0 ? 'file_damaged' : 'file_type_unsupported');
   if (mediaType === 'application/pdf') return openPdf(bytes);
   const draw = mediaType === 'image/heic' ? drawHeic : drawPhoto;

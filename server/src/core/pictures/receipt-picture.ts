@@ -1,6 +1,6 @@
+import { mediaTypeOf } from '@set-defteri/domain/receipts';
 import type { Unreadable } from '@set-defteri/domain/scans';
 import { createProcessPool } from '../process-pool';
-import { receiptFileType } from './file-type';
 import drawJpeg, { type PictureTask } from './picture-worker';
 import { UnreadableFile } from './unreadable-file';
 
@@ -13,7 +13,7 @@ const pool = createProcessPool<PictureTask, Uint8Array | Unreadable>({
 
 /** An upright JPEG of any receipt file (a PDF's first page), without its metadata. Throws `UnreadableFile`. */
 export async function receiptPicture(bytes: Uint8Array, { longSide }: { longSide: number }): Promise<Buffer> {
-  const mediaType = receiptFileType(bytes)?.mediaType;
+  const mediaType = mediaTypeOf(bytes);
   // These two decoders are WebAssembly, and would hold up the event loop. sharp has threads of its own.
   const wouldBlock = mediaType === 'image/heic' || mediaType === 'application/pdf';
   const jpeg = await (wouldBlock ? pool.run({ bytes, longSide }) : drawJpeg({ bytes, longSide }));

@@ -1,9 +1,9 @@
-import type { ReceiptFailure } from '@set-defteri/domain/receipts';
+import type { ReceiptMediaType } from '@set-defteri/domain/books';
+import { mediaTypeOf, RECEIPT_FILE_TYPES, type ReceiptFailure } from '@set-defteri/domain/receipts';
 import type { Bookkeeper } from '../../core/commands';
 import type { Database } from '../../core/database';
 import type { Services } from '../../core/feature';
 import { Refused } from '../../core/http';
-import { receiptFileType, type ReceiptFileType } from '../../core/pictures';
 
 export interface ReceiptName {
   projectId: string;
@@ -27,15 +27,16 @@ export const fileNamed = (db: Database, name: ReceiptName) =>
 const sha256 = async (bytes: Uint8Array) => Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
 
 /** Refuses bytes that lack their hash, or are of no type that we take. */
-export async function checkedFileType(bytes: Uint8Array, hash: string): Promise<ReceiptFileType> {
+export async function checkedFileType(bytes: Uint8Array, hash: string): Promise<ReceiptMediaType> {
   if ((await sha256(bytes)) !== hash) throw new Refused<ReceiptFailure>(422, 'receipt_mismatch');
-  const type = receiptFileType(bytes);
+  const type = mediaTypeOf(bytes);
   if (!type) throw new Refused<ReceiptFailure>(415, 'file_type_unsupported');
   return type;
 }
 
 /** An expense's first file has the plain key, and a replacement has its hash as a suffix. */
-async function claimKey({ db, files }: Stores, name: ReceiptName, { mediaType, extension }: ReceiptFileType) {
+async function claimKey({ db, files }: Stores, name: ReceiptName, mediaType: ReceiptMediaType) {
+  const { extension } = RECEIPT_FILE_TYPES[mediaType];
   const plain = `${keyPrefixOf(name)}.${extension}`;
   const suffixed = `${keyPrefixOf(name)}-${name.hash}.${extension}`;
   // After a restored backup, the store may hold a file that the database has forgotten.

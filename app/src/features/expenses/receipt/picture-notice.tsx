@@ -1,5 +1,19 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { Icon, LoadingState, makeStyles, SIZE, Stack, Text, type Glyph, type Tone } from '../../../ui';
+import { useStrings, useWording } from '../../../core/i18n';
+import {
+  Button,
+  Icon,
+  LoadingState,
+  makeStyles,
+  SIZE,
+  Stack,
+  Text,
+  type Action,
+  type Glyph,
+  type Tone,
+} from '../../../ui';
+import { strings } from './strings';
 
 interface PictureNoticeProps {
   /** Without one, it takes the room that its parent has left. */
@@ -26,6 +40,16 @@ export function PictureNotice({ height, icon, tone = 'muted', message, children 
       )}
       {children}
     </Stack>
+  );
+}
+
+export function PictureFailure({ height, error, onRetry }: { height?: number; error: Error; onRetry: Action }) {
+  const t = useStrings(strings);
+  const word = useWording();
+  return (
+    <PictureNotice height={height} icon={ImageOff} message={word(error)}>
+      <Button label={t('retry')} onPress={onRetry} />
+    </PictureNotice>
   );
 }
 

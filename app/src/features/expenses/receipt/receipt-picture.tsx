@@ -1,19 +1,15 @@
-import type { Expense, Receipt, ReceiptMediaType } from '@set-defteri/domain/books';
-import { downloadReceipt } from '@set-defteri/domain/receipts';
+import type { Expense, Receipt } from '@set-defteri/domain/books';
+import { downloadReceipt, RECEIPT_FILE_TYPES } from '@set-defteri/domain/receipts';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileText from 'lucide-react-native/icons/file-text';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback } from 'react';
-import { useStrings, useWording } from '../../../core/i18n';
+import { useStrings } from '../../../core/i18n';
 import { useApp, useOpenProject, type App } from '../../../core/shell';
-import { Button, ZoomablePicture } from '../../../ui';
-import { PictureNotice } from './picture-notice';
+import { ZoomablePicture } from '../../../ui';
+import { PictureFailure, PictureNotice } from './picture-notice';
 import { strings } from './strings';
-
-/** Every platform draws these. The server makes a picture of the others. */
-const DRAWABLE: ReceiptMediaType[] = ['image/jpeg', 'image/png', 'image/webp'];
 
 const isOnServer = ({ receiptState }: Expense): boolean => receiptState === 'stored' || receiptState === 'backed_up';
 
@@ -25,7 +21,7 @@ function pictureQuery({ services, ports }: App, projectId: string, { hash, media
     queryKey: ['receipt', hash, expenseId],
     async queryFn(): Promise<Picture> {
       const local = await services.workspace().photos.uriOf(hash);
-      if (local && DRAWABLE.includes(mediaType)) return { uri: local };
+      if (local && RECEIPT_FILE_TYPES[mediaType].drawable) return { uri: local };
       if (!expenseId) return { missing: local ? 'unsent' : 'awaited' };
       const { uri } = await services.api.download(
         downloadReceipt,
@@ -56,7 +52,6 @@ interface AttachedPictureProps extends Pick<ReceiptPictureProps, 'height'> {
 /** For a screen outside the receipt's project. */
 export function AttachedPicture({ projectId, receipt, expense, height }: AttachedPictureProps) {
   const t = useStrings(strings);
-  const word = useWording();
   const { data, error, refetch } = useQuery(pictureQuery(useApp(), projectId, receipt, expense));
 
   if (data && 'uri' in data) return <ZoomablePicture uri={data.uri} label={t('picture')} height={height} />;
@@ -64,12 +59,7 @@ export function AttachedPicture({ projectId, receipt, expense, height }: Attache
     const icon = data.missing === 'unsent' ? FileText : CloudUpload;
     return <PictureNotice height={height} icon={icon} message={t(data.missing)} />;
   }
-  if (!error) return <PictureNotice height={height} />;
-  return (
-    <PictureNotice height={height} icon={ImageOff} message={word(error)}>
-      <Button label={t('retry')} onPress={refetch} />
-    </PictureNotice>
-  );
+  return error ? <PictureFailure height={height} error={error} onRetry={refetch} /> : <PictureNotice height={height} />;
 }
 
 /** A zoomable receipt of the open project: this device's own file where it has one, and otherwise the server's. */
