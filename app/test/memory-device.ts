@@ -50,7 +50,7 @@ export function memoryDevice({ url, fetch, clock }, { newId = () => crypto.rando
         serverUrl: url,
         tabs: mine.openTab(),
         device: { locale: 'tr-TR', watchOnline: device.online.watch, watchForeground: device.foreground.watch },
-        monitor: { report: (error, incident) => void device.reports.push({ error, ...incident }) },
+        monitor: { report: (error, incident) => void device.reports.push({ error, ...incident }), setProject() {} },
       };
       const now = () => clock.now() + device.clockErrorMs;
       return { ports, runtime: { now, after: clock.after, newId, random, fetch: reach } };

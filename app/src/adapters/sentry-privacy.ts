@@ -34,4 +34,7 @@ function withoutContent<Event extends SentryEvent>(event: Event, hint: { origina
 
 export const privacyOptions = { maxBreadcrumbs: 0, beforeSend: withoutContent };
 
-export const tagsOf = ({ kind, projectId }: Incident) => ({ tags: { kind, projectId } });
+/** For what the SDK catches by itself. */
+export const standingTags = (projectId = 'none') => ({ kind: 'crash', projectId });
+
+export const tagsOf = ({ kind, projectId }: Incident) => ({ tags: projectId ? { kind, projectId } : { kind } });

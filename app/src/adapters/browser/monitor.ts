@@ -1,19 +1,20 @@
 import { getServices } from '@set-defteri/domain/services';
 import type { Monitor } from '../../ports/monitor';
-import { privacyOptions, tagsOf } from '../sentry-privacy';
+import { privacyOptions, standingTags, tagsOf } from '../sentry-privacy';
 
 async function startSentry(serverUrl: string) {
   const response = await fetch(serverUrl + getServices.path);
   const dsn = getServices.reply.parse(await response.json()).browserSentryDsn;
   if (!dsn) return null;
   // Loaded apart, so that the first screen does not wait for it.
-  const { init, captureException } = await import('@sentry/browser');
+  const { init, captureException, setTags } = await import('@sentry/browser');
   init({
     dsn,
     ...privacyOptions,
     dataCollection: { userInfo: false, cookies: false, httpHeaders: false, httpBodies: [], urlQueryParams: false },
   });
-  return captureException;
+  setTags(standingTags());
+  return { captureException, setTags };
 }
 
 /** The server says where reports go. Where it names no place, nothing leaves the browser. */
@@ -26,5 +27,8 @@ export function createMonitor(serverUrl: string): Monitor {
       return null;
     }));
   void start();
-  return { report: (error, incident) => void start().then((capture) => capture?.(error, tagsOf(incident))) };
+  return {
+    report: (error, incident) => void start().then((sentry) => sentry?.captureException(error, tagsOf(incident))),
+    setProject: (projectId) => void started?.then((sentry) => sentry?.setTags(standingTags(projectId))),
+  };
 }

@@ -22,10 +22,9 @@ jest.useFakeTimers({ advanceTimers: true });
 const envelopes = collectEnvelopes();
 const Sentry = require('@sentry/react-native');
 const { createMonitor } = require('./monitor');
+const monitor = createMonitor('http://key@127.0.0.1/1');
 
 test('a report names the project and the fault, and holds no receipt text, password or token', async () => {
-  const monitor = createMonitor('http://key@127.0.0.1/1');
-
   Sentry.addBreadcrumb({ category: 'touch', message: PLANTED.amount });
   Sentry.setExtra('form', PLANTED);
   const refused = new TypeError(`Could not save ${PLANTED.merchant}`, { cause: new Error(PLANTED.refreshToken) });
@@ -42,4 +41,11 @@ test('a report names the project and the fault, and holds no receipt text, passw
     expect.objectContaining({ type: 'TypeError', value: 'server_error', stacktrace: expect.anything() }),
   );
   for (const secret of Object.values(PLANTED)) expect(envelopes.join()).not.toContain(secret);
+});
+
+test('a crash that the SDK catches by itself names the project on screen', async () => {
+  monitor.setProject('p-2');
+  Sentry.captureException(new RangeError());
+  await Sentry.flush();
+  expect(JSON.parse(envelopes.at(-1).split('\n')[2]).tags).toMatchObject({ kind: 'crash', projectId: 'p-2' });
 });

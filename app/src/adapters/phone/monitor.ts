@@ -1,10 +1,10 @@
-import { captureException, init } from '@sentry/react-native';
+import { captureException, init, setTags } from '@sentry/react-native';
 import type { Monitor } from '../../ports/monitor';
-import { privacyOptions, tagsOf } from '../sentry-privacy';
+import { privacyOptions, standingTags, tagsOf } from '../sentry-privacy';
 
 /** With no DSN, nothing leaves the phone. */
 export function createMonitor(dsn: string): Monitor {
-  if (!dsn) return { report() {} };
+  if (!dsn) return { report() {}, setProject() {} };
   init({
     dsn,
     ...privacyOptions,
@@ -15,5 +15,9 @@ export function createMonitor(dsn: string): Monitor {
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
   });
-  return { report: (error, incident) => void captureException(error, tagsOf(incident)) };
+  setTags(standingTags());
+  return {
+    report: (error, incident) => void captureException(error, tagsOf(incident)),
+    setProject: (projectId) => setTags(standingTags(projectId)),
+  };
 }

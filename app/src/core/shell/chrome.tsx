@@ -85,6 +85,11 @@ export function Chrome({ route, active }: { route: Route; active: boolean }) {
     if (active && !allowed) navigation.enforceAccess();
   }, [active, allowed, navigation]);
 
+  const projectId = projectIdOf(route);
+  useEffect(() => {
+    if (active) ports.monitor.setProject(projectId);
+  }, [active, projectId, ports]);
+
   return (
     <HostContext value={host}>
       <Row grow align="stretch" style={{ backgroundColor: ground }}>
@@ -93,7 +98,7 @@ export function Chrome({ route, active }: { route: Route; active: boolean }) {
           <ErrorBoundary
             key={screenKeyOf(route)}
             FallbackComponent={Crashed}
-            onError={(error) => ports.monitor.report(error, { kind: 'crash', projectId: projectIdOf(route) })}
+            onError={(error) => ports.monitor.report(error, { kind: 'crash', projectId })}
           >
             {allowed && <RoutedScreen route={route} />}
             {active && signedIn && <Slot name="overlay" props={{ route }} />}
