@@ -18,7 +18,7 @@ export type Reply<E extends Endpoint> = E['reply'] extends z.ZodType
     : unknown;
 
 /** A dev server's API and its /dev/ pages, over HTTP. A refused call throws. */
-export function apiAt(url: string) {
+export function apiAt(url: string, mailbox?: (address: string) => Promise<Mail[]>) {
   async function request(path: string, init?: RequestInit): Promise<unknown> {
     const reply = await fetch(url + path, init);
     if (!reply.ok) throw new Error(`${path} answered ${reply.status} ${await reply.text()}`);
@@ -27,7 +27,7 @@ export function apiAt(url: string) {
   }
 
   /** Oldest first. */
-  const mailsTo = (address: string) => request(`/dev/mail/${encodeURIComponent(address)}`) as Promise<Mail[]>;
+  const mailsTo = mailbox ?? ((address) => request(`/dev/mail/${encodeURIComponent(address)}`) as Promise<Mail[]>);
 
   return {
     mailsTo,
