@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -32,7 +33,7 @@ export async function deploy() {
   }, 900_000);
 
   /** Runs the command of `npm start` with these settings and no others. */
-  return function start(env) {
+  function start(env) {
     const child = spawn(process.execPath, scripts.start.split(' ').slice(1), { cwd: folder, env });
     children.push(child);
     let output = '';
@@ -48,5 +49,7 @@ export async function deploy() {
         if (!output.includes(words)) throw new Error(`The server ended:\n${output}`);
       },
     };
-  };
+  }
+
+  return { start, resolve: createRequire(join(folder, 'server/dist/main.js')).resolve };
 }
