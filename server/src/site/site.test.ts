@@ -8,7 +8,7 @@ import { startTestServer } from '../../test/test-server';
 const appFolder = await mkdtemp(join(tmpdir(), 'set-defteri-app-'));
 afterAll(() => rm(appFolder, { recursive: true }));
 await mkdir(join(appFolder, 'assets'));
-for (const name of ['index.html', 'icon.svg', 'assets/main-1a2b.js']) await writeFile(join(appFolder, name), name);
+for (const name of ['index.html', 'sw.js', 'assets/main-1a2b.js']) await writeFile(join(appFolder, name), name);
 
 const { http } = await startTestServer();
 await serveSite(http, {
@@ -21,7 +21,7 @@ await serveSite(http, {
 test.each([
   ['/app/', 'index.html', 'public, max-age=0'],
   ['/app/projects/1/expenses?q=b.fe', 'index.html', 'public, max-age=0'],
-  ['/app/icon.svg', 'icon.svg', 'public, max-age=0'],
+  ['/app/sw.js', 'sw.js', 'public, max-age=0'],
   ['/app/assets/main-1a2b.js', 'assets/main-1a2b.js', 'public, max-age=31536000, immutable'],
 ])('%s is answered with %s', async (path, body, caching) => {
   const reply = await http.inject(path);
