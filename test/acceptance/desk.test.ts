@@ -77,7 +77,8 @@ test.describe('the review queue', { tag: '@desk' }, () => {
   });
 
   test('a held or doubled key approves only what was seen, without waiting for the server', async ({ newPerson }) => {
-    const { expenses, statuses, open } = await handedIn(newPerson, 'desk', { Büfe: {}, Nalbur: {}, Terzi: {} });
+    const spendings = { Büfe: {}, Nalbur: {}, Terzi: {}, Otel: {} };
+    const { expenses, statuses, open } = await handedIn(newPerson, 'desk', spendings);
     const page = await open('');
     const fetchedAhead = page.waitForEvent('requestfinished', (request) => request.url().includes(expenses.Nalbur.id));
     await page.getByRole('link', { name: /Onay sırası/ }).click();
@@ -99,10 +100,16 @@ test.describe('the review queue', { tag: '@desk' }, () => {
       press();
       await second;
     });
-    await lookAt(page, 'Terzi');
     release();
-    await expect(page.getByTestId('last-deed')).toHaveText(/Onaylandı.*Nalbur/);
-    expect(await statuses()).toEqual({ Büfe: 'approved', Nalbur: 'approved', Terzi: 'submitted' });
+    await lookAt(page, 'Terzi');
+
+    await button(page, 'Onayla').focus();
+    await page.keyboard.down('Enter');
+    await lookAt(page, 'Otel');
+    await page.keyboard.down('Enter');
+    await page.keyboard.up('Enter');
+    await expect(page.getByTestId('last-deed')).toHaveText(/Onaylandı.*Terzi/);
+    expect(await statuses()).toEqual({ Büfe: 'approved', Nalbur: 'approved', Terzi: 'approved', Otel: 'submitted' });
   });
 
   test('an approval that an edit overtook comes back to be seen again', async ({ newPerson }) => {

@@ -16,6 +16,11 @@ function isSpokenFor({ key, target, repeat, defaultPrevented }: KeyboardEvent): 
   return isWithin('input, textarea, select') || document.querySelector('[aria-modal="true"]') !== null;
 }
 
+/** A browser clicks the focused button over and over while Enter is held. */
+function pressOnce(event: KeyboardEvent) {
+  if (event.repeat && event.key === 'Enter' && event.target instanceof HTMLButtonElement) event.preventDefault();
+}
+
 export const shortcuts: Shortcuts = {
   bind(actions) {
     const onKeyDown = (event: KeyboardEvent) => {
@@ -25,7 +30,9 @@ export const shortcuts: Shortcuts = {
       event.preventDefault();
       action();
     };
-    window.addEventListener('keydown', onKeyDown);
-    return () => window.removeEventListener('keydown', onKeyDown);
+    const binding = new AbortController();
+    window.addEventListener('keydown', pressOnce, { signal: binding.signal, capture: true });
+    window.addEventListener('keydown', onKeyDown, { signal: binding.signal });
+    return () => binding.abort();
   },
 };

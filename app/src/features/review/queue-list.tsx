@@ -1,16 +1,24 @@
 import { signed } from '@set-defteri/domain/books';
 import { categoryLabel } from '@set-defteri/domain/projects';
 import type { Queued } from '@set-defteri/domain/review';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useFormat, useStrings } from '../../core/i18n';
 import { useOpenProject } from '../../core/shell';
 import { Icon, List, makeStyles, Money, Row, SIZE, Text, Touchable, type ListRef } from '../../ui';
 import { FLAG_LOOKS, useFlagName } from './flags';
+import type { Place } from './sitting';
 import { strings } from './strings';
 import type { Queue } from './use-queue';
 
-function QueueRow({ expense, flags, isOpen, onPress }: Queued & { isOpen: boolean; onPress?: () => void }) {
+interface QueueRowProps extends Queued {
+  index: number;
+  isOpen: boolean;
+  onOpen: (place: Place) => void;
+}
+
+// An arrow key then draws two rows again, and not all in sight.
+const QueueRow = memo(function QueueRow({ expense, flags, index, isOpen, onOpen }: QueueRowProps) {
   const styles = useStyles();
   const format = useFormat();
   const flagName = useFlagName();
@@ -20,7 +28,7 @@ function QueueRow({ expense, flags, isOpen, onPress }: Queued & { isOpen: boolea
       aria-current={isOpen}
       // The arrow keys walk the list, so Tab need not.
       tabIndex={isOpen ? 0 : -1}
-      onPress={onPress}
+      onPress={() => onOpen({ id: expense.id, index })}
       style={[styles.row, isOpen && styles.open]}
       pressedStyle={isOpen && styles.open}
     >
@@ -42,7 +50,7 @@ function QueueRow({ expense, flags, isOpen, onPress }: Queued & { isOpen: boolea
       </Row>
     </Touchable>
   );
-}
+});
 
 /** Scrolls only once the row has no neighbour in sight, so that a click does not move the list under the pointer. */
 function bringIntoSight(list: ListRef<Queued> | null, index: number) {
@@ -54,7 +62,7 @@ function bringIntoSight(list: ListRef<Queued> | null, index: number) {
 }
 
 /** The whole queue, beside the item in hand. */
-export function QueueList({ queue: { items, index, stepTo } }: { queue: Queue }) {
+export function QueueList({ queue: { items, index, sitting } }: { queue: Queue }) {
   const t = useStrings(strings);
   const styles = useStyles();
   const list = useRef<ListRef<Queued>>(null);
@@ -66,7 +74,7 @@ export function QueueList({ queue: { items, index, stepTo } }: { queue: Queue })
         ref={list}
         items={items}
         keyOf={({ expense }) => expense.id}
-        renderItem={(item, at) => <QueueRow {...item} isOpen={at === index} onPress={stepTo(at)} />}
+        renderItem={(item, at) => <QueueRow {...item} index={at} isOpen={at === index} onOpen={sitting.goTo} />}
         empty={<View />}
       />
     </View>

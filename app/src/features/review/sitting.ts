@@ -1,7 +1,8 @@
-import type { Expense } from '@set-defteri/domain/books';
+import { Refusal, type Expense } from '@set-defteri/domain/books';
 import type { Intent } from '@set-defteri/domain/commands';
 import { createQueueReader } from '@set-defteri/domain/review';
 import { createStore } from 'zustand';
+import { codeOf } from '../../core/i18n';
 import type { Route } from '../../core/routes';
 import type { App } from '../../core/shell';
 import { approval, rejection, reopening } from '../expenses/use-expense-actions';
@@ -40,8 +41,9 @@ function createSitting({ services, feedback }: App, { projectId, expenseId }: Ro
 
     // Another owner may have been quicker to the same verdict, and that is no failure.
     const failedAt = expenses.findIndex((expense, index) => !outcomes[index]?.ok && latest(expense).status !== status);
-    if (failedAt >= 0) feedback.showFailure(outcomes[failedAt]);
-    return { moved: expenses.filter((_, index) => outcomes[index]?.ok).map(latest), stuck: expenses[failedAt] };
+    const cause = codeOf(outcomes[failedAt]);
+    if (cause) feedback.showFailure(cause);
+    return { moved: expenses.filter((_, index) => outcomes[index]?.ok).map(latest), stuck: expenses[failedAt], cause };
   }
 
   async function judge(seen: Expense[], status: Deed['status'], intentOf: (expense: Expense) => Intent) {
@@ -57,8 +59,10 @@ function createSitting({ services, feedback }: App, { projectId, expenseId }: Ro
   async function undo() {
     const deed = store.getState().deeds.at(-1);
     if (!deed) return;
-    const { moved, stuck } = await move((await deed.answer).moved, 'submitted', reopening);
-    if (!stuck) setDeeds((deeds) => deeds.filter(({ answer }) => answer !== deed.answer));
+    const { moved, cause } = await move((await deed.answer).moved, 'submitted', reopening);
+    // A lost connection is worth another try. A refusal must not bar the way to the verdicts before it.
+    if (!cause || Refusal.safeParse(cause).success)
+      setDeeds((deeds) => deeds.filter(({ answer }) => answer !== deed.answer));
     show(moved[0]);
   }
 

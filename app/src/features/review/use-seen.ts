@@ -1,6 +1,7 @@
 import type { Expense } from '@set-defteri/domain/books';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useScreenActive } from '../../ui';
+import { useStore } from 'zustand';
+import { useFeedback, useScreenActive } from '../../ui';
 import { usePrefetchReceipt } from '../expenses/receipt/receipt-picture';
 
 /** Longer than the gap in a doubled key or a double tap, and shorter than anyone takes to read a receipt. */
@@ -9,7 +10,9 @@ const GLANCE_MS = 400;
 /** Whether this version of the expense has stood on the screen, with its picture, for long enough to be judged. */
 export function useSeen(expense: Expense, upcoming: Expense[]): boolean {
   const prefetch = usePrefetchReceipt();
-  const showing = useScreenActive() ? expense.revision : null;
+  // On a phone, a question's own button lies right over Approve.
+  const isCovered = useStore(useFeedback().store, ({ question }) => question !== null);
+  const showing = useScreenActive() && !isCovered ? expense.revision : null;
   const [seen, setSeen] = useState<string>();
   const fetchOwn = useEffectEvent(() => prefetch(expense));
   const fetchUpcoming = useEffectEvent(() => Promise.all(upcoming.map(prefetch)));
