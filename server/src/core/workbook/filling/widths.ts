@@ -6,6 +6,7 @@ import { append, attribute, children, copyOf, ensureChild, setAttributes } from 
 import type { LineValues } from './line-values';
 
 const PADDING = 0.8;
+const PERCENT_SIGN = 37;
 const MAX_TEXT_COLUMN = 40;
 const SAMPLED_LINES = 500;
 /** Words do not fill a line to its end. */
@@ -17,7 +18,7 @@ export function textWidth(text: string): number {
   for (let index = 0; index < text.length; index++) {
     const code = text.charCodeAt(index);
     const isCapital = code >= 65 && code <= 90;
-    width += code < 48 ? 0.5 : isCapital ? 1.2 : code >= 97 ? 0.92 : 1;
+    width += code === PERCENT_SIGN ? 1.6 : code < 48 ? 0.5 : isCapital ? 1.2 : code >= 97 ? 0.92 : 1;
   }
   return width;
 }
