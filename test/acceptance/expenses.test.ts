@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { resave } from '@set-defteri/domain/expenses';
 import { lira } from '@set-defteri/domain/money';
 import { button, expect, field, test, title } from './harness';
@@ -80,7 +81,9 @@ test('a swipe deletes an expense unless it is approved, and Undo brings it back'
   await expect(page.getByText('Kadıköy Büfe')).toBeVisible();
 });
 
-test('the owner sees a picture of the PDF invoice that a member attached', async ({ newPerson }) => {
+test('the owner sees a picture of the PDF invoice that a member attached, and gets it as it came', async ({
+  newPerson,
+}) => {
   const [selin, efe] = [await newPerson({ size: 'desk' }), await newPerson({ name: 'Efe Yalçın' })];
   const owner = await selin.createProject();
   await owner.addToCrew(efe);
@@ -95,4 +98,8 @@ test('the owner sees a picture of the PDF invoice that a member attached', async
   const desk = await selin.open(`/projects/${owner.projectId}/expenses`);
   await desk.getByRole('row', { name: /Efe Yalçın/ }).click();
   await expect(desk.getByAltText('Fişin görüntüsü')).not.toHaveJSProperty('naturalWidth', 0);
+
+  const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'PDF’i indir').click()]);
+  expect(download.suggestedFilename()).toMatch(/480,00 TRY - Efe Yalçın - \w+\.pdf$/);
+  expect((await readFile(await download.path())).equals(await readFile('samples/receipts/invoice.pdf'))).toBe(true);
 });

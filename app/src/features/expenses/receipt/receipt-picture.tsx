@@ -7,16 +7,18 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback } from 'react';
 import { useStrings } from '../../../core/i18n';
 import { useApp, useOpenProject, type App } from '../../../core/shell';
-import { ZoomablePicture } from '../../../ui';
+import { Stack, ZoomablePicture } from '../../../ui';
 import { PictureFailure, PictureNotice } from './picture-notice';
 import { strings } from './strings';
+import { WholePdf } from './whole-pdf';
 
-const isOnServer = ({ receiptState }: Expense): boolean => receiptState === 'stored' || receiptState === 'backed_up';
+const isOnServer = ({ receipt, receiptState }: Expense, hash: string): boolean =>
+  receipt?.hash === hash && (receiptState === 'stored' || receiptState === 'backed_up');
 
 type Picture = { uri: string } | { missing: 'unsent' | 'awaited' };
 
 function pictureQuery({ services, ports }: App, projectId: string, { hash, mediaType }: Receipt, expense?: Expense) {
-  const expenseId = expense?.receipt?.hash === hash && isOnServer(expense) ? expense.id : null;
+  const expenseId = expense && isOnServer(expense, hash) ? expense.id : null;
   return queryOptions({
     queryKey: ['receipt', hash, expenseId],
     async queryFn(): Promise<Picture> {
@@ -67,7 +69,16 @@ export function ReceiptPicture({ receipt, expenseId = '', height }: ReceiptPictu
   const t = useStrings(strings);
   const { project, books } = useOpenProject();
   if (!receipt) return <PictureNotice height={height} icon={ReceiptText} message={t('none')} />;
-  return <AttachedPicture projectId={project.id} expense={books.expenses.get(expenseId)} {...{ receipt, height }} />;
+
+  const expense = books.expenses.get(expenseId);
+  return (
+    <Stack grow={height === undefined}>
+      <AttachedPicture projectId={project.id} {...{ expense, receipt, height }} />
+      {receipt.mediaType === 'application/pdf' && expense && isOnServer(expense, receipt.hash) && (
+        <WholePdf {...{ expense, receipt }} />
+      )}
+    </Stack>
+  );
 }
 
 /** Fetches an expense's picture ahead of time, so that it is there when the expense is shown. */
