@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { lira } from '@set-defteri/domain/money';
+import { downloadReceipt } from '@set-defteri/domain/receipts';
 import sharp from 'sharp';
 import { drawReceipt } from '../../server/dev/receipts';
 import { button, expect, field, test, title } from './harness';
@@ -64,9 +65,10 @@ test('review opens with the five fields filled in', { tag: '@check-05' }, async 
   await expect(page.getByRole('radio', { name: 'Yemek' })).toBeChecked();
   await expect(field(page, 'Tarih')).toHaveValue('14.05.2026');
   await expect(field(page, 'Fişin görüntüsü')).toBeVisible();
+  await expect(page.getByText('Kadıköy Büfe · 14 May 2026 · KDV ₺120,00')).toBeInViewport();
 });
 
-test('a sideways photo and a screenshot read as the plain JPEG does, and so are its duplicates', async ({
+test('a renamed HEIC, a sideways photo and a screenshot read as the plain JPEG does, and so are its duplicates', async ({
   newPerson,
 }) => {
   const selin = await newPerson({ size: 'desk' });
@@ -76,17 +78,38 @@ test('a sideways photo and a screenshot read as the plain JPEG does, and so are 
   const screenshot = await sharp(plain).resize(1170, 2532, { fit: 'contain' }).png().toBuffer();
   await pick(page, 'Fotoğraf seç', [
     jpeg(plain),
+    jpeg(await readFile('server/src/adapters/reader/fixtures/meal.heic')),
     jpeg(sideways),
     { name: 'ekran.png', mimeType: 'image/png', buffer: screenshot },
   ]);
 
   const reading = /Kadıköy Büfe.*14 May.* 2026 · Yemek.*Mükerrer.*1\.320,00.*KDV.*120,00/;
-  await onceRead(drafts(page)).toHaveText([reading, reading, reading]);
+  await onceRead(drafts(page)).toHaveText([reading, reading, reading, reading]);
+  await onceRead(drafts(page).nth(1).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 
   await button(page, 'Fişi sil').last().click();
-  await expect(drafts(page)).toHaveCount(2);
-  await button(page, 'Geri al').click();
   await expect(drafts(page)).toHaveCount(3);
+  await button(page, 'Geri al').click();
+  await expect(drafts(page)).toHaveCount(4);
+});
+
+test('where a photo was taken never reaches the server', async ({ newPerson }) => {
+  const selin = await newPerson({ size: 'desk' });
+  const owner = await selin.createProject();
+  const page = await openScan(selin, owner);
+  const seconds = Buffer.from(new Uint32Array([123_456, 10_000]).buffer);
+  const photo = await sharp(await sample('taxi.jpg'))
+    .withExif({ IFD3: { GPSLatitude: '41/1 2/1 123456/10000' } })
+    .toBuffer();
+  await pick(page, 'Fotoğraf seç', jpeg(photo));
+  await onceRead(field(page, 'Tutar')).toHaveValue('465,00');
+  await button(page, 'Onayla').click();
+
+  await expect.poll(() => expensesOf(owner)).toMatchObject([{ receiptState: 'stored' }]);
+  const [{ id: expenseId, receipt }] = await expensesOf(owner);
+  const params = { projectId: owner.projectId, expenseId, hash: receipt.hash };
+  const stored = await selin.call(downloadReceipt, { params, query: {} });
+  expect([photo.includes(seconds), stored.includes(seconds)]).toEqual([true, false]);
 });
 
 test('a PDF invoice dropped on the desk is read and shown, and a member is told that the crew has it', async ({

@@ -28,7 +28,7 @@ export function FailureChoices({ draft, onType }: { draft: Draft; onType: Action
 function ReadingNotice({ reading, unsure }: { reading: Reading; unsure: ScannedField[] }) {
   const t = useStrings(strings);
   const name = useStrings(fieldNames);
-  const { language, currency } = useFormat();
+  const { language, currency, day, money } = useFormat();
 
   if (isForeign(reading, currency)) {
     const printed =
@@ -46,7 +46,17 @@ function ReadingNotice({ reading, unsure }: { reading: Reading; unsure: ScannedF
     return (
       <Banner {...STANDINGS.unsure} message={t('check', { fields: unsure.map((field) => name(field)).join(', ') })} />
     );
-  return <Banner {...STANDINGS.ready} message={t(reading.kind === 'refund' ? 'readAsRefund' : 'read')} />;
+
+  // So may these, and nobody should confirm what they have not seen.
+  const { date, vatAmount, kind } = reading;
+  const facts = [reading.merchant, date && day(date), vatAmount !== null && t('vat', { amount: money(vatAmount) })];
+  return (
+    <Banner
+      {...STANDINGS.ready}
+      title={t(kind === 'refund' ? 'readAsRefund' : 'read')}
+      message={facts.filter(Boolean).join(' · ')}
+    />
+  );
 }
 
 /** How the reading stands, and what the person can do about it. */
@@ -70,7 +80,8 @@ export function DraftNotice({ draft, unsure, onType }: { draft: Draft; unsure: S
   return (
     <Banner
       {...STANDINGS.processing}
-      message={t(draft.state === 'queued' ? 'sending' : 'reading')}
+      title={t(draft.state === 'queued' ? 'sending' : 'reading')}
+      message={t('needNotWait')}
       action={<ActivityIndicator aria-hidden color={accent} />}
     />
   );

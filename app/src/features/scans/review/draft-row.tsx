@@ -46,7 +46,9 @@ export function DraftRow({ draft, number, standing }: { draft: Draft; number: nu
           after={wide && <IconButton icon={Trash} tone="muted" label={t('discard')} onPress={() => discard(draft)} />}
           onPress={open}
         >
-          <Tag label={name(standing)} {...STANDINGS[standing]} />
+          <Row padY={2}>
+            <Tag label={name(standing)} {...STANDINGS[standing]} />
+          </Row>
         </ListRow>
       </SwipeRow>
       {draft.state === 'failed' && (
