@@ -11,10 +11,12 @@ async function copyToCache({ uri, name, type }: DocumentPickerResponse) {
   return localFileAt(pathOfUri(copy.localUri), name ?? '', type ?? '');
 }
 
-async function pickDocuments(type: string, most: number) {
-  const picked = await pick({ type, allowMultiSelection: most > 1 }).catch(nullIfCancelled);
-  return Promise.all(picked?.map(copyToCache) ?? []);
-}
+/** Android will not copy an empty file. Passed on as one, it is refused by name and the rest of its batch goes in. */
+const copyOrEmpty = (picked: DocumentPickerResponse) =>
+  copyToCache(picked).catch(() => ({ uri: picked.uri, name: picked.name ?? '', mediaType: '', bytes: 0 }));
+
+const pickDocuments = async (type: string, most: number) =>
+  (await pick({ type, allowMultiSelection: most > 1 }).catch(nullIfCancelled)) ?? [];
 
 export const filePicker: FilePicker = {
   async pickPhotos(most) {
@@ -32,7 +34,7 @@ export const filePicker: FilePicker = {
       bytes: fileSize,
     }));
   },
-  pickPdfs: (most) => pickDocuments(types.pdf, most),
-  pickWorkbook: async () => (await pickDocuments(types.xlsx, 1))[0] ?? null,
+  pickPdfs: async (most) => Promise.all((await pickDocuments(types.pdf, most)).map(copyOrEmpty)),
+  pickWorkbook: () => pickDocuments(types.xlsx, 1).then(([picked]) => (picked ? copyToCache(picked) : null)),
   watchDrops: null,
 };

@@ -41,7 +41,7 @@ export function createNavigator() {
 
   function replace(route: Route) {
     const swapped = top();
-    if (swapped) stack.setState({ slots: slots().with(-1, { ...swapped, route }) });
+    if (swapped) stack.setState({ slots: [...slots().slice(0, -1), { ...swapped, route }] });
     else mount([route]);
   }
 
