@@ -4,6 +4,8 @@ export const TEMPLATE_LIMITS = {
   bytes: 5 * 1024 * 1024,
   unpackedBytes: 100 * 1024 * 1024,
   cells: 2_000_000,
+  /** XML tags and attributes outside the cells: styles, merges, names and drawings. */
+  nodes: 1_000_000,
   columns: 64,
 };
 

@@ -38,27 +38,22 @@ export function formOfBytes(bytes) {
   return withLogo(bytes - withLogo(0).length);
 }
 
-/** As many of `element` as there is room for in a form that unpacks to `bytes`. */
-function bloated(path, before, [open, element, close]) {
-  return (bytes) => {
-    const room = Object.values(PARTS).reduce((left, part) => left - part.length, bytes) - (open + close).length;
-    return withInserted(path, before, open + element.repeat(room / element.length).padEnd(room) + close);
-  };
+const NOTES = `<row>${`<c t="inlineStr"><is><t>${'Dekor boyasi '.repeat(5)}</t></is></c>`.repeat(10)}</row>`;
+
+export function formOfText(unpackedBytes) {
+  const room = Object.values(PARTS).reduce((left, part) => left - part.length, unpackedBytes);
+  return withInserted(SHEET, '</sheetData>', NOTES.repeat(room / NOTES.length).padEnd(room));
 }
 
-const NOTE = `<c t="inlineStr"><is><t>${'Dekor boyasi '.repeat(5)}</t></is></c>`;
+const STYLE_OF_FIVE_NODES = '<dxf><font><b/><color rgb="FF9C0006"/></font></dxf>';
 
-export const formOfText = bloated(SHEET, '</sheetData>', ['', `<row>${NOTE.repeat(10)}</row>`, '']);
+/** A workbook that has been copied from for years gathers styles in this way. The form's own nodes come on top. */
+export const formOfStyles = (nodes) =>
+  withInserted('xl/styles.xml', '</styleSheet>', `<dxfs>${STYLE_OF_FIVE_NODES.repeat(nodes / 5)}</dxfs>`);
 
-/** A workbook that has been copied from for years gathers styles in this way. */
-export const formOfStyles = bloated('xl/styles.xml', '</styleSheet>', [
-  '<dxfs>',
-  '<dxf><font><b/><color rgb="FF9C0006"/></font><fill><patternFill><bgColor rgb="FFFFC7CE"/></patternFill></fill></dxf>',
-  '</dxfs>',
-]);
-
+/** Each row counts as a cell too. */
 export function formOfCells(cells) {
-  const added = cells - textOf(SHEET).match(/<c /g).length;
-  const rowOf = (length) => `<row>${'<c><v>1</v></c>'.repeat(length)}</row>`;
+  const added = cells - textOf(SHEET).match(/<(c|row) /g).length;
+  const rowOf = (count) => (count > 0 ? `<row>${'<c><v>1</v></c>'.repeat(count - 1)}</row>` : '');
   return withInserted(SHEET, '</sheetData>', rowOf(20).repeat(added / 20) + rowOf(added % 20));
 }

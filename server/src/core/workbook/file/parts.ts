@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { TEMPLATE_LIMITS } from '@set-defteri/domain/templates';
 import { WorkbookRefusal } from '../refusal';
 import { pack, type Content } from './archive';
 import { append, attribute, children, parseXml, remove, serializeXml, type Element } from './xml';
@@ -29,6 +30,7 @@ export class Parts {
   readonly #files: Map<string, Uint8Array>;
   readonly #parsed = new Map<string, { root: Element; asOpened: string }>();
   readonly #replaced = new Map<string, Content>();
+  #nodeCount = 0;
 
   constructor(files = new Map<string, Uint8Array>([[CONTENT_TYPES, Buffer.from(NO_CONTENT_TYPES)]])) {
     this.#files = files;
@@ -44,9 +46,17 @@ export class Parts {
 
   text = (path: string): string => new TextDecoder().decode(this.bytes(path));
 
+  /** A tree takes some sixty times the memory of its text, so its nodes are counted first. */
+  parse(xml: string): Element {
+    for (const _ of xml.matchAll(/<[^/]|=\s*["']/g)) {
+      if (++this.#nodeCount > TEMPLATE_LIMITS.nodes) throw new WorkbookRefusal('template_unpacks_too_large');
+    }
+    return parseXml(xml);
+  }
+
   /** Changes to the tree are saved. */
   xml(path: string): Element {
-    const root = this.#parsed.get(path)?.root ?? parseXml(this.text(path));
+    const root = this.#parsed.get(path)?.root ?? this.parse(this.text(path));
     if (!this.#parsed.has(path)) this.#parsed.set(path, { root, asOpened: serializeXml(root) });
     return root;
   }

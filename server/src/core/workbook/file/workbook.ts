@@ -8,7 +8,7 @@ import { readRows } from './read-rows';
 import type { Sheet } from './sheet';
 import { NO_STRINGS, SharedStrings } from './strings';
 import { Styles } from './styles';
-import { attribute, child, children, isOn, parseXml, type Element } from './xml';
+import { attribute, child, children, isOn, type Element } from './xml';
 
 export interface Workbook {
   parts: Parts;
@@ -62,7 +62,7 @@ function readSheets(parts: Parts, owner: string, strings: string[]): Sheet[] {
     const { rows, frame } = readRows(parts.text(path), strings, countCell);
     const hidden = !['', 'visible'].includes(attribute(tab, 'state'));
     const tables = parts.related(path, 'table').map((table) => parts.xml(table.path));
-    return { name: attribute(tab, 'name'), index, path, hidden, rows, frame: parseXml(frame), tables };
+    return { name: attribute(tab, 'name'), index, path, hidden, rows, frame: parts.parse(frame), tables };
   });
 }
 
