@@ -13,13 +13,16 @@ import { createInvitationProof } from '../src/features/accounts';
  * The real server on a database of its own, with stand-ins for every port not given.
  * Call it at the top of a test file, or in a `describe`: it ends with the last test there.
  */
-export async function startTestServer(givenPorts = {}) {
+export async function startTestServer(
+  givenPorts = {},
+  { secret = crypto.randomUUID(), templateUrl = inject('templateUrl') } = {},
+) {
   const settings = {
     databaseUrl: scratchDatabaseUrl(),
     publicUrl: 'http://set-defteri.test',
-    secret: crypto.randomUUID(),
+    secret,
   };
-  await createDatabase(settings.databaseUrl, inject('templateUrl'));
+  await createDatabase(settings.databaseUrl, templateUrl);
   const folder = await mkdtemp(join(tmpdir(), 'set-defteri-files-'));
 
   let skippedMs = 0;
