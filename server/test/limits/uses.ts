@@ -1,12 +1,11 @@
 // Each use takes a production and a size, and prepares. It answers with the work, which gives `done` or a refusal's code.
 import { hash } from 'node:crypto';
-import { downloadReceipt, uploadReceipt } from '@set-defteri/domain/receipts';
+import { downloadReceipt, mediaTypeOf, uploadReceipt } from '@set-defteri/domain/receipts';
 import { confirmMapping } from '@set-defteri/domain/reports';
 import { getScanResults, uploadScan } from '@set-defteri/domain/scans';
 import { sync } from '@set-defteri/domain/sync';
 import { newExpense, newId } from '@set-defteri/domain/test/production';
 import { expect } from 'vitest';
-import { receiptFileType } from '../../src/core/pictures';
 import { copyExpense } from '../copy-expense';
 
 export const DONE = 'done';
@@ -17,7 +16,7 @@ export const attaching =
   (fileOf) =>
   async ({ owner, call }, size) => {
     const body = await fileOf(size);
-    const receipt = { hash: hash('sha256', body), mediaType: receiptFileType(body).mediaType };
+    const receipt = { hash: hash('sha256', body), mediaType: mediaTypeOf(body) };
     const params = { expenseId: (await owner.spends(100, { receipt })).id, hash: receipt.hash };
     return async () => {
       const sent = await call(uploadReceipt, params, { body });
