@@ -28,6 +28,8 @@ function asOnDevice({ project_id: _project, position: _position, ...columns }) {
   return Object.fromEntries(Object.entries(columns).map(([name, value]) => [camelCase(name), value]));
 }
 
+const asTeammate = (row) => ({ ...row, email: null, name: row.user_id || row.added_by_name ? row.name : '?' });
+
 /** The device holds exactly the rows that its person may see, and the project's true total. */
 export function checkConverged({ user, projects: [view], pending, fault }, tables) {
   assert.deepEqual({ pending, fault }, { pending: 0, fault: null });
@@ -37,7 +39,7 @@ export function checkConverged({ user, projects: [view], pending, fault }, table
 
   const seesAll = me.role === 'owner';
   const open = {
-    memberships: tables.memberships.map((one) => (seesAll || one === me ? one : { ...one, email: null })),
+    memberships: tables.memberships.map((one) => (seesAll || one === me ? one : asTeammate(one))),
   };
   for (const table of ['expenses', 'advances', 'closings'])
     open[table] = tables[table].filter((row) => seesAll || concerns(me.id, row));

@@ -25,3 +25,13 @@ export const Membership = z.object({
   invitedAt: Instant.nullable(),
 });
 export type Membership = z.infer<typeof Membership>;
+
+/** Someone who was invited and has not joined has given no name, and goes by a part of their address. */
+export const goesByAddress = ({ userId, addedByName, email, name }: Membership): boolean =>
+  !userId && !addedByName && email !== null && name === nameFromAddress(email);
+
+export const withoutAddress = (membership: Membership): Membership => ({
+  ...membership,
+  email: null,
+  name: goesByAddress(membership) ? '?' : membership.name,
+});

@@ -2,9 +2,11 @@ import * as z from 'zod';
 import {
   accept,
   activeMembershipOf,
+  goesByAddress,
   isInCrew,
   nameFromAddress,
   refuse,
+  withoutAddress,
   type Actor,
   type Books,
   type Decision,
@@ -44,7 +46,6 @@ const stranger = (id: string, email: string): Membership => ({
   id,
   userId: null,
   email,
-  // Teammates see names and never addresses.
   name: nameFromAddress(email),
   role: 'member',
   status: 'invited',
@@ -75,7 +76,8 @@ export const invitationRules: Rules<InvitationIntent> = {
       // A membership that has had an account holds that person's money, and is never parted from their address.
       if (named.userId) return refuse('wrong_state');
       if (sameAddress?.userId) return refuse('address_on_another');
-      return invite({ ...named, email }, now, sameAddress && [{ ...withdrawn(sameAddress), email: null }]);
+      const name = goesByAddress(named) ? nameFromAddress(email) : named.name;
+      return invite({ ...named, email, name }, now, sameAddress && [withoutAddress(withdrawn(sameAddress))]);
     },
   },
 

@@ -1,4 +1,4 @@
-import type { Changes, Membership } from '@set-defteri/domain/books';
+import { withoutAddress, type Changes, type Membership } from '@set-defteri/domain/books';
 import type { Totals } from '@set-defteri/domain/projects';
 import type { ProjectPage, SyncRequest } from '@set-defteri/domain/sync';
 import { sql } from 'kysely';
@@ -78,7 +78,7 @@ async function find(db: Database, pull: Pull, edge: Edge | undefined, seen: Comm
 function crewFor(seat: Seat, crew: Written['memberships']) {
   if (!crew || seat.role === 'owner') return crew ?? undefined;
   const memberships: Membership[] = JSON.parse(crew);
-  return jsonOf(memberships.map((one) => (one.id === seat.id ? one : { ...one, email: null })));
+  return jsonOf(memberships.map((one) => (one.id === seat.id ? one : withoutAddress(one))));
 }
 
 /** Null where the project has just been deleted. `seen` is the latest commit that the device knows of. */
