@@ -1,7 +1,11 @@
 import * as z from 'zod';
 
 /** A calendar day, `2026-05-15`. It has no time zone, and days compare as text. */
-export const Day = z.iso.date('date_unreadable').brand<'Day'>();
+export const Day = z.iso
+  .date('date_unreadable')
+  // PostgreSQL has no year zero.
+  .refine((day) => !day.startsWith('0000'), 'date_unreadable')
+  .brand<'Day'>();
 export type Day = z.infer<typeof Day>;
 
 /** Milliseconds since 1970, UTC. */
