@@ -55,15 +55,18 @@ export const trade = (db: Database, token: string, now: Instant): Promise<Grant 
     const tradedHash = digest(token);
     const isRetry = tradedHash === session.tradedHash;
     if (!isRetry && !session.offeredHashes.includes(tradedHash)) {
-      if (now - session.rotatedAt > STRAGGLER_GRACE_MS) await closeSession(tx, token);
+      // Not any token soon after a trade, or a thief could keep a session by trading all the time.
+      const isStraggler = tradedHash === session.retiredHash && now - session.retiredAt <= STRAGGLER_GRACE_MS;
+      if (!isStraggler) await closeSession(tx, token);
       return null;
     }
 
     const refreshToken = tokenIn(familyOf(token));
     const offeredHashes = [...(isRetry ? session.offeredHashes : []), digest(refreshToken)].slice(-MAX_OFFERED);
+    const retired = !isRetry && { retiredHash: session.tradedHash, retiredAt: now };
     await tx
       .updateTable('sessions')
-      .set({ tradedHash, offeredHashes, rotatedAt: now })
+      .set({ tradedHash, offeredHashes, rotatedAt: now, ...retired })
       .where('id', '=', session.id)
       .execute();
     return { sessionId: session.id, refreshToken };

@@ -91,6 +91,21 @@ describe('a session', () => {
     expect([await opensDoors(latest), (await refresh(latest)).status]).toEqual([false, 401]);
   });
 
+  test.each([
+    ['trading on', (_, newest) => newest],
+    ['repeating one trade', (traded) => traded],
+  ])('ends although a thief keeps it busy by %s', async (_, choose) => {
+    const copied = await server.signUp();
+    const traded = await renewed(copied);
+    const newest = await renewed(traded);
+    server.skip(2 * MINUTE);
+    const thief = await renewed(choose(traded, newest));
+    expect(await opensDoors(thief)).toBe(true);
+
+    await refresh(copied);
+    expect(await opensDoors(thief)).toBe(false);
+  });
+
   test('ends after half a year without use', async () => {
     const session = await server.signUp();
     server.skip(181 * 24 * HOUR);

@@ -1,5 +1,6 @@
 import type { User } from '@set-defteri/domain/accounts';
 import type { Instant } from '@set-defteri/domain/calendar';
+import type { Generated } from 'kysely';
 
 export interface Account extends User {
   passwordHash: string;
@@ -21,6 +22,9 @@ declare module '../../core/database/connection' {
       /** Of the tokens that were given for it. */
       offeredHashes: string[];
       rotatedAt: Instant;
+      /** Of the token that was traded before it. */
+      retiredHash: string | null;
+      retiredAt: Generated<Instant>;
     };
     emailCodes: { userId: string; seed: string; expiresAt: Instant };
   }
