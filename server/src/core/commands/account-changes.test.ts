@@ -30,6 +30,13 @@ test("a new name reaches teammates' devices", async () => {
   expect((await owner.pulls()).memberships.get(member.id).name).toBe('Emre Işık');
 });
 
+test('someone who was removed cannot put another name on their entries', async () => {
+  const { owner, member } = await production(server);
+  await owner.does({ type: 'crew.remove', membershipId: member.id });
+  await member.call(updateAccount, { body: { name: 'Selin' } });
+  expect((await owner.pulls()).memberships.get(member.id).name).toBe('Emre');
+});
+
 test("a deleted account's name and entries stay in the books, and its address and drafts go", async () => {
   const { owner, member } = await production(server);
   const entry = await member.spends(lira(100));

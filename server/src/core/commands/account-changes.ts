@@ -30,8 +30,9 @@ export function accountChanges(amendIn: AmendIn) {
   }
 
   return {
+    /** Books that the person has left keep the name that they knew. */
     renameAccount: (tx: Database, userId: string, name: string): Promise<void> =>
-      amendEach(tx, userId, async (own) => ({ memberships: [{ ...own, name }] })),
+      amendEach(tx, userId, async (own) => (own.status === 'active' ? { memberships: [{ ...own, name }] } : {})),
 
     /** Answers with the ids of the projects that went with the account. */
     async closeAccount(tx: Database, user: Pick<User, 'id' | 'email'>): Promise<string[]> {
