@@ -5,7 +5,7 @@ import { hasOddVatRate } from '@set-defteri/domain/expenses';
 import { sumOf } from '@set-defteri/domain/money';
 import { expect, test } from 'vitest';
 import { createClock, PROJECT_ID, seedDemo } from '.';
-import { loadBooks } from '../../src/core/commands';
+import { snapshotOf } from '../../src/core/commands';
 import { startTestServer } from '../../test/test-server';
 import { apiAt } from '../client';
 import { devPages } from '../pages';
@@ -23,9 +23,9 @@ test('the demo is made once, whole even after an interruption, and shows every s
       : api.call(endpoint, input, token);
   await expect(seedDemo(db, { ...api, call: callUntilClosing }, clock)).rejects.toThrow('Interrupted');
   await seedDemo(db, api, clock);
-  const books = await loadBooks(db, PROJECT_ID, 'everything');
+  const books = await snapshotOf(db, PROJECT_ID);
   await seedDemo(db, api, clock);
-  expect(await loadBooks(db, PROJECT_ID, 'everything')).toEqual(books);
+  expect(await snapshotOf(db, PROJECT_ID)).toEqual(books);
 
   const expenses = [...books.expenses.values()];
   expect([books.memberships.size, books.closings.size]).toEqual([7, 1]);

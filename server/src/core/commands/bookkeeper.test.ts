@@ -4,13 +4,14 @@ import { NO_TOTALS, totalsAfter, totalSpent } from '@set-defteri/domain/projects
 import { from, handOver, newExpense, newId, settings } from '@set-defteri/domain/test/production';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createBookkeeper, loadBooks } from '.';
+import { createBookkeeper, snapshotOf } from '.';
+import { copyExpense } from '../../../test/copy-expense';
 import { production } from '../../../test/production';
 import { startTestServer } from '../../../test/test-server';
 
 const server = await startTestServer();
 const refusalsOf = ({ results }) => results.map(({ refusal }) => refusal);
-const storedBooks = (projectId) => loadBooks(server.db, projectId, 'everything');
+const storedBooks = (projectId) => snapshotOf(server.db, projectId);
 
 test('a command sent twice in a request, again later, and by two requests at once, is done once', async () => {
   const { member } = await production(server);
@@ -182,4 +183,12 @@ test('the totals follow edits, refunds, drafts, rejections and deletes', async (
 
   expect(owner.totals.byCategory).toEqual({ art_equipment: lira(70) });
   expect(owner.totals).toEqual(totalsAfter(NO_TOTALS, [], owner.books.expenses.values()));
+});
+
+test('a snapshot holds every row of books that are too long to read at once', async () => {
+  const { owner, member, projectId } = await production(server);
+  await copyExpense(server, await member.spends(lira(1)), 5000);
+  await owner.gives(member, lira(100));
+  const { memberships, expenses, advances } = await storedBooks(projectId);
+  expect([memberships.size, expenses.size, advances.size]).toEqual([2, 5001, 1]);
 });

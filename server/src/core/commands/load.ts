@@ -5,11 +5,10 @@ import type { Database } from '../database';
 import { projectWhere, ROW_TABLES, rowsWhere, type RowOf, type RowTable } from './rows';
 import type { CommandRecord } from './tables';
 
-/** Besides what a rule can need: a person's membership, commands that may have run before, or all the rows. */
+/** Besides what a rule can need: a person's membership, and commands that may have run before. */
 export interface Wanted extends Needs {
   userId?: string;
   commandIds?: string[];
-  everything?: boolean;
 }
 
 export interface Loaded {
@@ -35,29 +34,26 @@ function among(ids: Ids, condition: (anyOfThem: RawBuilder<unknown>) => RawBuild
 const within = (projectId: string) => sql`project_id is not distinct from ${projectId}`;
 
 function conditionsFor(projectId: string, wanted: Wanted[]): Record<RowTable, Condition[]> {
-  const ids = (key: Exclude<keyof Wanted, 'wholeCrew' | 'everything'>): Ids => wanted.flatMap((one) => one[key]);
+  const ids = (key: Exclude<keyof Wanted, 'wholeCrew'>): Ids => wanted.flatMap((one) => one[key]);
   const inProject = sql`project_id = ${projectId}`;
-  const everything = wanted.some((one) => one.everything) && inProject;
   const [statementOf, drawnOn, expenseIds] = [ids('statementOf'), ids('drawnOn'), ids('expenseId')];
   const inStatement = among(statementOf, (any) => sql`membership_id = ${any}`);
   const namedExpenses = among(expenseIds, (any) => sql`id = ${any}`);
   return {
     memberships: [
-      everything,
       wanted.some((one) => one.wholeCrew) && inProject,
       among([...ids('membershipId'), ...statementOf], (any) => sql`${inProject} and id = ${any}`),
       among(ids('userId'), (any) => sql`user_id = ${any}`),
     ],
-    closings: [everything, inStatement, among(ids('closingId'), (any) => sql`id = ${any}`)],
+    closings: [inStatement, among(ids('closingId'), (any) => sql`id = ${any}`)],
     advances: [
-      everything,
       among(ids('advanceIds'), (any) => sql`id = ${any}`),
       namedExpenses &&
         sql`id = any(array(select advance_id from expenses where ${within(projectId)} and ${namedExpenses}))`,
       among(drawnOn, (any) => sql`source_advance_id = ${any}`),
       among(statementOf, (any) => sql`to_membership_id = ${any} or kind = 'handover' and from_membership_id = ${any}`),
     ],
-    expenses: [everything, inStatement, namedExpenses, among(drawnOn, (any) => sql`advance_id = ${any}`)],
+    expenses: [inStatement, namedExpenses, among(drawnOn, (any) => sql`advance_id = ${any}`)],
   };
 }
 
@@ -91,7 +87,7 @@ export async function load(db: Database, projectId: string, wanted: Wanted[]): P
 }
 
 /** Null where there is no such project. It checks nobody's access: see `requireMember`. */
-export async function loadBooks(db: Database, projectId: string, needs: Needs | 'everything'): Promise<Books | null> {
-  const { books } = await load(db, projectId, [needs === 'everything' ? { everything: true } : needs]);
+export async function loadBooks(db: Database, projectId: string, needs: Needs): Promise<Books | null> {
+  const { books } = await load(db, projectId, [needs]);
   return books;
 }

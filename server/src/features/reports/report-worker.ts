@@ -1,11 +1,11 @@
 import type { Day } from '@set-defteri/domain/calendar';
 import { inScope, tallyOf, type ReportFailure, type Tally } from '@set-defteri/domain/reports';
 import { MAX_REPORT_LINES, reportLines, WritingRefusal } from '@set-defteri/domain/templates';
+import { snapshotOf } from '../../core/commands';
 import { databaseOn, openPool } from '../../core/database';
 import { createLogger } from '../../core/logging';
 import { WorkbookRefusal } from '../../core/workbook';
 import { receiptListOf } from './receipt-list';
-import { snapshotOf } from './snapshot';
 import type { ReportRow } from './tables';
 import { writeReport } from './workbook';
 import type { CompanyForm } from './workbook/company-form';

@@ -7,12 +7,12 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { deviceOf, production } from '../../../test/production';
 import { startTestServer } from '../../../test/test-server';
-import { loadBooks } from '../../core/commands';
+import { snapshotOf } from '../../core/commands';
 import { addCredits } from '../credits';
 
 const server = await startTestServer();
 const HOUR_MS = 3_600_000;
-const storedBooks = (projectId) => loadBooks(server.db, projectId, 'everything');
+const storedBooks = (projectId) => snapshotOf(server.db, projectId);
 const secondDeviceOf = (person) => deviceOf(server, person, person.projectId, person.id);
 const spendings = (person, length) => Array.from({ length }, () => person.command(newExpense(person.id)));
 
@@ -80,6 +80,20 @@ test("a member gets their own rows, the project's totals, and teammates' names w
   }
   expect(totalSpent(member.totals)).toBe(lira(800));
   expect(teammate.books.advances.has(handed.id)).toBe(true);
+});
+
+test('a member gets no part of an address that was invited, corrected or moved onto crew added by name', async () => {
+  const { owner, member } = await production(server);
+  const invite = (email, membershipId = newId()) => owner.does({ type: 'invitation.send', membershipId, email });
+  await invite('gizli.oyuncu@example.com');
+  const corrected = await invite('gizli.yazar@example.com', (await invite('gizli.yzar@example.com')).id);
+  await owner.does({ type: 'invitation.withdraw', membershipId: (await invite('gizli.hasan@example.com')).id });
+  const driver = await owner.does({ type: 'crew.add', membershipId: newId(), name: 'Şoför' });
+  await invite('gizli.hasan@example.com', driver.id);
+
+  expect(corrected.name).toBe('gizli.yazar');
+  expect(JSON.stringify(await member.syncs())).not.toContain('gizli');
+  expect(member.books.memberships.get(driver.id).name).toBe('Şoför');
 });
 
 test("an owner's cursor opens nothing to a member or a stranger", async () => {
