@@ -14,8 +14,8 @@ import type { Services } from '../feature';
 import { failureOf } from './failures';
 import { serve, type Authenticate, type Route } from './route';
 
-/** Room for a full sync request of the longest expenses. */
-const JSON_LIMIT_BYTES = 4 * 1024 * 1024;
+/** A phone that loses its signal never closes its connection, which would hold half an upload in memory for ever. */
+const SILENCE_MS = 10 * 60_000;
 /** Rows are mostly random ids, so a higher level takes much longer and saves little. */
 const GZIP_LEVEL = 2;
 
@@ -41,7 +41,7 @@ export async function createHttp(
   const http = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: JSON_LIMIT_BYTES,
+    connectionTimeout: SILENCE_MS,
     trustProxy: settings.trustedProxies,
     // An address that is too long or badly escaped fails before it has a route.
     frameworkErrors: answerFailure,

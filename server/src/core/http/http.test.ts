@@ -32,8 +32,11 @@ const send = (url, payload, token = 'good') =>
     headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
   });
 
+/** The body, its address and its list are three of them. */
+const withValues = (count) => ({ email: 'ISIK@example.com', rest: Array(count - 3).fill(0) });
+
 test('a reply holds only what its schema names', async () => {
-  expect((await send('/echo', { email: 'ISIK@example.com' })).json()).toEqual({ email: 'isik@example.com' });
+  expect((await send('/echo', withValues(50_000))).json()).toEqual({ email: 'isik@example.com' });
 });
 
 test.each([
@@ -41,6 +44,8 @@ test.each([
   ['a bad field', ['/echo', { email: '' }], 400, { code: 'request_invalid', fields: { email: 'required' } }],
   ['broken JSON', ['/echo', '{'], 400, { code: 'request_invalid' }],
   ['a file past its limit', ['/file', '123456789'], 413, { code: 'request_too_large' }],
+  ['JSON of too many values', ['/echo', withValues(50_001)], 413, { code: 'request_too_large' }],
+  ['much JSON without a session', ['/broken', ['x'.repeat(128 * 1024)]], 413, { code: 'request_too_large' }],
   ['an unknown path', ['/nowhere', {}], 404, { code: 'not_found' }],
 ])('%s is refused with a code', async (_, request, status, failure) => {
   const reply = await send(...request);

@@ -4,6 +4,7 @@ import { Failure, type Content, type Endpoint, type FileContent } from '@set-def
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
+import { hasTooManyValues, jsonLimitOf } from './body-limits';
 import { Refused } from './failures';
 import type { JsonText } from './json-text';
 
@@ -74,7 +75,7 @@ export function serve(scope: FastifyInstance, served: Route, authenticate: Authe
     method: endpoint.method,
     url: endpoint.path,
     schema: schemaOf(endpoint),
-    bodyLimit: isFile(endpoint.body) ? endpoint.body.maxBytes : undefined,
+    bodyLimit: isFile(endpoint.body) ? endpoint.body.maxBytes : jsonLimitOf(endpoint),
 
     // Before the body is read, so that a stranger's upload takes no memory.
     async onRequest(request, reply) {
@@ -86,6 +87,9 @@ export function serve(scope: FastifyInstance, served: Route, authenticate: Authe
       callers.set(request, caller);
     },
 
+    async preValidation({ body }) {
+      if (!isFile(endpoint.body) && hasTooManyValues(body)) throw new Refused(413, 'request_too_large');
+    },
     async handler(request, reply) {
       const { params, query, body } = request;
       const answer = await served.answer({ ...callers.get(request), params, query, body, request, reply });

@@ -14,7 +14,8 @@ const server = await startTestServer();
 const HOUR_MS = 3_600_000;
 const storedBooks = (projectId) => snapshotOf(server.db, projectId);
 const secondDeviceOf = (person) => deviceOf(server, person, person.projectId, person.id);
-const spendings = (person, length) => Array.from({ length }, () => person.command(newExpense(person.id)));
+const spendings = (person, length, fields) =>
+  Array.from({ length }, () => person.command(newExpense(person.id, fields)));
 
 /** Answers with the way to put the books back as they are now. */
 async function backUp() {
@@ -230,8 +231,12 @@ test('an approval stands against an edit that arrives after it, and an edit agai
   await expect(owner.approves(edited)).rejects.toThrow('expense_changed');
 });
 
-test('one command past the limit refuses the request by name', async () => {
+test('a full request of expenses with eight VAT rates is taken, and one command more is refused by name', async () => {
   const { member } = await production(server);
+  const vatLines = Array.from({ length: 8 }, (_, rate) => ({ rate, amount: 1, vat: 0 }));
+  const fields = { amount: 8, vatAmount: 0, vatLines, receipt: { hash: 'a'.repeat(64), mediaType: 'image/png' } };
+  await member.syncs(spendings(member, MAX_COMMANDS, fields));
+  expect(member.books.expenses.size).toBe(MAX_COMMANDS);
   await expect(member.syncs(spendings(member, MAX_COMMANDS + 1))).rejects.toThrow('too_many_commands');
 });
 

@@ -1,0 +1,20 @@
+import type { Endpoint } from '@set-defteri/domain/api';
+
+/** Room for a full sync request of the longest expenses. */
+const JSON_LIMITS = { bytes: 4 * 1024 * 1024, values: 50_000 };
+/** Room for a notification from the App Store. */
+const PUBLIC_LIMIT_BYTES = 128 * 1024;
+
+export const jsonLimitOf = (endpoint: Endpoint): number => (endpoint.public ? PUBLIC_LIMIT_BYTES : JSON_LIMITS.bytes);
+
+/** A schema words a problem for each bad value, and a body of the allowed size has room for 400,000 of them. */
+export function hasTooManyValues(json: unknown): boolean {
+  const values = [json];
+  for (const value of values) {
+    if (typeof value !== 'object' || value === null) continue;
+    const inside = Object.values(value);
+    if (values.length + inside.length > JSON_LIMITS.values) return true;
+    values.push(...inside);
+  }
+  return false;
+}
