@@ -12,7 +12,7 @@ export type Day = z.infer<typeof Day>;
 export const Instant = z.int();
 export type Instant = z.infer<typeof Instant>;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 /** Turkey has kept UTC+3 all year since 2016. */
 const ISTANBUL_OFFSET_MS = 3 * 3_600_000;
 

@@ -1,4 +1,4 @@
-import { dayOf, type Instant } from '@set-defteri/domain/calendar';
+import { DAY_MS, dayOf, type Instant } from '@set-defteri/domain/calendar';
 import { sql } from 'kysely';
 import type { Database } from '../../src/core/database';
 import type { Api } from '../client';
@@ -9,7 +9,6 @@ import { buildSet, PROJECT_ID } from './set';
 export { CAST, PASSWORD } from './cast';
 export { PROJECT_ID };
 
-const DAY_MS = 86_400_000;
 const CREDITS = 20;
 
 /** The server's clock, which the demo turns back in order to live through its month. */

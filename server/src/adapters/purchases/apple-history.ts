@@ -1,4 +1,5 @@
 import { AppStoreServerAPIClient, Environment } from '@apple/app-store-server-library';
+import { DAY_MS } from '@set-defteri/domain/calendar';
 
 /** An In-App Purchase key from App Store Connect. */
 export interface AppleKey {
@@ -10,7 +11,7 @@ export interface AppleKey {
 
 const API_URL = 'https://api.storekit.apple.com';
 const TIMEOUT_MS = 60_000;
-const HISTORY_MS = 30 * 86_400_000;
+const HISTORY_MS = 30 * DAY_MS;
 
 type Request = AppStoreServerAPIClient['makeFetchRequest'];
 

@@ -1,6 +1,6 @@
 import { isOwner, type Membership } from '@set-defteri/domain/books';
 import type { Database } from '../database';
-import { Refused } from '../http';
+import { notFound, Refused } from '../http';
 
 /** To someone who is not in it, a project does not exist. */
 export const requireMember = (db: Database, projectId: string, userId: string): Promise<Membership> =>
@@ -8,7 +8,7 @@ export const requireMember = (db: Database, projectId: string, userId: string): 
     .selectFrom('memberships')
     .selectAll()
     .where((row) => row.and({ projectId, userId, status: 'active' }))
-    .executeTakeFirstOrThrow(() => new Refused(404, 'not_found'));
+    .executeTakeFirstOrThrow(notFound);
 
 export async function requireOwner(db: Database, projectId: string, userId: string): Promise<Membership> {
   const me = await requireMember(db, projectId, userId);

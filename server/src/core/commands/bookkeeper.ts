@@ -9,9 +9,8 @@ import {
 } from '@set-defteri/domain/books';
 import type { Intent } from '@set-defteri/domain/commands';
 import type { CommandResult } from '@set-defteri/domain/sync';
-import { sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from '../database';
+import { lockUntilCommit, type Database } from '../database';
 import type { Services } from '../feature';
 import { accountChanges, type Amendment } from './account-changes';
 import { decideInOrder, wantedBy, type Batch, type Incoming, type Step } from './batch';
@@ -57,7 +56,7 @@ export function createBookkeeper({ db, now, monitor }: Pick<Services, 'db' | 'no
 
   async function lockAndLoad(tx: Database, projectId: string, wanted: Wanted[]): Promise<Loaded> {
     // Not a row lock, because a project that is being created has no row yet.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`project ${projectId}`}, 0))`.execute(tx);
+    await lockUntilCommit(tx, `project ${projectId}`);
     return load(tx, projectId, wanted);
   }
 

@@ -1,2 +1,3 @@
 export * from './connection';
+export * from './lock';
 export * from './migrate';

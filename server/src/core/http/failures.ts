@@ -12,6 +12,8 @@ export class Refused<Code extends string = CommonFailure> extends Error {
   }
 }
 
+export const notFound = () => new Refused(404, 'not_found');
+
 /** Null where the fault is the server's own. */
 export function failureOf(error: FastifyError): { status: number; failure: Failure } | null {
   if (error instanceof Refused) return { status: error.status, failure: { code: error.code } };

@@ -23,7 +23,7 @@ test('a job commits or rolls back with its transaction', async () => {
   const abandoned = await db.startTransaction().execute();
   await job.enqueue(abandoned, { n: 1 });
   await abandoned.rollback().execute();
-  await db.transaction().execute((trx) => job.enqueue(trx, { n: 2 }));
+  await db.transaction().execute((tx) => job.enqueue(tx, { n: 2 }));
 
   await workers.drain();
   expect(runs).toEqual([{ n: 2 }]);
@@ -55,10 +55,10 @@ test("a dead worker's job runs again, and a living one's is left alone", async (
 
   await job.enqueue(db, { worker: 'living' });
   await expect.poll(() => runs).toHaveLength(1);
-  await db.transaction().execute(async (trx) => {
-    await job.enqueue(trx, { worker: 'dead' });
+  await db.transaction().execute(async (tx) => {
+    await job.enqueue(tx, { worker: 'dead' });
     await sql`update graphile_worker._private_jobs set locked_by = 'gone', locked_at = now()
-      where payload->>'worker' = 'dead'`.execute(trx);
+      where payload->>'worker' = 'dead'`.execute(tx);
   });
 
   await expect.poll(() => runs).toContainEqual({ worker: 'dead' });

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@set-defteri/domain/calendar';
 import type { Services } from '../../core/feature';
 import { createSeal } from '../../core/keys';
 
 /** After this an invitation still stands, and a mailed code proves the address instead. */
-const PROOF_MS = 14 * 86_400_000;
+const PROOF_MS = 14 * DAY_MS;
 
 /** Whoever holds an invitation's link has read the mail sent to its address. */
 export function createInvitationProof({ settings, now }: Pick<Services, 'settings' | 'now'>) {

@@ -1,9 +1,9 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
-import type { Instant } from '@set-defteri/domain/calendar';
+import { DAY_MS, type Instant } from '@set-defteri/domain/calendar';
 import type { Database } from '../../core/database';
 
 /** A session ends by itself after this long without use. */
-export const IDLE_LIMIT_MS = 180 * 86_400_000;
+export const IDLE_LIMIT_MS = 180 * DAY_MS;
 /** A request that the network held up may arrive this long after its retry. */
 const STRAGGLER_GRACE_MS = 60_000;
 const MAX_OFFERED = 8;

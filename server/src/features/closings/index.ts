@@ -1,7 +1,7 @@
 import { closingFileName, downloadClosing, type ClosingFailure } from '@set-defteri/domain/closings';
 import { loadBooks, openTo, requireMember } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
-import { Refused, route } from '../../core/http';
+import { notFound, Refused, route } from '../../core/http';
 import { closingPdf } from './closing-pdf';
 import { contentsOf } from './contents';
 import { createReceiptPrints } from './receipt-prints';
@@ -17,12 +17,12 @@ export function closings(services: Services): Feature {
       .select('membershipId')
       .where((row) => row.and({ projectId, id: closingId }))
       .where(openTo(me, 'closings'))
-      .executeTakeFirstOrThrow(() => new Refused(404, 'not_found'));
+      .executeTakeFirstOrThrow(notFound);
 
     // Read again with its rows, so that an undo cannot come between the two.
     const books = await loadBooks(db, projectId, { statementOf: membershipId, wholeCrew: true });
     const closing = books?.closings.get(closingId);
-    if (!books || !closing) throw new Refused(404, 'not_found');
+    if (!books || !closing) throw notFound();
     if (closing.undone) throw new Refused<ClosingFailure>(409, 'closing_undone');
     return { books, closing };
   }

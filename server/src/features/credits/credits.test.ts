@@ -12,7 +12,7 @@ async function ownerWith(change) {
   return owner;
 }
 const spend = ({ user }, reportId = randomUUID()) =>
-  db.transaction().execute((trx) => spendCredit(trx, user.id, reportId, 2));
+  db.transaction().execute((tx) => spendCredit(tx, user.id, reportId, 2));
 
 test('of many devices that spend the last credit at once, one succeeds', async () => {
   const owner = await ownerWith(1);

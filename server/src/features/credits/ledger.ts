@@ -15,23 +15,26 @@ export async function addCredits(db: Database, entry: LedgerEntry): Promise<void
   await db.insertInto('creditEntries').values(entry).execute();
 }
 
+/** A person's orders and charges take turns, so each sees what the others have claimed. Undefined where they are gone. */
+export const lockPayer = (tx: Database, userId: string | null) =>
+  tx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().executeTakeFirst();
+
 /** Pays for a report with one credit, or answers false. A report that is paid for is not charged again. */
 export async function spendCredit(
-  trx: Transaction<Tables>,
+  tx: Transaction<Tables>,
   userId: string,
   reportId: string,
   now: Instant,
 ): Promise<boolean> {
-  // Two devices take turns here, so the second sees what the first has spent.
-  await sql`select from users where id = ${userId} for no key update`.execute(trx);
+  await lockPayer(tx, userId);
   const charge = { reason: 'report', subjectId: reportId } as const;
-  const paid = await trx
+  const paid = await tx
     .selectFrom('creditEntries')
     .select('id')
     .where((entry) => entry.and(charge))
     .executeTakeFirst();
   if (paid) return true;
-  if ((await creditBalance(trx, userId)) < 1) return false;
-  await addCredits(trx, { ...charge, userId, change: -1, createdAt: now });
+  if ((await creditBalance(tx, userId)) < 1) return false;
+  await addCredits(tx, { ...charge, userId, change: -1, createdAt: now });
   return true;
 }

@@ -2,7 +2,7 @@ import { Conflict, getHistory, HISTORY_LENGTH } from '@set-defteri/domain/histor
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import { openTo, requireMember, ROW_TABLES, type RowTable } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
-import { Refused, route } from '../../core/http';
+import { notFound, route } from '../../core/http';
 
 /** A device could give its own advance the id of a teammate's expense, so each kind of row opens only its own commands. */
 const TYPES_ABOUT: Record<RowTable, string[]> = {
@@ -21,7 +21,7 @@ export const history = ({ db }: Services): Feature => ({
           where project_id = ${projectId} and id = ${subjectId} and ${openTo(me, table)}`,
       );
       const { rows } = await sql<{ kind: RowTable }>`${sql.join(lookups, sql` union all `)}`.execute(db);
-      if (rows.length === 0) throw new Refused(404, 'not_found');
+      if (rows.length === 0) throw notFound();
 
       const newestFirst = await db
         .selectFrom('commands')

@@ -82,7 +82,7 @@ test('a pack that this server does not know yet stays pending', async () => {
 test('a refund takes the credits back, spent ones too, and its reversal returns them', async () => {
   const { buyer, transaction, proof } = await bought('credits_5');
   await redeem(buyer, proof);
-  await db.transaction().execute((trx) => spendCredit(trx, buyer.user.id, randomUUID(), Date.now()));
+  await db.transaction().execute((tx) => spendCredit(tx, buyer.user.id, randomUUID(), Date.now()));
 
   const refund = await store.notify('REFUND', transaction);
   await Promise.all([deliver(refund), deliver(refund)]);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Instant } from '@set-defteri/domain/calendar';
+import { DAY_MS, type Instant } from '@set-defteri/domain/calendar';
 import {
   receiveAppleNotification,
   redeemPurchase,
@@ -26,7 +26,7 @@ const recheckPurchase = defineJob<Claim>('recheck-purchase');
 const collectPlayRefunds = defineJob('collect-play-refunds', { cron: '17 */6 * * *', maxAttempts: 8 });
 const rereadAppleHistory = defineJob('reread-apple-history', { cron: '23 2 * * *', maxAttempts: 8 });
 
-const RECHECK_MS = { first: 60_000, longest: 3_600_000, giveUp: 30 * 86_400_000 };
+const RECHECK_MS = { first: 60_000, longest: 3_600_000, giveUp: 30 * DAY_MS };
 
 const PENDING: Outcome = { state: 'pending', fault: null, credits: 0 };
 const failed = (fault: PurchaseFault): Outcome => ({ state: 'failed', fault, credits: 0 });

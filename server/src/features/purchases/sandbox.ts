@@ -1,15 +1,14 @@
-import type { Instant } from '@set-defteri/domain/calendar';
-import { sql } from 'kysely';
-import type { Database } from '../../core/database';
+import { DAY_MS, type Instant } from '@set-defteri/domain/calendar';
+import { lockUntilCommit, type Database } from '../../core/database';
 
 /** Testers pay nothing and accounts are free, so the whole server has a limit too. */
 const CREDIT_LIMITS = { account: 100, server: 1000 };
-const PERIOD_MS = 30 * 86_400_000;
+const PERIOD_MS = 30 * DAY_MS;
 
 /** Holds other test purchases back until the transaction ends. */
-export async function fitsSandboxLimits(trx: Database, userId: string, worth: number, now: Instant): Promise<boolean> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('sandbox purchases', 0))`.execute(trx);
-  const granted = await trx
+export async function fitsSandboxLimits(tx: Database, userId: string, worth: number, now: Instant): Promise<boolean> {
+  await lockUntilCommit(tx, 'sandbox purchases');
+  const granted = await tx
     .selectFrom('purchases')
     .select(['userId', 'worth'])
     .where('sandbox', '=', true)

@@ -16,29 +16,29 @@ import type { Purchase } from './tables';
 export const consumePurchase = defineJob<{ storeId: string }>('consume-purchase');
 
 /** Makes the row if this is the first word of the purchase. Setting a column to itself locks an existing one. */
-const lockPurchase = (trx: Database, store: Store, storeId: string, now: Instant): Promise<Purchase> =>
-  trx
+const lockPurchase = (tx: Database, store: Store, storeId: string, now: Instant): Promise<Purchase> =>
+  tx
     .insertInto('purchases')
     .values({ store, storeId, createdAt: now })
     .onConflict((conflict) => conflict.columns(['store', 'storeId']).doUpdateSet({ store }))
     .returningAll()
     .executeTakeFirstOrThrow();
 
-async function hasAccount(trx: Database, userId: string): Promise<boolean> {
+async function hasAccount(tx: Database, userId: string): Promise<boolean> {
   if (!Id.safeParse(userId).success) return false;
-  return (await sql`select from users where id = ${userId} for key share`.execute(trx)).rows.length > 0;
+  return (await sql`select from users where id = ${userId} for key share`.execute(tx)).rows.length > 0;
 }
 
 /** Decides, once, whose a paid purchase is and what it is worth. */
-async function judge(trx: Database, bought: StorePurchase, userId: string, now: Instant): Promise<Partial<Purchase>> {
+async function judge(tx: Database, bought: StorePurchase, userId: string, now: Instant): Promise<Partial<Purchase>> {
   const fail = (fault: PurchaseFault) => ({ state: 'failed', fault }) as const;
-  if (!(await hasAccount(trx, userId))) return fail('purchase_of_another_account');
+  if (!(await hasAccount(tx, userId))) return fail('purchase_of_another_account');
   const pack = packOf(bought.productId);
   // A pack that a newer app sells waits for the server that knows it.
   if (!pack) return {};
 
   const worth = pack.credits * bought.quantity;
-  if (bought.sandbox && !(await fitsSandboxLimits(trx, userId, worth, now)))
+  if (bought.sandbox && !(await fitsSandboxLimits(tx, userId, worth, now)))
     return { ...fail('sandbox_limit_reached'), userId };
   return { state: 'granted', userId, worth, sandbox: bought.sandbox };
 }
@@ -48,18 +48,18 @@ function withRefund(purchase: Purchase, refund: Refund | null): Purchase {
   return { ...purchase, refundedShare: refund.share, refundAt: refund.at };
 }
 
-async function balanceLedger(trx: Database, purchase: Purchase, now: Instant): Promise<Purchase> {
+async function balanceLedger(tx: Database, purchase: Purchase, now: Instant): Promise<Purchase> {
   const { id, userId, worth, refundedShare } = purchase;
   const credits = Math.round(worth * (1 - refundedShare));
   const change = credits - purchase.credits;
   if (userId && change !== 0) {
     const isFirst = purchase.state === 'granted' && purchase.credits === 0;
     const reason = change < 0 ? 'refund' : isFirst ? 'purchase' : 'refund_reversed';
-    await addCredits(trx, { userId, change, reason, subjectId: id, createdAt: now });
+    await addCredits(tx, { userId, change, reason, subjectId: id, createdAt: now });
   }
   const state = worth === 0 ? purchase.state : credits > 0 ? 'granted' : 'refunded';
   const balanced = { ...purchase, credits, state };
-  await trx.updateTable('purchases').set(balanced).where('id', '=', id).execute();
+  await tx.updateTable('purchases').set(balanced).where('id', '=', id).execute();
   return balanced;
 }
 
@@ -71,18 +71,18 @@ export const settlePurchase = (
   claimantId: string | null,
   now: Instant,
 ): Promise<Purchase> =>
-  db.transaction().execute(async (trx) => {
-    const purchase = withRefund(await lockPurchase(trx, store, bought.id, now), bought.refund);
+  db.transaction().execute(async (tx) => {
+    const purchase = withRefund(await lockPurchase(tx, store, bought.id, now), bought.refund);
     const buyerId = bought.accountToken ?? claimantId;
-    if (purchase.state !== 'pending' || bought.awaitingPayment || !buyerId) return balanceLedger(trx, purchase, now);
+    if (purchase.state !== 'pending' || bought.awaitingPayment || !buyerId) return balanceLedger(tx, purchase, now);
 
-    const judged = { ...purchase, ...(await judge(trx, bought, buyerId, now)) };
-    if (store === 'google' && judged.state === 'granted') await consumePurchase.enqueue(trx, { storeId: bought.id });
-    return balanceLedger(trx, judged, now);
+    const judged = { ...purchase, ...(await judge(tx, bought, buyerId, now)) };
+    if (store === 'google' && judged.state === 'granted') await consumePurchase.enqueue(tx, { storeId: bought.id });
+    return balanceLedger(tx, judged, now);
   });
 
 /** Also for a purchase not seen yet, whose proof could otherwise be redeemed later. */
 export const settleRefund = (db: Database, store: Store, id: string, refund: Refund, now: Instant): Promise<Purchase> =>
   db
     .transaction()
-    .execute(async (trx) => balanceLedger(trx, withRefund(await lockPurchase(trx, store, id, now), refund), now));
+    .execute(async (tx) => balanceLedger(tx, withRefund(await lockPurchase(tx, store, id, now), refund), now));

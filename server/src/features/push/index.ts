@@ -1,3 +1,4 @@
+import { DAY_MS } from '@set-defteri/domain/calendar';
 import { forgetPushDevice, pushMessage, registerPushDevice, type PushAddress } from '@set-defteri/domain/push';
 import type { Database } from '../../core/database';
 import type { Feature, Services } from '../../core/feature';
@@ -19,7 +20,7 @@ interface Parcel {
 const sendPush = defineJob<Parcel>('send-push', { maxAttempts: 8 });
 
 /** Older news waits in the inbox instead. */
-const FRESH_MS = 86_400_000;
+const FRESH_MS = DAY_MS;
 
 const devicesIn = (db: Database) => db.selectFrom('pushDevices').innerJoin('sessions', 'sessions.id', 'sessionId');
 

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { adoptScannedReceipt, downloadReceipt, uploadReceipt, type ReceiptFailure } from '@set-defteri/domain/receipts';
 import { openTo, requireMember, type Bookkeeper } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
-import { Refused, route } from '../../core/http';
+import { notFound, Refused, route } from '../../core/http';
 import { createPictures, openFile } from './pictures';
 import { fileNamed, storeReceipt, type ReceiptName } from './storing';
 import { upkeep } from './upkeep';
@@ -28,7 +28,7 @@ export function receipts(services: Services, books: Bookkeeper): Feature {
       .select('receipt')
       .where((row) => row.and({ projectId, id: expenseId }))
       .where(openTo(me, 'expenses'))
-      .executeTakeFirstOrThrow(() => new Refused(404, 'not_found'));
+      .executeTakeFirstOrThrow(notFound);
   }
 
   async function requireWanted(userId: string, name: ReceiptName): Promise<void> {
@@ -53,7 +53,7 @@ export function receipts(services: Services, books: Bookkeeper): Feature {
       route(downloadReceipt, async ({ user, params, query, reply }) => {
         await requireExpense(user.id, params);
         const file = await fileNamed(db, params);
-        if (!file?.stored) throw new Refused(404, 'not_found');
+        if (!file?.stored) throw notFound();
         reply.headers(NEVER_RUN);
         return query.as === 'original'
           ? { content: await openFile(files, file.key), mediaType: file.mediaType, name: basename(file.key) }

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { ReceiptFailure } from '@set-defteri/domain/receipts';
 import pLimit from 'p-limit';
-import { Refused, type ServedFile } from '../../core/http';
+import { notFound, Refused, type ServedFile } from '../../core/http';
 import { receiptPicture, UnreadableFile } from '../../core/pictures';
 import type { FileStore } from '../../ports/file-store';
 
@@ -9,7 +9,7 @@ const LONG_SIDES = { picture: 2000, print: 1200, thumbnail: 240 };
 
 export async function openFile(files: FileStore, key: string) {
   const content = await files.get(key);
-  if (!content) throw new Refused(404, 'not_found');
+  if (!content) throw notFound();
   return content;
 }
 

@@ -3,7 +3,7 @@ import { mediaTypeOf, RECEIPT_FILE_TYPES, type ReceiptFailure } from '@set-defte
 import type { Bookkeeper } from '../../core/commands';
 import type { Database } from '../../core/database';
 import type { Services } from '../../core/feature';
-import { Refused } from '../../core/http';
+import { notFound, Refused } from '../../core/http';
 
 export interface ReceiptName {
   projectId: string;
@@ -65,7 +65,7 @@ export const markStored = (books: Bookkeeper, name: ReceiptName): Promise<void> 
 /** Safe to repeat, from whichever step it was cut at. */
 export async function storeReceipt(stores: Stores, books: Bookkeeper, name: ReceiptName, bytes: Uint8Array) {
   const file = await claimKey(stores, name, await checkedFileType(bytes, name.hash));
-  if (!file) throw new Refused(404, 'not_found');
+  if (!file) throw notFound();
   if (!file.stored) await stores.files.put(file.key, bytes);
   await markStored(books, name);
 }

@@ -8,7 +8,7 @@ import {
 } from '@set-defteri/domain/reports';
 import { requireOwner } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
-import { Refused, route } from '../../core/http';
+import { notFound, route } from '../../core/http';
 import type { Notify } from '../notifications';
 import { openFile } from '../receipts';
 import { making } from './making';
@@ -28,7 +28,7 @@ export function reports(services: Services, notify: Notify): Feature {
       .select('projects.name as projectName')
       .where('reports.id', '=', reportId)
       .executeTakeFirst();
-    if (!report?.fileKey) throw new Refused(404, 'not_found');
+    if (!report?.fileKey) throw notFound();
     return { report, fileKey: report.fileKey, ...reportFiles(report, report.projectName, report.language) };
   }
 

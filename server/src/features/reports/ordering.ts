@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { Services } from '../../core/feature';
 import { Refused } from '../../core/http';
-import { creditBalance } from '../credits';
+import { creditBalance, lockPayer } from '../credits';
 import { findTemplate } from '../templates';
 import { makeReport } from './making';
 import type { ReportRow } from './tables';
@@ -43,8 +43,7 @@ const contentOf = ({ projectId, templateId, scope }: ReportOrder | ReportRow) =>
 export function placeOrder({ db, now }: Services, user: User, order: ReportOrder): Promise<ReportRow> {
   const { orderId, projectId } = order;
   return db.transaction().execute(async (tx) => {
-    // A person's orders and charges take turns, so each sees the credits that the others have claimed.
-    await tx.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().execute();
+    await lockPayer(tx, user.id);
     const own = tx.selectFrom('reports').selectAll().where('orderedBy', '=', user.id);
 
     const known = await own

@@ -1,6 +1,6 @@
 import { isUnderWay, type ReportFailure, type Tally } from '@set-defteri/domain/reports';
 import type { Services } from '../../core/feature';
-import { spendCredit } from '../credits';
+import { lockPayer, spendCredit } from '../credits';
 import type { Notify } from '../notifications';
 import type { ReportRow } from './tables';
 
@@ -14,12 +14,7 @@ export function settle({ db, now }: Services, notify: Notify, report: ReportRow,
   const { id, projectId, orderedBy } = report;
   return db.transaction().execute(async (tx): Promise<string | null> => {
     // The person before the report, as an order locks them.
-    const payer = await tx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', orderedBy)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const payer = await lockPayer(tx, orderedBy);
     const current = await tx.selectFrom('reports').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
     if (!current || !isUnderWay(current)) return current?.fileKey ?? null;
 

@@ -1,7 +1,7 @@
 import { downloadScanPicture, getScanResults, retryScan, uploadScan, type ScanResult } from '@set-defteri/domain/scans';
 import { requireMember } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
-import { Refused, route } from '../../core/http';
+import { notFound, route } from '../../core/http';
 import { checkedFileType, createPictures, scanKeyOf } from '../receipts';
 import { withKnownSeller } from './known-sellers';
 import { requestReading, scanJobs } from './queue';
@@ -35,7 +35,7 @@ export function scans(services: Services): Feature {
 
       route(retryScan, async ({ user, params: { projectId, hash } }) => {
         await requireMember(db, projectId, user.id);
-        await scansOf(user.id, [hash]).executeTakeFirstOrThrow(() => new Refused(404, 'not_found'));
+        await scansOf(user.id, [hash]).executeTakeFirstOrThrow(notFound);
         await limit.spend(user.id);
         await requestReading(services, { userId: user.id, hash }, projectId);
       }),

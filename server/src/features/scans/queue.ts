@@ -1,13 +1,14 @@
 import { buffer } from 'node:stream/consumers';
+import { DAY_MS } from '@set-defteri/domain/calendar';
 import type { ScanResult } from '@set-defteri/domain/scans';
-import { sql } from 'kysely';
+import { lockUntilCommit } from '../../core/database';
 import type { Services } from '../../core/feature';
 import { defineJob, type JobHandler } from '../../core/jobs';
 import { scanKeyOf } from '../receipts';
 import type { ScanName } from './tables';
 
 /** A draft that is confirmed later than this sends its photo again. */
-export const SCAN_KEPT_MS = 7 * 86_400_000;
+export const SCAN_KEPT_MS = 7 * DAY_MS;
 
 const readScan = defineJob<ScanName & { projectId: string }>('read-scan', { lane: 'scans' });
 export const sweepScans = defineJob('sweep-scans', { cron: '41 1 * * *' });
@@ -15,7 +16,7 @@ export const sweepScans = defineJob('sweep-scans', { cron: '41 1 * * *' });
 /** Has a stored file read, unless it has been read well already or waits its turn. */
 export const requestReading = ({ db, now }: Pick<Services, 'db' | 'now'>, name: ScanName, projectId: string) =>
   db.transaction().execute(async (tx) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`scans ${name.userId}`}, 0))`.execute(tx);
+    await lockUntilCommit(tx, `scans ${name.userId}`);
     const own = tx.selectFrom('scans').where('userId', '=', name.userId);
     const known = await own.select('result').where('hash', '=', name.hash).executeTakeFirst();
     const waiting = await own.select('hash').where('result', 'is', null).execute();

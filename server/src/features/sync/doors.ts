@@ -4,7 +4,7 @@ import { Intent } from '@set-defteri/domain/commands';
 import { moveAdvance, sendInvitation } from '@set-defteri/domain/sync';
 import { openTo, requireMember, requireOwner, type Bookkeeper } from '../../core/commands';
 import type { Services } from '../../core/feature';
-import { Refused, route, type Route } from '../../core/http';
+import { notFound, Refused, route, type Route } from '../../core/http';
 
 const STEP_TO = {
   approved: 'advance.approve',
@@ -17,8 +17,6 @@ const STEP_TO = {
 
 /** Any other refusal is a conflict with the state of the books. */
 const STATUS_OF: Partial<Record<Refusal, number>> = { not_allowed: 403, not_found: 404, rate_limited: 429 };
-
-const notFound = () => new Refused(404, 'not_found');
 
 export function doors({ db, now }: Pick<Services, 'db' | 'now'>, books: Bookkeeper): Route[] {
   async function run(actor: Actor, projectId: string, intent: Intent, id: string = randomUUID()): Promise<void> {

@@ -12,7 +12,7 @@ import {
 import { mappingProblems, type SheetDump } from '@set-defteri/domain/templates';
 import { requireOwner } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
-import { Refused, route } from '../../core/http';
+import { notFound, Refused, route } from '../../core/http';
 import { defineJob } from '../../core/jobs';
 import { findTemplate, templateKeyOf, type TemplateAddress } from './stored';
 import { addTemplate } from './upload';
@@ -29,7 +29,7 @@ export function templates(services: Services): Feature {
   async function requireTemplate(userId: string, address: TemplateAddress) {
     await requireOwner(db, address.projectId, userId);
     const template = await findTemplate(db, address);
-    if (!template) throw new Refused(404, 'not_found');
+    if (!template) throw notFound();
     return template;
   }
 
