@@ -4,11 +4,10 @@ import type { Feature, Services } from '../../core/feature';
 import { notFound, Refused, route } from '../../core/http';
 import { closingPdf } from './closing-pdf';
 import { contentsOf } from './contents';
-import { createReceiptPrints } from './receipt-prints';
+import { printsIn } from './receipt-prints';
 
 export function closings(services: Services): Feature {
   const { db, monitor } = services;
-  const printsIn = createReceiptPrints(services);
 
   async function requireClosing(userId: string, { projectId, closingId }: { projectId: string; closingId: string }) {
     const me = await requireMember(db, projectId, userId);
@@ -33,7 +32,7 @@ export function closings(services: Services): Feature {
         const { projectId } = params;
         const { books, closing } = await requireClosing(id, params);
         const contents = contentsOf(books, closing, language);
-        const content = closingPdf(contents, printsIn(projectId));
+        const content = closingPdf(contents, printsIn(services, projectId));
         // Once the first bytes are out, a failure can only cut the download short.
         content.once('error', (error) => monitor.report(error, { kind: 'request_failed', projectId }));
         return { content, mediaType: 'application/pdf', name: closingFileName(closing, contents.person, language) };

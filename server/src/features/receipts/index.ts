@@ -4,11 +4,11 @@ import { adoptScannedReceipt, downloadReceipt, uploadReceipt, type ReceiptFailur
 import { openTo, requireMember, type Bookkeeper } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
 import { notFound, Refused, route } from '../../core/http';
-import { createPictures, openFile } from './pictures';
+import { openFile, pictureOf } from './pictures';
 import { fileNamed, storeReceipt, type ReceiptName } from './storing';
 import { upkeep } from './upkeep';
 
-export { createPictures, openFile } from './pictures';
+export { openFile, pictureOf } from './pictures';
 export { checkedFileType, fileNamed } from './storing';
 
 /** Where a file waits between being scanned and becoming an expense's receipt. */
@@ -19,7 +19,6 @@ const NEVER_RUN = { 'x-content-type-options': 'nosniff', 'content-security-polic
 
 export function receipts(services: Services, books: Bookkeeper): Feature {
   const { db, files } = services;
-  const pictureOf = createPictures(files);
 
   async function requireExpense(userId: string, { projectId, expenseId }: ReceiptName) {
     const me = await requireMember(db, projectId, userId);
@@ -57,7 +56,7 @@ export function receipts(services: Services, books: Bookkeeper): Feature {
         reply.headers(NEVER_RUN);
         return query.as === 'original'
           ? { content: await openFile(files, file.key), mediaType: file.mediaType, name: basename(file.key) }
-          : { content: await pictureOf(file.key, query.as), mediaType: 'image/jpeg' };
+          : { content: await pictureOf(files, file.key, query.as), mediaType: 'image/jpeg' };
       }),
     ],
   };

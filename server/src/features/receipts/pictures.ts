@@ -13,21 +13,24 @@ export async function openFile(files: FileStore, key: string) {
   return content;
 }
 
-/** A JPEG of a stored receipt, drawn at the first request and then kept beside it. */
-export function createPictures(files: FileStore) {
-  // A list asks for many at once. Those that wait hold no file in memory.
-  const twoAtOnce = pLimit(2);
-  const draw = async (key: string, longSide: number) =>
-    receiptPicture(await buffer(await openFile(files, key)), { longSide }).catch((error) => {
-      throw error instanceof UnreadableFile ? new Refused<ReceiptFailure>(422, error.problem) : error;
-    });
+// A list asks for many at once. Those that wait hold no file in memory.
+const twoAtOnce = pLimit(2);
 
-  return async function pictureOf(key: string, size: keyof typeof LONG_SIDES): Promise<ServedFile['content']> {
-    const pictureKey = `${key}.${size}.jpg`;
-    const kept = await files.get(pictureKey);
-    if (kept) return kept;
-    const drawn = await twoAtOnce(draw, key, LONG_SIDES[size]);
-    await files.put(pictureKey, drawn);
-    return drawn;
-  };
+const draw = async (files: FileStore, key: string, longSide: number) =>
+  receiptPicture(await buffer(await openFile(files, key)), { longSide }).catch((error) => {
+    throw error instanceof UnreadableFile ? new Refused<ReceiptFailure>(422, error.problem) : error;
+  });
+
+/** A JPEG of a stored receipt, drawn at the first request and then kept beside it. */
+export async function pictureOf(
+  files: FileStore,
+  key: string,
+  size: keyof typeof LONG_SIDES,
+): Promise<ServedFile['content']> {
+  const pictureKey = `${key}.${size}.jpg`;
+  const kept = await files.get(pictureKey);
+  if (kept) return kept;
+  const drawn = await twoAtOnce(draw, files, key, LONG_SIDES[size]);
+  await files.put(pictureKey, drawn);
+  return drawn;
 }

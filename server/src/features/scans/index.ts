@@ -2,7 +2,7 @@ import { downloadScanPicture, getScanResults, retryScan, uploadScan, type ScanRe
 import { requireMember } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
 import { notFound, route } from '../../core/http';
-import { checkedFileType, createPictures, scanKeyOf } from '../receipts';
+import { checkedFileType, pictureOf, scanKeyOf } from '../receipts';
 import { withKnownSeller } from './known-sellers';
 import { requestReading, scanJobs } from './queue';
 
@@ -12,7 +12,6 @@ export const SCANS_AN_HOUR = 600;
 export function scans(services: Services): Feature {
   const { db, files } = services;
   const limit = services.rateLimit('scans', { times: SCANS_AN_HOUR, perMinutes: 60 });
-  const pictureOf = createPictures(files);
 
   const scansOf = (userId: string, hashes: string[]) =>
     db.selectFrom('scans').select(['hash', 'result']).where('userId', '=', userId).where('hash', 'in', hashes);
@@ -51,7 +50,7 @@ export function scans(services: Services): Feature {
 
       route(downloadScanPicture, async ({ user, params: { projectId, hash } }) => {
         await requireMember(db, projectId, user.id);
-        return { content: await pictureOf(scanKeyOf(user.id, hash), 'picture'), mediaType: 'image/jpeg' };
+        return { content: await pictureOf(files, scanKeyOf(user.id, hash), 'picture'), mediaType: 'image/jpeg' };
       }),
     ],
   };
