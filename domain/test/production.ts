@@ -1,4 +1,4 @@
-import { applyChanges, emptyBooks } from '../src/books';
+import { applyChanges, emptyBooks, NEW_PROJECT } from '../src/books';
 import { dayOf } from '../src/calendar';
 import { closablePart, remainderAfter, statementOf } from '../src/closings';
 import { Command, decide, subjectOf } from '../src/commands';
@@ -11,14 +11,9 @@ export const NOW = Date.parse('2026-05-15T09:00:00Z');
 export const newId = () => crypto.randomUUID();
 
 export const settings = (overrides = {}) => ({
+  ...NEW_PROJECT,
   name: 'Kısa Film',
-  currency: 'TRY',
   totalBudget: lira(100_000),
-  categoryBudgets: {},
-  customCategories: [],
-  episodes: [],
-  departments: [],
-  driveBackup: true,
   ...overrides,
 });
 

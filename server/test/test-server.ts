@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import * as accounts from '@set-defteri/domain/accounts';
+import { pathWith } from '@set-defteri/domain/api';
 import { pino } from 'pino';
 import { afterAll, inject } from 'vitest';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../dev/database';
@@ -45,7 +46,7 @@ export async function startTestServer(
   async function call({ method, path }, { params = {}, query, body, sessionToken, headers } = {}) {
     const reply = await server.http.inject({
       method,
-      url: path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name])),
+      url: pathWith(path, params),
       query,
       payload: body,
       headers: {

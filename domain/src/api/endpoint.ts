@@ -24,3 +24,9 @@ export interface Endpoint {
 }
 
 export const endpoint = <const Declared extends Endpoint>(declared: Declared): Declared => declared;
+
+export const isFile = (content: Content | undefined): content is FileContent =>
+  content !== undefined && 'file' in content;
+
+export const pathWith = (path: string, params: Record<string, string | number> = {}): string =>
+  path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { Instant } from '../calendar';
 import { CategoryKey } from '../categories';
-import { Currency, lira } from '../money';
+import { Currency, lira, ZERO } from '../money';
 import { Id, requiredText } from '../text';
 
 export const MAX_BUDGET = lira(100_000_000_000);
@@ -26,6 +26,17 @@ export const ProjectSettings = z.object({
   driveBackup: z.boolean(),
 });
 export type ProjectSettings = z.infer<typeof ProjectSettings>;
+
+export const NEW_PROJECT: ProjectSettings = {
+  name: '',
+  currency: 'TRY',
+  totalBudget: ZERO,
+  categoryBudgets: {},
+  customCategories: [],
+  episodes: [],
+  departments: [],
+  driveBackup: true,
+};
 
 export const Project = ProjectSettings.extend({
   id: Id,

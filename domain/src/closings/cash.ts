@@ -1,5 +1,5 @@
 import type { Books, Membership } from '../books';
-import { kurus, sumOf, type Kurus } from '../money';
+import { atLeastZero, negate, sumOf, type Kurus } from '../money';
 import { alphabetically } from '../text';
 import { statementsOf, type Statement } from './statement';
 
@@ -10,8 +10,8 @@ export interface CashPosition {
 }
 
 export const cashOf = ({ advanceBalance, toSettle }: Statement): CashPosition => ({
-  held: kurus(Math.max(0, advanceBalance)),
-  owed: kurus(Math.max(0, 0 - toSettle)),
+  held: atLeastZero(advanceBalance),
+  owed: atLeastZero(negate(toSettle)),
 });
 
 export type Holder = Membership & CashPosition;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { accept, Cash, lockCurrency, refuse, type Changes, type Closing, type Rules } from '../books';
-import { Kurus, kurus, negate } from '../money';
+import { atLeastZero, kurus, Kurus, negate } from '../money';
 import { Id } from '../text';
 import { closablePart, statementClosedBy, statementOf, type MoneyRows, type Statement } from './statement';
 
@@ -23,8 +23,8 @@ export type ClosingCash = Pick<Closing, 'cashReturned' | 'cashPaidOut'>;
 
 /** The cash that leaves nothing to settle, allowing for expenses that still await approval. */
 export const suggestedCash = ({ toSettle }: Statement): ClosingCash => ({
-  cashReturned: kurus(Math.max(toSettle, 0)),
-  cashPaidOut: kurus(Math.max(negate(toSettle), 0)),
+  cashReturned: atLeastZero(toSettle),
+  cashPaidOut: atLeastZero(negate(toSettle)),
 });
 
 /** What a closing of `covered` carries forward. */

@@ -17,6 +17,8 @@ export const add = (a: Kurus, b: Kurus): Kurus => kurus(a + b);
 export const subtract = (a: Kurus, b: Kurus): Kurus => kurus(a - b);
 export const negate = (amount: Kurus): Kurus => subtract(ZERO, amount);
 
+export const atLeastZero = (amount: Kurus): Kurus => (amount > 0 ? amount : ZERO);
+
 export function sumOf<T>(items: Iterable<T>, amountOf: (item: T) => Kurus): Kurus {
   let total = 0;
   for (const item of items) total += amountOf(item);

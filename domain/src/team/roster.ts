@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { spentOn, type Books, type Membership } from '../books';
 import { statementsOf } from '../closings';
-import { add, kurus, negate, sumOf, ZERO, type Kurus } from '../money';
+import { add, atLeastZero, negate, sumOf, ZERO, type Kurus } from '../money';
 import { alphabetically, fold } from '../text';
 
 /** A membership's status as an owner reads it: `by_name` is active crew with no account. */
@@ -51,8 +51,6 @@ export function searchRoster(roster: Teammate[], { search, standing }: RosterFil
     .filter((teammate) => !standing || teammate.standing === standing)
     .filter(({ name, email }) => words.every((word) => fold(`${name} ${email ?? ''}`).includes(word)));
 }
-
-const atLeastZero = (amount: Kurus) => kurus(Math.max(0, amount));
 
 /** One person's debt does not pay another's, so the two directions are summed apart. */
 export const rosterTotals = (roster: Teammate[]) => ({

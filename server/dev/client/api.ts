@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Endpoint, FileContent } from '@set-defteri/domain/api';
+import { pathWith, type Endpoint, type FileContent } from '@set-defteri/domain/api';
 import type * as z from 'zod';
 import type { Mail } from '../../src/ports/mail-sender';
 
@@ -33,7 +33,7 @@ export function apiAt(url: string, mailbox?: (address: string) => Promise<Mail[]
     mailsTo,
 
     call<E extends Endpoint>({ method, path }: E, { params, query, body }: Input<E> = {}, sessionToken = '') {
-      const filled = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? ''));
+      const filled = pathWith(path, params);
       const content =
         body instanceof Uint8Array
           ? new Blob([new Uint8Array(body)], { type: 'application/octet-stream' })

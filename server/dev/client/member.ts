@@ -1,5 +1,11 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { Books, Expense, ExpenseFields, ProjectSettings } from '@set-defteri/domain/books';
+import {
+  NEW_PROJECT,
+  type Books,
+  type Expense,
+  type ExpenseFields,
+  type ProjectSettings,
+} from '@set-defteri/domain/books';
 import { dayOf } from '@set-defteri/domain/calendar';
 import type { Intent } from '@set-defteri/domain/commands';
 import { plainExpense } from '@set-defteri/domain/expenses';
@@ -99,13 +105,9 @@ export async function createProject(
 ): Promise<Member> {
   const member = memberOf(owner, id, randomUUID());
   const settings: ProjectSettings = {
+    ...NEW_PROJECT,
     name: 'Kısa Film',
-    currency: 'TRY',
     totalBudget: lira(100_000),
-    categoryBudgets: {},
-    customCategories: [],
-    episodes: [],
-    departments: [],
     driveBackup: false,
     ...given,
   };

@@ -1,4 +1,4 @@
-import type { Endpoint, FileContent } from '@set-defteri/domain/api';
+import { isFile, pathWith, type Endpoint, type FileContent } from '@set-defteri/domain/api';
 import { REQUEST_TIMEOUT_MS } from '@set-defteri/domain/sync';
 import type * as z from 'zod';
 import type { FileReply, FileRequest } from '../../ports/photo-store';
@@ -57,14 +57,12 @@ interface AnyInput {
 }
 
 function pathTo({ path }: Endpoint, { params = {}, query = {} }: AnyInput): string {
-  const filled = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const filled = pathWith(path, params);
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
   );
   return pairs.length > 0 ? `${filled}?${pairs.join('&')}` : filled;
 }
-
-const isFile = (content: Endpoint['body']) => content !== undefined && 'file' in content;
 
 const bodyHeaders = ({ body }: Endpoint): Record<string, string> =>
   body ? { 'content-type': isFile(body) ? 'application/octet-stream' : 'application/json' } : {};

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { User } from '@set-defteri/domain/accounts';
-import { Failure, type Content, type Endpoint, type FileContent } from '@set-defteri/domain/api';
+import { Failure, isFile, type Endpoint, type FileContent } from '@set-defteri/domain/api';
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
@@ -42,8 +42,6 @@ export const route = <E extends Endpoint>(
   endpoint: E,
   answer: (call: Call<E>) => Promise<Parsed<E['reply'], ServedFile> | JsonText<Parsed<E['reply'], never>>>,
 ): Route => ({ endpoint, answer });
-
-const isFile = (content: Content | undefined): content is FileContent => content !== undefined && 'file' in content;
 
 const Bytes = z.instanceof(Buffer, { error: 'required' }).meta({ type: 'string', format: 'binary' });
 const asBytes = { content: { 'application/octet-stream': { schema: Bytes } } };

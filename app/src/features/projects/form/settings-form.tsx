@@ -1,4 +1,4 @@
-import type { Project, ProjectSettings } from '@set-defteri/domain/books';
+import { NEW_PROJECT, type Project, type ProjectSettings } from '@set-defteri/domain/books';
 import { Currency, CURRENCY_SIGNS } from '@set-defteri/domain/money';
 import Film from 'lucide-react-native/icons/film';
 import Network from 'lucide-react-native/icons/network';
@@ -25,7 +25,7 @@ import {
 import { BudgetsFold } from './budgets-fold';
 import { ListFold } from './list-fold';
 import { strings } from './strings';
-import { nameAfter, NEW_PROJECT, projectSchema, valuesOf } from './values';
+import { nameAfter, projectSchema, valuesOf } from './values';
 
 const CURRENCIES = Currency.options.map((value) => ({ value, label: `${CURRENCY_SIGNS[value]} ${value}` }));
 

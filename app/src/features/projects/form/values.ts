@@ -5,17 +5,6 @@ import { optionalText, type Language } from '@set-defteri/domain/text';
 import * as z from 'zod';
 import { typedMoney, type Form } from '../../../ui';
 
-export const NEW_PROJECT: ProjectSettings = {
-  name: '',
-  currency: 'TRY',
-  totalBudget: ZERO,
-  categoryBudgets: {},
-  customCategories: [],
-  episodes: [],
-  departments: [],
-  driveBackup: true,
-};
-
 export const named = (items: ListItem[]): ListItem[] => items.filter(({ name }) => name.trim() !== '');
 
 /** A row left blank is dropped, and a repeated name is refused at its own row. */
