@@ -36,5 +36,3 @@ export async function createServer(settings: ServerSettings, ports: Ports) {
     },
   };
 }
-
-export type Server = Awaited<ReturnType<typeof createServer>>;

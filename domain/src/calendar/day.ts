@@ -29,7 +29,7 @@ export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) 
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** 0 for Monday. */
-export const weekdayOf = (day: Day): number => (new Date(day).getUTCDay() + 6) % 7;
+const weekdayOf = (day: Day): number => (new Date(day).getUTCDay() + 6) % 7;
 
 export const startOfWeek = (day: Day): Day => addDays(day, -weekdayOf(day));
 

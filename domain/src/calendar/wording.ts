@@ -1,7 +1,7 @@
 import { fold, type Language } from '../text';
 import { dayOf, makeDay, timeOf, type Day, type Instant } from './day';
 
-export const MONTHS: Record<Language, readonly string[]> = {
+const MONTHS: Record<Language, readonly string[]> = {
   tr: ['Oca', 'Şub', 'Mar', 'Nis', 'May', 'Haz', 'Tem', 'Ağu', 'Eyl', 'Eki', 'Kas', 'Ara'],
   en: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
 };

@@ -2,8 +2,6 @@ import * as z from 'zod';
 import { endpoint } from '../api';
 import { Instant } from '../calendar';
 
-export type CreditFailure = 'no_credits';
-
 /** `productId` is the consumable product's id in both stores. */
 export const CREDIT_PACKS = [
   { productId: 'credits_5', credits: 5 },

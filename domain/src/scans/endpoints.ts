@@ -7,8 +7,7 @@ import { Reading, RECEIPT_LIMITS, Unreadable } from './reading';
 export const MAX_SCANS_ASKED = 100;
 
 /** With `reader_failed` the fault is the engine's and not the file's, so another try may work. */
-export const ScanProblem = z.enum([...Unreadable.options, 'reader_failed']);
-export type ScanProblem = z.infer<typeof ScanProblem>;
+const ScanProblem = z.enum([...Unreadable.options, 'reader_failed']);
 
 export const ScanResult = z.discriminatedUnion('state', [
   z.object({ state: z.literal('processing') }),

@@ -15,7 +15,7 @@ export const aboutMembership = {
   ownersOnly: true,
 } as const;
 
-export const ownersOf = (books: Pick<Books, 'memberships'>): Membership[] =>
+const ownersOf = (books: Pick<Books, 'memberships'>): Membership[] =>
   [...books.memberships.values()].filter((membership) => membership.status === 'active' && isOwner(membership));
 
 export const isLastOwner = (books: Pick<Books, 'memberships'>, membershipId: string): boolean =>

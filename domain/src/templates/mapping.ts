@@ -30,8 +30,7 @@ export const ColumnUse = z.object({
 });
 export type ColumnUse = z.infer<typeof ColumnUse>;
 
-export const CellUse = z.object({ field: CellField, unsure: z.boolean() });
-export type CellUse = z.infer<typeof CellUse>;
+const CellUse = z.object({ field: CellField, unsure: z.boolean() });
 
 /** Where a report goes on a form. What the mapper only guessed is marked unsure, for a person to check. */
 export const Mapping = z.object({

@@ -2,8 +2,8 @@ import { photograph } from './photograph';
 import { particularsOf, type Sale } from './sale';
 import { tillRoll } from './till-roll';
 
-export { drawInvoice, type InvoicedSale } from './invoice';
-export { fictitiousTaxId, particularsOf, type Item, type Sale } from './sale';
+export { drawInvoice } from './invoice';
+export { fictitiousTaxId, particularsOf, type Sale } from './sale';
 
 /** A JPEG that looks like a photo of the sale's till receipt. The same sale always gives the same picture. */
 export function drawReceipt(sale: Sale): Promise<Buffer> {
