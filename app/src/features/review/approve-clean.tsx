@@ -26,9 +26,11 @@ export function ApproveClean({ queue: { items, sitting }, disabled }: { queue: Q
       message: t('cleanMessage', { amount: format.money(summaryOf(clean).spent) }),
       action: t('approveAll'),
     });
+    if (!agreed) return;
     // While the question stood, one of them may have been edited, or its twin may have arrived.
     const stillClean = new Set(latest.current.map(({ revision }) => revision));
-    if (agreed) sitting.approve(clean.filter(({ revision }) => stillClean.has(revision)));
+    sitting.approve(clean.filter(({ revision }) => stillClean.has(revision)));
+    sitting.goTo({ id: undefined, index: 0 });
   }
 
   if (clean.length === 0) return null;

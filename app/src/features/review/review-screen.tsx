@@ -120,7 +120,7 @@ function Review(route: Route<'review'>) {
   const progress = bulk && <BulkProgress deed={bulk} />;
   if (item) return <Desk {...{ queue, item, progress, lastDeed }} />;
   return (
-    <Screen layout="form" title={t('title')} subtitle={project.name} toolbar={progress} footer={lastDeed}>
+    <Screen title={t('title')} subtitle={project.name} toolbar={progress} footer={lastDeed}>
       <QueueEnd deeds={deeds} />
     </Screen>
   );
