@@ -31,6 +31,8 @@ const installable = () =>
       navigateFallbackAllowlist: [/^\/app\/(?!assets\/)/],
       // So that a first visit, too, can lose its signal.
       clientsClaim: true,
+      // Or a reload would never bring a new release while any tab is open.
+      skipWaiting: true,
       inlineWorkboxRuntime: true,
     },
   });

@@ -1,21 +1,23 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { lira } from '@set-defteri/domain/money';
-import { expect, field, test, title } from './harness';
+import { button, expect, field, test, title } from './harness';
 import { fillExpense, saveExpense, syncBadge } from './harness/entering';
 
 const installed = (page) => expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
 
-/** The same site at another address, where a test can put out a new release: a page that says so, and its worker. */
+/** The same site at another address, with a new release on demand: its page says so, and one old script is gone. */
 async function mirrorOf(baseURL) {
   let isReleased = false;
+  let misses = 0;
   const server = createServer(async ({ url }, response) => {
+    if (isReleased && url.includes('forgot-password-screen') && misses++ === 0) return response.writeHead(404).end();
     const reply = await fetch(baseURL + url);
     const type = reply.headers.get('content-type');
     response.writeHead(reply.status, { 'content-type': type });
     if (!isReleased || !(type.includes('html') || url === '/app/sw.js'))
       return response.end(Buffer.from(await reply.arrayBuffer()));
-    const text = await reply.text();
+    const text = (await reply.text()).replace(/{url:"assets\/forgot-password-screen.*?},/, '');
     response.end(text.replace('<html', '$& data-release="next"').replace('"index.html",revision:"', '$&next'));
   });
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');
@@ -58,20 +60,25 @@ test.describe('the browser app', { tag: '@offline-reload' }, () => {
     await expect(title(page)).toHaveText('Set Defteri hesabınızı silme');
   });
 
-  test('a new release comes with the next page load, and leaves typed text alone', async ({ page, baseURL }) => {
+  test('a new release waits until no typed text would be lost', async ({ page, baseURL, browserConsole }) => {
+    browserConsole.allow(/status of 404/);
     const mirror = await mirrorOf(baseURL);
     await page.goto(`${mirror.url}/app/`);
     await installed(page);
     await field(page, 'E-posta').fill('yarım@');
 
     mirror.release();
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await expect.poll(() => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting)).toBe(true);
+    await page.evaluate(async () => {
+      const takenOver = new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', resolve));
+      document.dispatchEvent(new Event('visibilitychange'));
+      await takenOver;
+    });
+    await expect(field(page, 'E-posta')).toHaveValue('yarım@');
+    await expect(page.locator('html')).not.toHaveAttribute('data-release');
 
-    const otherTab = await page.context().newPage();
-    await otherTab.goto(`${mirror.url}/app/`, { waitUntil: 'commit' });
-    await expect(otherTab.locator('html')).toHaveAttribute('data-release', 'next');
-    await expect(field(otherTab, 'E-posta')).toBeVisible();
+    await button(page, 'Şifremi unuttum').click();
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
+    await expect(page).toHaveURL(/forgot-password/);
     await expect(field(page, 'E-posta')).toHaveValue('yarım@');
   });
 });

@@ -1,25 +1,20 @@
-// The service worker fetches a new release in the background, and then waits. A page in use is never reloaded for it.
+const hasTypedText = () =>
+  [...document.querySelectorAll<HTMLInputElement>('input, textarea')].some(({ value }) => value !== '');
 
-/** The old worker may be busy, and the app does not wait for it for ever. */
-const HANDOVER_MS = 3000;
+/** The service worker stores a new release in the background. An open page runs the old one until it is loaded again. */
+export async function followReleases(): Promise<void> {
+  // There is no worker on the dev server, or where the browser's settings forbid one.
+  const registration = await navigator.serviceWorker?.ready;
+  if (!registration) return;
+  const own = registration.active;
 
-/** There is no worker on the dev server, or where the browser's settings forbid one. */
-const registration = async () => navigator.serviceWorker?.getRegistration().catch(() => undefined);
-
-/** Has a waiting release take over, and then loads the page again, unless the person has begun to use it. */
-export async function takeWaitingRelease(): Promise<void> {
-  const waiting = (await registration())?.waiting;
-  if (!waiting) return;
-  let isTouched = false;
-  for (const event of ['keydown', 'pointerdown', 'input']) addEventListener(event, () => (isTouched = true), true);
-  navigator.serviceWorker.addEventListener('controllerchange', () => !isTouched && location.reload());
-  waiting.postMessage({ type: 'SKIP_WAITING' });
-  await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
-}
-
-/** A browser looks for a release only when a page loads, and a desk's tab stays open for weeks. */
-export function watchForReleases(): void {
+  // A browser looks for a release only when a page loads, and a desk's tab stays open for weeks.
   document.addEventListener('visibilitychange', () => {
-    if (!document.hidden && navigator.onLine) void registration().then((found) => found?.update().catch(() => {}));
+    if (!document.hidden && navigator.onLine) registration.update().catch(() => {});
+  });
+
+  // A script that this page had yet to load went with its release.
+  addEventListener('vite:preloadError', () => {
+    if (registration.active !== own && !hasTypedText()) location.reload();
   });
 }
