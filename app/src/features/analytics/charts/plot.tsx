@@ -70,6 +70,7 @@ export function Plot({ label, spans, picked, Marks, onPick, onClick }: PlotProps
           </>
         )}
         <View
+          testID="plot"
           style={styles.glass}
           onStartShouldSetResponder={() => true}
           onResponderGrant={slide}
