@@ -1,0 +1,29 @@
+import type { Pixels } from '../../../core/pictures';
+
+/** Takes a grey picture, and gives its odds in rows of `width`. */
+export type Network = (picture: Pixels) => Promise<{ odds: Float32Array; width: number }>;
+
+/** One of PP-OCR's networks, on one thread. The mean and deviation are those of the shades that it was trained on. */
+export async function loadNetwork(
+  onnx: Uint8Array,
+  { mean, deviation } = { mean: 0.5, deviation: 0.5 },
+): Promise<Network> {
+  // The runtime reports to its maker unless this is set before it loads.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  const { InferenceSession, Tensor } = await import('onnxruntime-node');
+  // Every input has a size of its own, so memory planned for one is of no use to the next.
+  const session = await InferenceSession.create(onnx, {
+    intraOpNumThreads: 1,
+    enableMemPattern: false,
+    logSeverityLevel: 3,
+  });
+
+  return async ({ data, width, height }) => {
+    const planes = new Float32Array(3 * data.length);
+    for (let at = 0; at < data.length; at++) planes[at] = ((data[at] ?? 0) / 255 - mean) / deviation;
+    for (const channel of [1, 2]) planes.copyWithin(channel * data.length, 0, data.length);
+    const [output] = Object.values(await session.run({ x: new Tensor(planes, [1, 3, height, width]) }));
+    if (!(output?.data instanceof Float32Array)) throw new Error("The model is not one of PP-OCR's");
+    return { odds: output.data, width: output.dims.at(-1) ?? 0 };
+  };
+}
