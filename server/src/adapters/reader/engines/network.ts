@@ -3,7 +3,7 @@ import type { Pixels } from '../../../core/pictures';
 /** Takes a grey picture, and gives its odds in rows of `width`. */
 export type Network = (picture: Pixels) => Promise<{ odds: Float32Array; width: number }>;
 
-/** One of PP-OCR's networks, on one thread. The mean and deviation are those of the shades that it was trained on. */
+/** One of PP-OCR's networks, on one thread. Shades from 0 to 1 reach it less the mean, divided by the deviation. */
 export async function loadNetwork(
   onnx: Uint8Array,
   { mean, deviation } = { mean: 0.5, deviation: 0.5 },

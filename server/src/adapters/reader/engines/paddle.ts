@@ -26,7 +26,8 @@ export async function loadPaddle(folder: string): Promise<Paddle> {
   const model = (name: string) => readFile(join(folder, `${name}_infer.onnx`));
   const detect = await loadNetwork(streamlined(await model('ch_PP-OCRv4_det')), { mean: 0.449, deviation: 0.226 });
   const classify = await loadNetwork(await model('ch_ppocr_mobile_v2.0_cls'));
-  const recognise = await loadNetwork(streamlined(await model('ch_PP-OCRv4_rec')));
+  // It reads worn print a little better in greys than in black on white.
+  const recognise = await loadNetwork(streamlined(await model('ch_PP-OCRv4_rec')), { mean: 0.5, deviation: 0.85 });
   const alphabet = latinAlphabet(await readFile(join(folder, 'ppocr_keys_v1.txt'), 'utf8'));
 
   return {

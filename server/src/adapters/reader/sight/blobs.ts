@@ -10,25 +10,30 @@ const FEWEST_PIXELS = 10;
 const mean = (points: Point[], value: (point: Point) => number) =>
   points.reduce((sum, point) => sum + value(point), 0) / points.length;
 
-function* blobsOf({ odds, width }: TextMap): Generator<Point[]> {
-  const unseen = odds.slice();
-  for (let start = 0; start < unseen.length; start++) {
-    if ((unseen[start] ?? 0) <= PIXEL_THRESHOLD) continue;
-    const blob: Point[] = [];
-    const visit = (x: number, y: number) => {
-      if (x < 0 || x >= width || (unseen[y * width + x] ?? 0) <= PIXEL_THRESHOLD) return;
-      unseen[y * width + x] = 0;
-      blob.push({ x, y });
-    };
-    visit(start % width, Math.floor(start / width));
-    for (const { x, y } of blob) {
-      visit(x - 1, y);
-      visit(x + 1, y);
-      visit(x, y - 1);
-      visit(x, y + 1);
-    }
-    if (blob.length >= FEWEST_PIXELS && mean(blob, ({ x, y }) => odds[y * width + x] ?? 0) > BLOB_THRESHOLD) yield blob;
+/** The marked pixels that touch `start`, which it adds to those `seen`. */
+function blobAt(start: number, { odds, width }: TextMap, seen: Uint8Array): Point[] {
+  const blob: Point[] = [];
+  const pending = [start];
+  for (const at of pending) {
+    if (at < 0 || at >= odds.length || seen[at] || (odds[at] ?? 0) <= PIXEL_THRESHOLD) continue;
+    seen[at] = 1;
+    const x = at % width;
+    blob.push({ x, y: (at - x) / width });
+    pending.push(x > 0 ? at - 1 : at, x < width - 1 ? at + 1 : at, at - width, at + width);
   }
+  return blob;
+}
+
+function blobsOf(map: TextMap): Point[][] {
+  const { odds, width } = map;
+  const seen = new Uint8Array(odds.length);
+  const blobs: Point[][] = [];
+  for (let at = 0; at < odds.length; at++) {
+    if ((odds[at] ?? 0) > PIXEL_THRESHOLD && !seen[at]) blobs.push(blobAt(at, map, seen));
+  }
+  return blobs.filter(
+    (blob) => blob.length >= FEWEST_PIXELS && mean(blob, ({ x, y }) => odds[y * width + x] ?? 0) > BLOB_THRESHOLD,
+  );
 }
 
 /** Lays a line along the blob's long axis, and bends it by a least-squares parabola. */
@@ -68,4 +73,4 @@ function frameAround(blob: Point[]): Frame {
 }
 
 /** A frame for each run of text that the detector marked, in the map's own pixels. */
-export const framesOn = (map: TextMap): Frame[] => Array.from(blobsOf(map), frameAround);
+export const framesOn = (map: TextMap): Frame[] => blobsOf(map).map(frameAround);

@@ -1,7 +1,7 @@
 import type { Engines } from '../engines';
-import { framesOn } from './blobs';
-import { boundsOf, facing, frameOf, turn, weightedQuantile, type Bounds, type Frame } from './frame';
-import { inkStrength, withFullContrast, type Photo } from './photo';
+import { framesIn } from './bands';
+import { boundsOf, facing, frameOf, weightedQuantile, type Bounds, type Frame } from './frame';
+import { inkStrength, type Photo } from './photo';
 
 /** The runs of text on a picture, and the direction in which they read. */
 export interface Layout {
@@ -9,13 +9,17 @@ export interface Layout {
   direction: number;
 }
 
-/** The detector's time and memory grow with its pixels. */
-const PIXELS = { glance: 200_000, stare: 1_200_000, atOnce: 640_000, inAll: 2_000_000 };
+/** The detector's time grows with its pixels. */
+const PIXELS = { glance: 200_000, stare: 1_000_000, inAll: 2_000_000 };
 const LONGEST_SIDE = 3200;
-const DETECTOR_STRIDE = 32;
 /** More runs than the fullest invoice has. It bounds the time that any picture can take. */
 const MOST_FRAMES = 500;
-const SIDES = ['left', 'right', 'top', 'bottom'] as const;
+
+type Side = keyof Bounds;
+const SIDES: Side[] = ['left', 'right', 'top', 'bottom'];
+/** How much paper a close-up takes in around the text, in lines. A name may stand well above the rest. */
+const MARGINS: Bounds = { left: 1.5, right: 2, top: 5, bottom: 3 };
+const WIDE_MARGIN = 16;
 
 const scaleFor = ({ width, height }: Frame, pixels: number) => Math.sqrt(pixels / (width * height));
 
@@ -47,44 +51,6 @@ function commonDirection(frames: Frame[]): number {
   );
 }
 
-/** A tall view is taken in overlapping halves. */
-async function framesIn(engines: Engines, photo: Photo, view: Frame, scale: number): Promise<Frame[]> {
-  const strides = (length: number) => Math.max(1, Math.ceil((length * scale) / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
-  const [columns, rows] = [strides(view.width), strides(view.height)];
-  const onPicture = (x: number, y: number) => {
-    const offset = turn({ x, y }, view.angle);
-    return { x: view.x + offset.x, y: view.y + offset.y };
-  };
-
-  if (columns * rows > PIXELS.atOnce) {
-    const frames: Frame[] = [];
-    for (const side of [-1, 1]) {
-      const half = {
-        ...view,
-        ...onPicture(0, (side * view.height) / 4),
-        height: view.height / 2 + (2 * DETECTOR_STRIDE) / scale,
-      };
-      const isOwn = ({ x, y }: Frame) => side * turn({ x: x - view.x, y: y - view.y }, -view.angle).y > -4 / scale;
-      const isNew = (frame: Frame) =>
-        frames.every(({ x, y, width, height }) => {
-          const apart = turn({ x: x - frame.x, y: y - frame.y }, -view.angle);
-          return Math.abs(apart.x) > width / 2 || Math.abs(apart.y) > height / 3;
-        });
-      frames.push(...(await framesIn(engines, photo, half, scale)).filter(isOwn).filter(isNew));
-    }
-    return frames;
-  }
-
-  const cutting = photo.cut({ ...view, width: columns / scale, height: rows / scale }, columns, rows);
-  return framesOn(await engines.detect(withFullContrast(cutting))).map(({ x, y, width, height, angle, sag }) => ({
-    ...onPicture((x - columns / 2) / scale, (y - rows / 2) / scale),
-    width: width / scale,
-    height: height / scale,
-    angle: view.angle + angle,
-    sag: sag / scale,
-  }));
-}
-
 async function detect(engines: Engines, photo: Photo, view: Frame, wantedScale: number): Promise<Layout> {
   const scale = Math.min(wantedScale, scaleFor(view, PIXELS.inAll), LONGEST_SIDE / Math.max(view.width, view.height));
   const frames = (await framesIn(engines, photo, view, scale))
@@ -114,34 +80,41 @@ function extentOf({ frames, direction }: Layout): Bounds {
   );
 }
 
+/** The sides of a view that cut through text: those which a word's worth of letters touches. */
+function sidesCutting({ frames }: Layout, view: Bounds, direction: number, line: number): Side[] {
+  return SIDES.filter((side) => {
+    const reach = (side === 'top' ? 2 : 0.5) * line;
+    const touching = frames.filter((frame) => Math.abs(boundsOf([frame], direction)[side] - view[side]) < reach);
+    return touching.reduce((letters, { width, height }) => letters + width / height, 0) > 3;
+  });
+}
+
 /**
  * Looks at just the text, straightened and scaled so that a line is `linePixels` high. If that shows the text to be
- * smaller, more tilted or more widespread than it seemed, it looks once more.
+ * smaller, more tilted or more widespread than it seemed, it looks again.
  */
-export async function closeUp(
-  engines: Engines,
-  photo: Photo,
-  seen: Layout,
-  linePixels: number,
-  retries = 2,
-): Promise<Layout> {
-  if (!seen.frames.some(isLine)) return seen;
-  const line = smallLineHeight(seen);
-  const [text, picture] = [extentOf(seen), boundsOf([photo.frame], seen.direction)];
-  const view = {
-    left: Math.max(picture.left, text.left - 1.5 * line),
-    right: Math.min(picture.right, text.right + 2 * line),
-    top: Math.max(picture.top, text.top - 5 * line),
-    bottom: Math.min(picture.bottom, text.bottom + 3 * line),
-  };
-  const layout = await detect(engines, photo, frameOf(view, seen.direction), linePixels / line);
+export async function closeUp(engines: Engines, photo: Photo, rough: Layout, linePixels: number): Promise<Layout> {
+  let seen = rough;
+  let cutSides: Side[] = [];
+  for (let tries = 0; tries < 3 && seen.frames.some(isLine); tries++) {
+    const { direction } = seen;
+    const line = smallLineHeight(seen);
+    const [text, picture] = [extentOf(seen), boundsOf([photo.frame], direction)];
+    const margin = (side: Side) => (cutSides.includes(side) ? WIDE_MARGIN : MARGINS[side]) * line;
+    const view = {
+      left: Math.max(picture.left, text.left - margin('left')),
+      right: Math.min(picture.right, text.right + margin('right')),
+      top: Math.max(picture.top, text.top - margin('top')),
+      bottom: Math.min(picture.bottom, text.bottom + margin('bottom')),
+    };
+    seen = await detect(engines, photo, frameOf(view, direction), linePixels / line);
 
-  const found = boundsOf(withoutGhosts(photo, layout, 0.5).frames.filter(isLine), seen.direction);
-  const isCutOff = SIDES.some(
-    (side) => view[side] !== picture[side] && Math.abs(view[side] - found[side]) < (side === 'top' ? 2 : 0.5) * line,
-  );
-  const wasMisjudged = Math.abs(layout.direction - seen.direction) > 0.12 || smallLineHeight(layout) < 0.66 * line;
-  return retries > 0 && (isCutOff || wasMisjudged) ? closeUp(engines, photo, layout, linePixels, retries - 1) : layout;
+    const inked = withoutGhosts(photo, seen, 0.5);
+    cutSides = sidesCutting(inked, view, direction, line).filter((side) => view[side] !== picture[side]);
+    const wasMisjudged = Math.abs(seen.direction - direction) > 0.12 || smallLineHeight(seen) < 0.66 * line;
+    if (cutSides.length === 0 && !wasMisjudged) break;
+  }
+  return seen;
 }
 
 export type Effort = 'glance' | 'stare';

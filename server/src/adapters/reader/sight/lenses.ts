@@ -14,7 +14,7 @@ export interface Lens {
 
 export const LENSES = {
   /** Time goes by width, and till type reads as well at this one as at its own. */
-  quick: { stretch: 0.72, reach: 1 },
+  quick: { stretch: 0.6, reach: 0.9 },
   plain: { stretch: 1, reach: 1 },
   tall: { stretch: 1.1, reach: 1.2 },
   soft: { stretch: 0.85, reach: 0.95, blur: 1.2 },

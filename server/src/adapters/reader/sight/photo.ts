@@ -10,60 +10,77 @@ const blank = (width: number, height: number): Pixels => ({
 
 function halved({ data, width, height }: Pixels): Pixels {
   const half = blank(width >> 1, height >> 1);
-  for (let y = 0, to = 0; y < half.height; y++) {
-    for (let x = 0, at = 2 * y * width; x < half.width; x++, at += 2) {
-      half.data[to++] =
+  const { data: shades, width: columns, height: rows } = half;
+  for (let y = 0, to = 0; y < rows; y++) {
+    for (let x = 0, at = 2 * y * width; x < columns; x++, at += 2) {
+      shades[to++] =
         ((data[at] ?? 0) + (data[at + 1] ?? 0) + (data[at + width] ?? 0) + (data[at + width + 1] ?? 0)) >> 2;
     }
   }
   return half;
 }
 
+const within = (length: number, at: number) => (at < 0 ? 0 : at > length - 1.001 ? length - 1.001 : at);
+
 /** Bilinear. Beyond the picture its edge goes on. */
-function shadeAt({ data, width, height }: Pixels, atX: number, atY: number): number {
-  const x = Math.max(0, Math.min(width - 1.001, atX - 0.5));
-  const y = Math.max(0, Math.min(height - 1.001, atY - 0.5));
-  const right = x - (x | 0);
-  const down = y - (y | 0);
-  const at = (y | 0) * width + (x | 0);
-  const upper = (data[at] ?? 0) * (1 - right) + (data[at + 1] ?? 0) * right;
-  const lower = (data[at + width] ?? 0) * (1 - right) + (data[at + width + 1] ?? 0) * right;
-  return upper * (1 - down) + lower * down;
+function sampled({ data, width, height }: Pixels, frame: Frame, columns: number, rows: number): Pixels {
+  const [cos, sin] = [Math.cos(frame.angle), Math.sin(frame.angle)];
+  // The frame's middle line, which sags.
+  const [xs, ys] = [new Float64Array(columns), new Float64Array(columns)];
+  for (let column = 0; column < columns; column++) {
+    const share = (column + 0.5) / columns - 0.5;
+    const drop = 4 * frame.sag * share * share;
+    xs[column] = frame.x - 0.5 + share * frame.width * cos - drop * sin;
+    ys[column] = frame.y - 0.5 + share * frame.width * sin + drop * cos;
+  }
+
+  const cutting = blank(columns, rows);
+  const shades = cutting.data;
+  for (let row = 0, to = 0; row < rows; row++) {
+    const across = ((row + 0.5) / rows - 0.5) * frame.height;
+    for (let column = 0; column < columns; column++) {
+      const x = within(width, (xs[column] ?? 0) - across * sin);
+      const y = within(height, (ys[column] ?? 0) + across * cos);
+      const right = x - (x | 0);
+      const down = y - (y | 0);
+      const at = (y | 0) * width + (x | 0);
+      const upper = (data[at] ?? 0) * (1 - right) + (data[at + 1] ?? 0) * right;
+      const lower = (data[at + width] ?? 0) * (1 - right) + (data[at + width + 1] ?? 0) * right;
+      shades[to++] = upper * (1 - down) + lower * down;
+    }
+  }
+  return cutting;
 }
 
 /** A grey picture from which any frame can be cut straight, at any size. */
 export class Photo {
+  readonly pixels: Pixels;
   readonly frame: Frame;
   #half?: Photo;
 
-  constructor(readonly pixels: Pixels) {
-    const { width, height } = pixels;
+  constructor({ data, width, height }: Pixels) {
+    // The loops over pixels are quick only while they meet one type of array.
+    this.pixels = {
+      data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
+      width,
+      height,
+      channels: 1,
+    };
     this.frame = { x: width / 2, y: height / 2, width, height, angle: 0, sag: 0 };
   }
 
   cut({ x, y, width, height, angle, sag }: Frame, columns: number, rows: number): Pixels {
     // Sampling skips thin strokes once its steps near two pixels.
-    if (Math.min(width / columns, height / rows) > 1.7) {
-      this.#half ??= new Photo(halved(this.pixels));
-      const frame = { x: x / 2, y: y / 2, width: width / 2, height: height / 2, angle, sag: sag / 2 };
-      return this.#half.cut(frame, columns, rows);
-    }
-    const cutting = blank(columns, rows);
-    const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-    for (let row = 0, to = 0; row < rows; row++) {
-      for (let column = 0; column < columns; column++) {
-        const share = (column + 0.5) / columns - 0.5;
-        const along = share * width;
-        const across = ((row + 0.5) / rows - 0.5) * height + 4 * sag * share * share;
-        cutting.data[to++] = shadeAt(this.pixels, x + along * cos - across * sin, y + along * sin + across * cos);
-      }
-    }
-    return cutting;
+    if (Math.min(width / columns, height / rows) <= 1.7)
+      return sampled(this.pixels, { x, y, width, height, angle, sag }, columns, rows);
+    this.#half ??= new Photo(halved(this.pixels));
+    const frame = { x: x / 2, y: y / 2, width: width / 2, height: height / 2, angle, sag: sag / 2 };
+    return this.#half.cut(frame, columns, rows);
   }
 }
 
 function shadesOf({ data }: Pixels): { ink: number; paper: number } {
-  const counts = new Uint32Array(256);
+  const counts = new Int32Array(256);
   for (let at = 0; at < data.length; at++) {
     const shade = data[at] ?? 0;
     counts[shade] = (counts[shade] ?? 0) + 1;
@@ -86,7 +103,8 @@ export function withFullContrast(pixels: Pixels): Pixels {
   const { ink, paper } = shadesOf(pixels);
   // The floor keeps the grain of blank paper from turning into ink.
   const gain = 255 / Math.max(40, paper - ink);
+  const stretched = new Uint8ClampedArray(256).map((_, shade) => 255 - (paper - shade) * gain);
   const data = new Uint8ClampedArray(pixels.data);
-  for (let at = 0; at < data.length; at++) data[at] = 255 - (paper - (data[at] ?? 0)) * gain;
+  for (let at = 0; at < data.length; at++) data[at] = stretched[data[at] ?? 0] ?? 0;
   return { ...pixels, data };
 }

@@ -1,7 +1,7 @@
 import type { Engines } from '../engines';
 import { clarity, rowOf, type Cell, type Print, type Row } from '../parsing/transcript';
 import { closeUp, isLine, survey, withoutGhosts, type Effort, type Layout } from './find-text';
-import type { Frame } from './frame';
+import { facing, type Frame } from './frame';
 import { LENSES, lineThrough, type Lens } from './lenses';
 import type { Photo } from './photo';
 import { rowsOf, type Run } from './rows';
@@ -44,10 +44,18 @@ export class Sheet {
     }
   }
 
-  /** Finds the lines afresh, larger and with fainter ones among them. */
+  /** Finds the lines afresh and larger, with fainter ones among them and any that a glance missed. */
   async *closerRows(lens: Lens): AsyncGenerator<Row> {
-    const layout = await closeUp(this.engines, this.photo, this.layout, LINE_PIXELS.closer);
-    yield* this.rows(lens, withoutGhosts(this.photo, layout, 0.2));
+    const { engines, photo } = this;
+    const { direction, frames } = this.layout;
+    const others = (await survey(engines, photo, 'stare')).frames.map((frame) => facing(frame, direction));
+    const layout = await closeUp(
+      engines,
+      photo,
+      { direction, frames: [...frames, ...others.filter(isLine)] },
+      LINE_PIXELS.closer,
+    );
+    yield* this.rows(lens, withoutGhosts(photo, layout, 0.2));
   }
 
   reread(row: Row, lens: Lens): Promise<Row> {

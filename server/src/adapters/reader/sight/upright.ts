@@ -17,6 +17,16 @@ const middleOf = (frame: Frame, heights: number): Frame => ({
 const longest = ({ frames }: Layout, count: number) =>
   frames.toSorted((a, b) => b.width / b.height - a.width / a.height).slice(0, count);
 
+async function upsideDownShare(engines: Engines, photo: Photo, layout: Layout): Promise<number> {
+  let [votes, voters] = [0, 0];
+  for (const frame of longest(layout, VOTERS)) {
+    votes += await engines.upsideDownOdds(withFullContrast(photo.cut(middleOf(frame, 4), 192, 48)));
+    voters++;
+    if (Math.abs(votes - voters / 2) > CLEAR_MAJORITY * VOTERS) break;
+  }
+  return votes / voters;
+}
+
 /** How many letters of a few lines are read clearly. */
 async function legibility(engines: Engines, photo: Photo, layout: Layout): Promise<number> {
   let clearLetters = 0;
@@ -41,11 +51,7 @@ export async function upright(
   layout: Layout,
   across: () => Promise<Layout>,
 ): Promise<Layout> {
-  const voters = longest(layout, VOTERS);
-  let share = 0;
-  for (const frame of voters) {
-    share += (await engines.upsideDownOdds(withFullContrast(photo.cut(middleOf(frame, 4), 192, 48)))) / voters.length;
-  }
+  const share = await upsideDownShare(engines, photo, layout);
   if (Math.abs(share - 0.5) > CLEAR_MAJORITY) return share > 0.5 ? turnedOver(layout) : layout;
 
   let best = { layout, letters: 0 };
