@@ -2,8 +2,8 @@ import { isSure, type Finding } from './parsing/finding';
 import { nameBlockOf, nameLinesOf, type Line } from './parsing/header';
 import { merchantFrom } from './parsing/merchant';
 import { spellingOf } from './parsing/spelling';
-import { joined, type Print, type Transcript } from './parsing/transcript';
-import { keyOf } from './parsing/vocabulary';
+import { clarity, joined, type Print, type Transcript } from './parsing/transcript';
+import { CHAIN_TERMS, isAmong, keyOf } from './parsing/vocabulary';
 import { LENSES, type Lens } from './sight/lenses';
 import type { Recogniser, Sheet } from './sight/sheet';
 
@@ -45,6 +45,10 @@ export async function readName(
         spellingOf(prints.recognise, prints.recogniseTurkish, wordsBesides(line)),
       ),
     );
+
+  // A chain is known by its letters alone.
+  const known = merchantFrom(main.map((line) => spellingOf([line], [], new Set())));
+  if (main.every((line) => clarity(line) > 0.5) && isAmong(CHAIN_TERMS, keyOf(known.value ?? ''))) return () => known;
 
   await look(main, 'recogniseTurkish', LENSES.plain);
   if (!isSure(name())) {

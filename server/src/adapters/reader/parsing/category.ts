@@ -18,6 +18,9 @@ const KEYWORDS = DefaultCategory.options.map((category) => ({
   goods: anyOf([...GOODS[category], ...TRADES[category].filter((word) => !word.startsWith('market'))]),
 }));
 
+/** A driver's card slip names no trade, but the letters on a taxi's plate begin with T. */
+const TAXI_PLATE = /\b\d\d ?T(?!L\b)[A-Z]{0,2} ?\d{2,4}\b/;
+
 /** These hold another category's keyword. */
 const withoutFalseFriends = (text: string) =>
   text.replace(/TAKSI[TM](?!ETRE)|E-? ?POSTA|ILETISIM ?MERKEZ|.*POSET.*/g, '');
@@ -52,7 +55,8 @@ export function findCategory(
         ? 4
         : Number([name, ...body].some((text) => sectors.test(text))) * 1.5;
     const forRates = category === 'meals' ? 3 * shareAt(1) + shareAt(8, 10) : 0;
-    return { category, score: forName + forRates + (5 * (counts[index] ?? 0)) / (hits || 1) };
+    const forPlate = category === 'taxi' && looks.flat().some(({ row }) => TAXI_PLATE.test(row.text)) ? 2 : 0;
+    return { category, score: forName + forRates + forPlate + (5 * (counts[index] ?? 0)) / (hits || 1) };
   }).toSorted((a, b) => b.score - a.score);
 
   if (!best || !second || best.score < 0.5) return { value: 'other', confidence: CONFIDENCE.guessed };

@@ -52,3 +52,12 @@ test('readings that disagree are highlighted until one has a clear majority', ()
   expect(isSure(dateOf('03.04.2026', '08.04.2026'))).toBe(false);
   expect(dateOf('08.04.2026', '03.04.2026', '03.04.2026\n03/04/26')).toEqual({ value: '2026-04-03', confidence: 0.95 });
 });
+
+test("a year is ruled out if the receipt's VAT rate was not yet in force", () => {
+  const looks = ['03.04.2021', '03.04.2024'].map(transcriptOf);
+  expect(findDate(looks, TODAY, [{ rate: 10, amount: 1100, vat: 100 }]).value).toBe('2024-04-03');
+});
+
+test('a barcode that holds the day settles a disputed digit', () => {
+  expect(dateOf('08.04.2026', '03.04.2026\n10420027742260403').value).toBe('2026-04-03');
+});

@@ -1,4 +1,5 @@
 import { addDays, makeDay, type Day } from '@set-defteri/domain/calendar';
+import { taxLawOn, type VatLine } from '@set-defteri/domain/tax';
 import { CONFIDENCE, NOT_FOUND, type Finding } from './finding';
 import { clarity, lettersOf, withDigitsMended, type Row, type Transcript } from './transcript';
 
@@ -24,12 +25,14 @@ const SPELLINGS: readonly [RegExp, number][] = (
     [String.raw`(?<!\d)(?<day>\d ?\d)${WORN_MARK}(?<month>\d ?\d)${WORN_MARK}(?<year>2 ?[08] ?\d ?\d)${END}`, 0.7],
     [String.raw`(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}(?<year>20\d\d)`, 0.7],
     [String.raw`(?<![\d./-])(?<day>\d\d)[.,/-](?<month>\d\d)[.,/-](?<year>\d\d)(?=\s+\d\d:\d\d)`, 0.7],
+    // A year that has lost one of its first two digits.
+    [String.raw`(?<![\d./-])(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}[\s.]?[20] ?(?<year>\d\d)${END}`, 0.5],
   ] as const
 ).map(([source, trust]) => [new RegExp(source, 'g'), trust]);
 
 const OWN_DATE = /(FATURA|DUZENLE[NM]+E|BELGE|FIS|ISLEM)TARIH/;
 const OTHER_DATE =
-  /SONODEME|VADE|GIRIS|GELIS|SIPARIS|IRSALIYE|SEVK|GECERLI|KADAR|TESLIM|DONEM|SONRAKI|SKT|SEFER|KALKIS|CHECKIN|ARRIVAL|DUE/;
+  /SON(ODEME|IADE)|DEGISIM|TAKSIT$|HAREKET|VADE|GIRIS|GELIS|SIPARIS|IRSALIYE|SEVK|GECERLI|KADAR|TESLIM|DONEM|SONRAKI|SKT|SEFER|KALKIS|CHECKIN|ARRIVAL|DUE/;
 const EARLIEST = '2010';
 
 export interface DateMention {
@@ -65,21 +68,36 @@ export function datesIn(row: Row): DateMention[] {
   return mentions;
 }
 
-/** Every printing and every reading of a date votes for it. A day still to come is hardly ever right. */
-export function findDate(looks: Transcript[], today: Day): Finding<Day> {
-  const mentions = [...new Set(looks.flat())].flatMap(datesIn);
-  const isPast = (day: Day) => day <= addDays(today, 1);
+/** Barcodes and transaction numbers often hold the day. They can back one that was read, but not offer their own. */
+function echoOf(day: Day, rows: Row[]): DateMention[] {
+  const forms = [day.slice(2).replaceAll('-', ''), day.split('-').toReversed().join('')];
+  const numbers = rows.flatMap(({ text }) => text.match(/\d{12,}/g) ?? []);
+  return numbers.some((number) => forms.some((form) => number.includes(form)))
+    ? [{ day, clarity: 1, standing: 2 }]
+    : [];
+}
+
+/**
+ * Every printing and every reading of a date votes for it. A day still to come is hardly ever right, nor one on which
+ * the document's VAT rates were not in force.
+ */
+export function findDate(looks: Transcript[], today: Day, vatLines: VatLine[] = []): Finding<Day> {
+  const rows = [...new Set(looks.flat())];
+  const mentions = rows.flatMap(datesIn);
+  const isPossible = (day: Day) =>
+    day <= addDays(today, 1) && vatLines.every(({ rate }) => taxLawOn(day).vatRates.includes(rate));
   const [best, rival] = [...new Set(mentions.map(({ day }) => day))]
     .map((day) => {
       const own = mentions.filter((mention) => mention.day === day);
+      if (own.some(({ standing }) => standing >= 1)) own.push(...echoOf(day, rows));
       const votes = own.reduce((sum, mention) => sum + mention.standing * (0.2 + mention.clarity), 0);
-      return { day, own, votes: isPast(day) ? votes : votes / 10 };
+      return { day, own, votes: isPossible(day) ? votes : votes / 10 };
     })
     .toSorted((a, b) => b.votes - a.votes);
   if (!best) return NOT_FOUND;
 
   const readings = best.own.filter(({ standing }) => standing >= 0.5).map((mention) => mention.clarity);
-  const isUnrivalled = isPast(best.day) && best.votes >= 2.5 * (rival?.votes ?? 0);
+  const isUnrivalled = isPossible(best.day) && best.votes >= 2.5 * (rival?.votes ?? 0);
   if (!isUnrivalled) return { value: best.day, confidence: CONFIDENCE.guessed };
   if (readings.reduce((sum, next) => sum + next ** 2, 0) >= 1.5)
     return { value: best.day, confidence: CONFIDENCE.confirmed };

@@ -2,6 +2,7 @@ import { Day } from '@set-defteri/domain/calendar';
 import { taxLawOn } from '@set-defteri/domain/tax';
 import { figuresIn, type Figure } from './figures';
 import { labelOf, type Label } from './labels';
+import { withTotalsPaired } from './till-totals';
 import { lettersOf, withDigitsMended, type Row, type Transcript } from './transcript';
 
 /** Today's and the earlier ones: the date that would choose between them may itself be misread. */
@@ -60,9 +61,11 @@ export const isTotal = ({ role }: Entry): boolean => role === 'total' || role ==
 
 /** Gives each row its role, in the light of the rows around it. */
 export function entriesOf(transcript: Transcript): Entry[] {
-  const entries = transcript
-    .map((row) => known.get(row) ?? entryOf(row))
-    .filter(({ letters, figures }) => letters.length > 2 || figures.length > 0);
+  const entries = withTotalsPaired(
+    transcript
+      .map((row) => known.get(row) ?? entryOf(row))
+      .filter(({ letters, figures }) => letters.length > 2 || figures.length > 0),
+  );
   const total = entries.findIndex((entry) => isTotal(entry) && entry.figures.length > 0);
   let pastItems = false;
 

@@ -13,9 +13,15 @@ export interface Figure {
 }
 
 const DECIMAL = /(?<!\d[.,/:]?)\d(?:[., ]{0,2}\d){0,11}? ?[.,] ?\d ?\d(?!\d|[.,/:-] ?\d)/;
-const STARRED_WITHOUT_COMMA = /(?<=(?:^|\s)\* ?)\d{1,6}[\s:;'-]{0,2}\d\d(?=\s*$)/;
+/** A second star before it would make it the end of a masked card number. */
+const STARRED_WITHOUT_COMMA = /(?<=(?:^|\s)\* ?)(?<![*X]\s*\* ?)\d{1,6}[\s:;'-]{0,2}\d\d(?=\s*$)/;
+/** Alone at the end of a row, with a gap where the comma wore away. */
+const GAPPED = /(?<=[A-Z]\s*\t)\d{1,6} \d\d(?=\s*$)/;
 const WHOLE_LIRA = /(?<![\d.,] ?)(?:\d{1,3}(?:\.\d{3})+|\d{1,6})(?:,\d)?(?=[.-]{0,2}\s?(?:TL|TRY|₺)(?![A-Z/]))/;
-const FIGURE = new RegExp(`(${DECIMAL.source})|(${STARRED_WITHOUT_COMMA.source})|${WHOLE_LIRA.source}`, 'g');
+const FIGURE = new RegExp(
+  `(${DECIMAL.source})|(${STARRED_WITHOUT_COMMA.source}|${GAPPED.source})|${WHOLE_LIRA.source}`,
+  'g',
+);
 
 const digitsOf = (text: string) => kurus(Number(text.replace(/\D/g, '')));
 
@@ -45,11 +51,13 @@ export function figuresIn(row: Print): Figure[] {
     if (amount === undefined) return [];
 
     const wasMended = withoutComma || /[^\dO., ]/.test(row.text.slice(index, index + number.length));
+    // `1 250,00 TL` may be a count and a price, or one sum that has lost its dot.
+    const isAmbiguous = !starred && /^\d{1,3} \d{3}[.,]/.test(number);
     return [
       {
         amount,
         alternatives,
-        clarity: clarity(row, index, number.length) * (wasMended ? 0.6 : 1),
+        clarity: clarity(row, index, number.length) * (wasMended || isAmbiguous ? 0.6 : 1),
         negative: /(^|[\s*X])- ?\*?$/.test(before) || /^ ?-D?\s*$/.test(after),
         mark: starred ? 'star' : priced ? 'currency' : null,
       },

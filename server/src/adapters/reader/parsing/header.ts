@@ -1,13 +1,13 @@
 import { CHAINS } from '../words/chains';
 import { LEGAL_WORDS, SECTORS, TRADES } from '../words/trades';
+import { addressesBuyer, TAX_ID, withoutBuyer } from './buyer';
 import { datesIn } from './dates';
 import { figuresIn } from './figures';
-import { BUYER } from './particulars';
 import { joined, lettersOf, plain, rowOf, type Cell, type Row, type Transcript } from './transcript';
 import { anyOf, GENERIC_TERMS, isAmong, keyOf } from './vocabulary';
 
 export const ADDRESS_WORD =
-  /(?<![A-Z])(MAH?|MH|MAHALLESI|CAD|CD|CADDE|SOK(?! ?MARKET)|SK|SOKAK|SOKAGI|BUL[VY]?|BLV|BULVARI|MEVKII?|YOLU|APT)(?![A-Z])|MAH[.,]|MH[.,]|CADDESI|CAD[.,]|CD[.,]/;
+  /(?<![A-Z])(MAH?|MH|MAHALLESI|CAD|CD|CADDE|SOK(?! ?MARKET)|SK|SOKAK|SOKAGI|BUL[VY]?|BLV|BULVARI|MEVKII?|YOLU|APT|BLOK|OSB|ISHANI)(?![A-Z])|MAH[.,]|MH[.,]|CADDESI|CAD[.,]|CD[.,]/;
 const CONTACT =
   /(?<![A-Z])(N[O0] ?[:.]? ?\d{1,3}(?!\d)|TEL(?![A-Z])|V[. ]{0,2}D(?![A-Z])|VKN|VERGI ?(DAI|NO))|\/ ?(ISTANBUL|ANKARA|IZMIR)/;
 
@@ -18,21 +18,22 @@ export const isAddress = (text: string): boolean =>
 const NOT_A_NAME = new RegExp(
   [
     'TESEK|EKKUR|EDERIZ|HOSGELD|BEKLERIZ|IYIGUNLER|AFIYETOLS|YOLCULUKLAR|THANKYOU|WELCOME',
-    'ARS.VFAT|^.?ARSIV|^.?FATURA|FATURA$|BILGIFISI|^(SATIS|IADE|ADISYON|MAKBUZ|INVOICE|RECEIPT)(FISI)?$|NUSHA|MALIDEGER|GELIRIDARESI|BASKANLIGI$|^SAYFA',
+    'ARS.VFAT|^.?ARSIV|^.?FATURA|FATURA$|BILGIFISI|^(SATIS|IADE|ADISYON|MAKBUZ|INVOICE|RECEIPT)(FISI)?$',
+    '(PARK|HIZMET|GECIS|SIPARIS|HESAP)FISI$|MAKBUZU$|OZETI$|DETAYI$|^(E|YOLCU.*)BILETI?$|NUSHA|MALIDEGER|GELIRIDARESI|^BASKANLIGI$|^SAYFA',
     '^WWW|^HTTP|COMTR$|^EPOSTA|^WEB|MERSIS|SICIL|^TARIH$|^SAAT$|LTE$|PDF$|^FISNO|^ETTN|^SENARYO|^OZELLESTIRME|^ISYERINO|^TERMINAL|^.?ZNO|^EKUNO',
   ].join('|'),
 );
 /** Such a line may name the branch after its street. */
-const BRANCH_CODE = /^MAGAZAADI|(M|MAGAZA|SUBE|BAYI|ISTASYON)KODU/;
+const BRANCH_CODE = /^MAGAZAADI|KODU$|(M|MAGAZA|SUBE|BAYI|ISTASYON)KODU/;
 /** A card slip may open with the bank's name. */
 const BANK =
-  /BANKAS[IL]|BANK$|^GARANTI(BBVA)?$|^YAPI(VE)?KREDI|^(QNB|TEB|ING|WORLD|BONUS|AXESS|MAXIMUM|PARAF|VISA)$|KUVEYTTURK|KATILIM$/;
+  /BANKAS[IL]|BANK$|^GARANTI(BBVA)?$|^YAPI(VE)?KREDI|^(QNB|TEB|ING|WORLD|BONUS|AXESS|MAXIMUM|PARAF|VISA|PLUXEE|SODEXO|MULTINET|EDENRED|SETCARD|ODEAL|PARAM|IYZICO)$|KUVEYTTURK|KATILIM$/;
 
 const SLOGAN = /\.\.\.|!| [a-z]{4}/;
 
 const CHAIN = anyOf(Object.values(CHAINS).flat());
 const TRADE_WORD = anyOf([CHAINS, TRADES, SECTORS].flatMap((words) => Object.values(words).flat()));
-const LEGAL_WORD = new RegExp(`${anyOf(LEGAL_WORDS).source}|(?<![A-Z])A[. ]+S(?![A-Z])|LTD`);
+const LEGAL_WORD = anyOf([...LEGAL_WORDS, 'a.ş', 'tic.ltd.şti']);
 
 const namesBusiness = ({ text }: Cell) => TRADE_WORD.test(plain(text)) || LEGAL_WORD.test(plain(text));
 const hasDate = (cell: Cell) => datesIn(rowOf([cell])).length > 0;
@@ -72,12 +73,11 @@ function linesOf({ cells }: Row): Line[] {
   }));
 }
 
-/** The header ends at the buyer's block, or at the first sum of money. */
+/** The header ends at the first sum of money. */
 function headerOf(transcript: Transcript): Line[] {
   const address = transcript.findIndex(({ text }) => isAddress(text));
   const end = transcript.findIndex(
-    (row, index) =>
-      BUYER.test(lettersOf(row.text)) || (index > Math.max(1, address) && figuresIn(row).some(({ mark }) => mark)),
+    (row, index) => index > Math.max(1, address) && figuresIn(row).some(({ mark }) => mark),
   );
   return transcript
     .slice(0, end < 0 ? undefined : end)
@@ -91,16 +91,16 @@ const gapBetween = ({ place: above }: Cell, { place: below }: Cell) =>
 
 const isLegible = (line: Line) => lettersOf(line.text).length > (meanOdds(line) > 0.9 ? 4 : 9);
 
-/** The lines that name the seller: the block that stands on top of the address. */
-export function nameBlockOf(transcript: Transcript): Line[] {
-  const lines = headerOf(transcript);
+function blockAboveAddress(lines: Line[]): Line[] {
   const isName = (line: Line) => couldBeName(line) && (namesBusiness(line) || !isAddress(plain(line.text)));
-  const street = lines.findIndex((line) => ADDRESS_WORD.test(plain(line.text)) && !namesBusiness(line));
+  const street = lines.findIndex(
+    (line) => (ADDRESS_WORD.test(plain(line.text)) || TAX_ID.test(line.text)) && !namesBusiness(line),
+  );
   const legible = lines.findIndex((line) => isName(line) && (namesBusiness(line) || isLegible(line)));
   const first = legible > street && lines.slice(0, Math.max(0, street)).some(isName) ? street - 1 : legible;
   const firstAfterName = (ends: (line: Line) => boolean) =>
     lines.findIndex((line, index) => index > first && ends(line));
-  const address = firstAfterName(({ text }) => isAddress(plain(text)) || /(?<!\d)\d{10,11}(?!\d)/.test(text));
+  const address = firstAfterName(({ text }) => isAddress(plain(text)) || TAX_ID.test(text));
   const date = firstAfterName(hasDate);
   // A date above the address ends the block only if the address is far off, and so likely a footer's.
   const end = address < 0 || (date >= 0 && address > date + 7) ? date : address;
@@ -117,6 +117,13 @@ export function nameBlockOf(transcript: Transcript): Line[] {
     return gapBetween(above, line) > (isNamed || !isLegible(above) ? 1.9 : namesBusiness(above) ? 8 : 3.5);
   });
   return names.slice(Math.max(0, start));
+}
+
+/** The lines that name the seller. Below an invoice's buyer, only a business's name can be told from a heading. */
+export function nameBlockOf(transcript: Transcript): Line[] {
+  const block = blockAboveAddress(headerOf(withoutBuyer(transcript)));
+  const buyer = transcript.flatMap(({ cells }) => cells).find(addressesBuyer);
+  return buyer && !block.some(namesBusiness) ? block.filter(({ place }) => place.level < buyer.place.level + 2) : block;
 }
 
 /** The one or two lines that a person would call the shop by, and another to fall back on if those are illegible. */
@@ -143,7 +150,7 @@ export function nameLinesOf(block: Line[]): { main: Line[]; spare: Line[] } {
     !words.every((key) => isAmong(GENERIC_TERMS, key)) &&
     // A brand's line alone does not say which dealer sold, and a dealer's does not say which brand.
     (CHAIN.test(plain(first.text))
-      ? LEGAL_WORD.test(plain(first.text))
+      ? LEGAL_WORD.test(plain(first.text)) && !lettersOf(first.text).includes('BAYI')
       : !second.some(({ text }) => CHAIN.test(plain(text))));
   return isWhole ? { main: [first], spare: second } : { main: [first, ...second], spare: [] };
 }

@@ -1,14 +1,17 @@
 import type { Day } from '@set-defteri/domain/calendar';
+import { ZERO } from '@set-defteri/domain/money';
 import type { Reading } from '@set-defteri/domain/scans';
+import { vatLine } from '@set-defteri/domain/tax';
+import { withoutBuyer } from './buyer';
 import { findCategory } from './category';
 import { findCurrency } from './currency';
 import { findDate } from './dates';
-import { entriesOf } from './entries';
+import { entriesOf, type Entry } from './entries';
 import { CONFIDENCE, type Finding } from './finding';
 import { nameBlockOf, nameLinesOf } from './header';
 import type { InvoiceCode } from './invoice-code';
 import { merchantFrom } from './merchant';
-import { findParticulars } from './particulars';
+import { findParticulars, isBareCardSlip } from './particulars';
 import { spellingOf } from './spelling';
 import { findTotals, type Totals } from './totals';
 import { transcriptOf, type Transcript } from './transcript';
@@ -37,13 +40,21 @@ function better(coded: Totals, printed: Totals): Totals {
     : coded;
 }
 
+/** A card slip is no tax document, so it carries no VAT. */
+function printedTotals(looks: Entry[][]): Totals {
+  const totals = findTotals(looks);
+  const { value, confidence } = totals.amount;
+  if (value === null || totals.vat.value !== null || !isBareCardSlip(looks.flat())) return totals;
+  return { ...totals, vat: { value: ZERO, confidence }, vatLines: [vatLine(value, 0)] };
+}
+
 export function interpret({ looks, merchant, code }: Evidence, today: Day): Reading {
   const entries = looks.map(entriesOf);
-  const printed = findTotals(entries);
+  const printed = printedTotals(entries);
   const { amount, vat, vatLines } = code ? better(code.totals, printed) : printed;
-  const date = code?.date ? { value: code.date, confidence: CONFIDENCE.confirmed } : findDate(looks, today);
+  const date = code?.date ? { value: code.date, confidence: CONFIDENCE.confirmed } : findDate(looks, today, vatLines);
   const names = [merchant.value, ...looks.flatMap(nameBlockOf).map(({ text }) => text)].join('\n');
-  const category = findCategory(names, entries, vatLines);
+  const category = findCategory(names, looks.map(withoutBuyer).map(entriesOf), vatLines);
   const particulars = findParticulars(looks, entries.flat());
   const currency = code?.currency ?? findCurrency(looks.flat(), printed.rows);
   // A sum in an unknown currency is never sure.

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { joined, lettersOf, type Print, type Row } from './transcript';
+import { blurred, joined, lettersOf, type Print, type Row } from './transcript';
 
 /** What a row's words say that its figure is. */
 export type Label =
@@ -44,26 +44,22 @@ const PATTERNS: readonly [RegExp, Label][] = [
     /PUAN|BONUS|BAKIYE|CHIPPARA|PARAFPARA|KARTLIRA|KAZAN[CDI]|LIMIT|KALAN|TASARRUF|TEVKIFAT|DOVIZKURU|ONCEKI/,
     'irrelevant',
   ],
-  [/TOPLAM(ADET|MIKTAR|URUN|LITRE|KM|SURE|MESAFE)|BIRIMFIYAT|TAKSITTUTAR/, 'irrelevant'],
+  [/TOPLAM(ADET|MIKTAR|URUN|LITRE|KM|SURE|MESAFE)|BIRIMFIYAT|TAKSIT(TUTAR|$)|GECMISBORC/, 'irrelevant'],
   // A table's heading, or a remark that VAT is included.
   [/K[DO][VY].*K[DO][VY]|KDVORAN|DAHILDIR$/, 'irrelevant'],
   [/PARAUST|^CHANGE/, 'change'],
   [/ODENECEK|GENELTOP|FATURA(TUTARI|TOPLAMI)|GRANDTOTAL|(AMOUNT|TOTAL|BALANCE)DUE/, 'payable'],
-  [/(KDV|VERGI|VERGILER)DAHIL|KDVLI/, 'total'],
+  [/(KDV|VERGI|VERGILER)DAH|KDVLI/, 'total'],
   [/MATRAH|HARIC|KDVSIZ|VERGISIZ|(MAL|HIZMET)TOPLAM|NETTUTAR/, 'net'],
   [/ARATOP|NETTOPLAM|SUBTOTAL|BRUT/, 'subtotal'],
   [/NDIRIM|ISKONTO|PROMOSYON|DISCOUNT/, 'discount'],
   [/KONAKLAMAVER|ILETISIMVER|^(HESAPLANAN)?(OIV|OTV)|TELSIZ|DAMGAVER|VERGILERTOP|TOPLAMVERGI/, 'other_tax'],
-  [/KDV|KATMADEGER|^(TOP(LAM)?)?K[DO][VUY]$|^(TOTAL|SALES)?(VAT|TAX)$|MWST/, 'vat'],
+  [/KDV|KATMADEGER|GERCEKUSUL|^(TOP(LAM)?)?K[DO][VUY]$|^(TOTAL|SALES)?(VAT|TAX)$|MWST/, 'vat'],
   [/TOPLAM|^T[OC][PF]$|^TOTAL(AMOUNT|EUR|USD|GBP)?$|^SUMME|^GESAMT/, 'total'],
   [/NAKIT|^CASH|^ALINAN/, 'cash'],
   [/KREDI|KARTI?$|POS$|BANK|^VISA|MASTERCARD|^GARANTI|MULTINET|SODEXO|PLUXEE|EDENRED|^TICKET|CARD$|METROPOL/, 'card'],
   [/TUTAR|UCRETI?$|BEDELI?$|ODENEN|TAHSIL|^FIYAT|^AMOUNT/, 'charge'],
 ];
-
-/** Letters that worn print makes alike. */
-const blurred = (letters: string) =>
-  letters.replace(/[CDQ]/g, 'O').replace(/[UY]/g, 'V').replace(/[HN]/g, 'M').replace(/F/g, 'P').replace(/I/g, 'T');
 
 const SHAPES = WORDINGS.map(([wording, label]) => ({ shape: blurred(wording), label }));
 

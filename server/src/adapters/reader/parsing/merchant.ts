@@ -2,7 +2,7 @@ import { lowerCase } from '@set-defteri/domain/text';
 import { distance } from 'fastest-levenshtein';
 import { CONFIDENCE, NOT_FOUND, type Finding } from './finding';
 import { ADDRESS_WORD } from './header';
-import { clarity, plain, type Print } from './transcript';
+import { blurred, clarity, plain, type Print } from './transcript';
 import {
   capitalised,
   CHAIN_TERMS,
@@ -34,20 +34,24 @@ function inTitleCase(word: string): string {
   return dotted.replace(/[^-]+/g, (part) => capitalised(lowerCase(part, 'tr')));
 }
 
-/** A known term of the same letters. A word that the engines disputed may also be a letter off in every six. */
-function lookUp(terms: Term[], key: string, agreed: boolean): Word | undefined {
-  const slack = agreed ? 0 : Math.floor(key.length / 6);
-  const isNear = (term: Term) => distance(term.key, key) <= slack && !key.includes(term.key);
-  const match = terms.find((term) => term.key === key) ?? terms.find(isNear);
+type Likeness = (known: string, read: string) => boolean;
+
+const isSame: Likeness = (known, read) => known === read;
+const looksAlike: Likeness = (known, read) =>
+  read.length > 3 && known.length === read.length && blurred(known) === blurred(read);
+const isNear: Likeness = (known, read) => distance(known, read) <= read.length / 6 && !read.includes(known);
+
+function lookUp(terms: Term[], key: string, ...likenesses: Likeness[]): Word | undefined {
+  const match = likenesses.map((isLike) => terms.find((term) => isLike(term.key, key))).find(Boolean);
   return match && { ...match, agreed: true };
 }
 
+/** A known word gives its spelling. Only one that the engines disputed may be taken for a misreading of it. */
 function wordsOf(line: Print): Word[] {
   return Array.from(line.text.matchAll(WORD), ({ 0: text, index }) => {
     const [key, agreed] = [keyOf(text), clarity(line, index, text.length) === 1];
-    return (
-      lookUp(WORD_TERMS, key, true) ?? lookUp(GENERIC_TERMS, key, agreed) ?? { text: inTitleCase(text), key, agreed }
-    );
+    const mended = agreed ? undefined : (lookUp(WORD_TERMS, key, looksAlike) ?? lookUp(GENERIC_TERMS, key, isNear));
+    return lookUp(WORD_TERMS, key, isSame) ?? mended ?? { text: inTitleCase(text), key, agreed };
   });
 }
 
@@ -55,11 +59,8 @@ function wordsOf(line: Print): Word[] {
 function withChain(words: Word[]): Word[] {
   for (const count of [3, 2, 1]) {
     const head = words.slice(0, count);
-    const chain = lookUp(
-      CHAIN_TERMS,
-      keyOfAll(head),
-      head.every(({ agreed }) => agreed),
-    );
+    const likenesses = head.every(({ agreed }) => agreed) ? [isSame] : [isSame, looksAlike, isNear];
+    const chain = lookUp(CHAIN_TERMS, keyOfAll(head), ...likenesses);
     const rest = words.slice(count);
     if (chain)
       return /MA[GC]AZA|MARKETLER|ILETISIM|TELEKOM/.test(keyOfAll(rest)) || isAmong(LEGAL_TERMS, rest[0]?.key)

@@ -1,16 +1,15 @@
 import type { Reading } from '@set-defteri/domain/scans';
 import { isValidTaxId, type DocumentType } from '@set-defteri/domain/tax';
-import type { Entry } from './entries';
-import { lettersOf, withDigitsMended, type Row, type Transcript } from './transcript';
+import { withoutBuyer } from './buyer';
+import { isTotal, type Entry } from './entries';
+import { withDigitsMended, type Row, type Transcript } from './transcript';
 
-export const BUYER = /^SAYIN|^ALICI|^MUSTERI(VKN|TCKN|ADI|UNVAN|BILGI|VD|ISIM)/;
 const TAX_OFFICE = /\bV\W{0,2}[DN]B?\b|V\.D|VKN|TCKN|VERGI|\bT\.? ?C\b|KIMLIK|MUKELLEF|KURUMLAR/;
 const OTHER_NUMBER = /TEL|FAX|FAKS|GSM|SICIL|YER[I1]|TERM|REF|POS|BELGE|IBAN|ONAY/;
 
 /** One number in ten passes the check by chance, so it must also stand where a seller's id does. */
 function taxIdIn(transcript: Transcript): string | undefined {
-  const buyer = transcript.findIndex(({ text }) => BUYER.test(lettersOf(text)));
-  const rows = (buyer < 0 ? transcript : transcript.slice(0, buyer)).map(({ text }) => text);
+  const rows = withoutBuyer(transcript).map(({ text }) => text);
   const header = rows.slice(
     0,
     Math.max(
@@ -28,17 +27,32 @@ function taxIdIn(transcript: Transcript): string | undefined {
   ].find(isValidTaxId);
 }
 
+const TERMINAL_WORD =
+  /ONAY(KOD|NO|NUMARA)|ISYERI(NO|ID|NUSHA)|TERMINAL(NO|ID)|BATCH|TEMASSIZ|KARTHAMILI|TUTARKARSILIGI|TAKSITLISATIS|ISLEMTUTARI/;
+
+const lettersOfAll = (entries: Entry[]) => entries.map(({ letters }) => letters).join('\n');
+
+/** A card terminal's slip that comes alone, with no trace of a till's receipt or an invoice. */
+export function isBareCardSlip(entries: Entry[]): boolean {
+  const letters = lettersOfAll(entries);
+  const isTills = ({ role, rate, figures }: Entry) =>
+    role === 'vat' || role === 'item' || rate !== null || figures.some(({ mark }) => mark === 'star');
+  return TERMINAL_WORD.test(letters) && !/F.SN|KDV|EKUN|ZNO|FATURA|B.LG.F.S/.test(letters) && !entries.some(isTills);
+}
+
 function documentTypeOf(letters: string): DocumentType {
   if (/B.LG.F.S|MAL.DEGER.YOK/.test(letters)) return 'info_slip';
-  if (/EARS.V|\bEFATURA|FATURA(NO|TAR|TIP)|\bETTN|SERBESTMESLEK/.test(letters)) return 'invoice';
+  if (/EARS.V|\bEFATURA|FATURA(NO|TAR|TIP)|\bETTN|\bEBILET\b|SERBESTMESLEK/.test(letters)) return 'invoice';
   return /F.SN|KDV|EKUNO/.test(letters) ? 'receipt' : 'none';
 }
+
+const WORN_NUMBER_LABEL = /\b(?:F\w?[S5$]?|[TEP]?[I1][S5$]) ?[NMH14]?(?:O|[0G](?=[\t :.]))/;
 
 function numberIn(text: string, type: DocumentType): string | null {
   const invoice = /(?<![A-Z\d])(?!A0000)[A-Z][A-Z\d]{2}20\d{11}(?!\d)/.exec(text.replace(/(?<=\d) (?=\d)/g, ''))?.[0];
   const after = (label: RegExp) =>
     new RegExp(String.raw`${label.source}[\t :.#]*(?:\w[\t:]+ ?)?(\d{1,20})\b(?![:./-]\d)`).exec(text)?.[1];
-  const receipt = after(/\bF[I1T]?[S5$]? ?[NMH1]?(?:O|0(?=[\t :.]))/);
+  const receipt = after(/F[I1][S5$] ?N(?:O|0(?=\D))/) ?? after(WORN_NUMBER_LABEL);
   return (type === 'invoice' ? (invoice ?? receipt) : receipt) ?? after(/(?:FATURA|BELGE|BILET|MAKBUZ) ?N[O0]/) ?? null;
 }
 
@@ -57,22 +71,30 @@ function paymentOf(entries: Entry[], letters: string): Reading['payment'] {
     .filter((entry) => ['cash', 'card'].includes(entry.role) && paid(entry) > 0)
     .toSorted((a, b) => paid(b) - paid(a));
   if (largest) return largest.role === 'cash' ? 'cash' : 'card';
-  if (/KREDIKART|BANKAKART|ONAYKOD|TEMASSIZ|\bKREDI\b/.test(letters)) return 'card';
+  if (/KREDIKART|BANKAKART|\bKREDI\b/.test(letters) || TERMINAL_WORD.test(letters)) return 'card';
   return letters.includes('NAKIT') ? 'cash' : null;
 }
 
 /** Only a heading counts: the small print of many a sale speaks of refunds. */
 const REFUND =
-  /\b(SATIS|URUN)?IADE(SI|FISI|FATURASI|BELGESI|ISLEMI|(MUSTERI|ISYERI)NUSHASI)?\b|(TIPI|TURU?)IADE|GIDERPUSULASI\b/;
+  /\b(SATIS|URUN)?IADE(SI|FISI|FATURASI|BELGESI|ISLEMI|(MUSTERI|ISYERI)NUSHASI)?\b|(TIPI|TURU?)IADE|GIDERPUSULASI\b|SATISIPTAL|ISLEM(IADE|IPTAL)EDILMIS/;
+
+/** An `İADE` with a sum beside it, above a total that is not negative, only takes one item back. */
+function isRefund(entries: Entry[]): boolean {
+  const isNegative = entries.some((entry) => isTotal(entry) && entry.figures.at(-1)?.negative);
+  const headings =
+    entries.some(isTotal) && !isNegative ? entries.filter(({ figures }) => figures.length === 0) : entries;
+  return REFUND.test(lettersOfAll(headings));
+}
 
 type Particulars = Pick<Reading, 'kind' | 'documentType' | 'documentNumber' | 'sellerTaxId' | 'ettn' | 'payment'>;
 
 export function findParticulars(looks: Transcript[], entries: Entry[]): Particulars {
   const rows = [...new Set(looks.flat())];
-  const letters = entries.map((entry) => entry.letters).join('\n');
-  const documentType = documentTypeOf(letters);
+  const letters = lettersOfAll(entries);
+  const documentType = isBareCardSlip(entries) ? 'none' : documentTypeOf(letters);
   return {
-    kind: REFUND.test(letters) ? 'refund' : 'purchase',
+    kind: isRefund(entries) ? 'refund' : 'purchase',
     documentType,
     documentNumber: numberIn(
       rows.map(({ text }) => text.replace(/\b[\dO]{3,}\b/g, withDigitsMended)).join('\n'),

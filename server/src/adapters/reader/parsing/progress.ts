@@ -8,6 +8,7 @@ import type { Row, Transcript } from './transcript';
 
 const RECEIPT_WORD = /KDV|TOPLAM|TUTAR|F[I1]S ?N[O0]|FATURA|UCRET|TOTAL|V\.D|\d[.,] ?\d\d ?TL|\* ?\d+[.,]\d\d/;
 const VAT_SIGN = /K[DO][VUY](?! ?DAH)\b|%/;
+const DATE_SIGN = /(?<![A-Z])TAR[I1]|SAAT|[./-]20\d|\d[/-]\d\d[/-]/;
 /** A page that shows no sign of a receipt in this many rows is something else. */
 const PATIENCE_ROWS = 30;
 
@@ -37,9 +38,9 @@ export interface Doubts {
 }
 
 export function doubtsOf({ looks, code }: Evidence, today: Day): Doubts {
-  const date = !code?.date && !isSure(findDate(looks, today));
+  const { amount, vat, vatLines } = findTotals(looks.map(entriesOf));
+  const date = !code?.date && !isSure(findDate(looks, today, vatLines));
   if (code?.totals.vat.value) return { totals: false, date, vatUnseen: false };
-  const { amount, vat } = findTotals(looks.map(entriesOf));
   const vatUnseen = vat.value === null && !looks.flat().some(({ text }) => VAT_SIGN.test(text));
   return { totals: !isSure(amount) || (!isSure(vat) && !vatUnseen), date, vatUnseen };
 }
@@ -59,6 +60,6 @@ export function doubtfulRows(rows: Transcript, { totals, date }: Doubts): Set<Ro
     if (role !== 'item' && role !== 'unlabelled') return true;
     return figures.some(({ clarity }) => clarity < 0.9) || (role === 'item' && rate === null);
   });
-  const dates = rows.filter((row) => datesIn(row).length > 0 || /(?<![A-Z])TAR[I1]|[./-]20\d/.test(row.text));
+  const dates = rows.filter((row) => datesIn(row).length > 0 || DATE_SIGN.test(row.text));
   return new Set([...(totals ? sums.map(({ row }) => row) : []), ...(date ? dates : [])]);
 }

@@ -88,6 +88,15 @@ test('a star read as 1 on every row is caught by the arithmetic', () => {
   expect([isSure(amount), isSure(vat)]).toEqual([false, false]);
 });
 
+test("a card slip's sum with a gap where its dot was is highlighted", () => {
+  expect(isSure(totalsOf(['TUTAR 1 250,00 TL']).amount)).toBe(false);
+});
+
+test('a price under words that are not known is offered and highlighted', () => {
+  const { amount } = totalsOf(['OTOMOBIL 150,00 TL']);
+  expect([amount.value, isSure(amount)]).toEqual([15_000, false]);
+});
+
 test('a table by rate that is cut short does not pass for the whole VAT', () => {
   const { vat } = totalsOf([
     'GOMLEK %10 *110,00',

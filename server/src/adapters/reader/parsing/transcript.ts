@@ -40,6 +40,10 @@ export const lettersOf = (text: string): string =>
     .replace(/(?<=[A-Z])[0158$!](?![\d.,])|(?<![\d.,%X])[0158$!](?=[A-Z]{2})/g, digitsAsLetters)
     .replace(/X(?=-?\d)|(?<=[\d\s])(TL|TRY)\b|[^A-Z]/g, '');
 
+/** Gives one form to the capitals that worn print makes alike. */
+export const blurred = (letters: string): string =>
+  letters.replace(/[CDQ]/g, 'O').replace(/[UY]/g, 'V').replace(/[HN]/g, 'M').replace(/F/g, 'P').replace(/I/g, 'T');
+
 const DIGIT_FOR: Record<string, string> = { O: '0', C: '0', D: '0', Q: '0', I: '1', '!': '1', S: '5', B: '8', Z: '2' };
 
 /** Mends numbers in which letters were read for digits, as in `1O,5O`. The length stays. */

@@ -31,17 +31,25 @@ export const WORD_TERMS = [...GENERIC_TERMS, ...termsOf(NAME_WORDS)];
 
 export const isAmong = (terms: Term[], key = ''): boolean => terms.some((term) => term.key === key);
 
-/** Matches any of the words in plain capitals, whatever became of their spaces. A short word must stand alone. */
-export function anyOf(words: readonly string[]): RegExp {
-  const patterns = words.map((word) => {
-    const text = plain(word);
-    const length = keyOf(text).length;
-    const spaced = length >= 7 ? text.replace(/\W/g, '').replace(/\B/g, ' ') : text;
-    const body = spaced
-      .replace(/[O0]/g, '[O0]')
-      .replace(/[I1]/g, '[I1]')
-      .replace(/[^\w&[\]]+/g, String.raw`\W?\W?`);
-    return length >= 7 ? body : `(?<![A-Z])${body}${length < 5 ? '(?![A-Z])' : ''}`;
-  });
-  return new RegExp(patterns.join('|') || '(?!)');
+const LONG_WORD = 7;
+
+/** Looks for any of the words in plain capitals, whatever became of their spaces. A short word must stand alone. */
+export function anyOf(words: readonly string[]): { test(text: string): boolean } {
+  const long = words.map(keyOf).filter((key) => key.length >= LONG_WORD);
+  const patterns = words
+    .filter((word) => keyOf(word).length < LONG_WORD)
+    .map((word) => {
+      const body = plain(word)
+        .replace(/[O0]/g, '[O0]')
+        .replace(/[I1]/g, '[I1]')
+        .replace(/[^\w&[\]]+/g, String.raw`\W?\W?`);
+      return keyOf(word).length < 5 ? `${body}(?![A-Z])` : body;
+    });
+  const short = new RegExp(`(?<![A-Z])(?:${patterns.join('|') || '(?!)'})`);
+  return {
+    test(text) {
+      const letters = keyOf(text);
+      return short.test(text) || long.some((key) => letters.includes(key));
+    },
+  };
 }

@@ -15,6 +15,8 @@ const WEIGHTS = {
   subtotal: 1,
   /** Beside the label, as where a fold has put a row's two ends out of line. */
   nearby: 1,
+  /** With a currency beside it, under words that are not known. */
+  priced: 0.6,
   elsewhere: 0.5,
 };
 export type Source = keyof typeof WEIGHTS;
@@ -61,7 +63,8 @@ function amountSource(entry: Entry, index: number, entries: Entry[]): Source | n
       return amountOf(figuresOf(entries, 'change')) > 0 ? null : 'payment';
     case 'unlabelled':
       // Whatever follows the total names how it was paid.
-      return entries.slice(Math.max(0, index - 1), index).some(isTotal) ? 'payment' : 'elsewhere';
+      if (entries.slice(Math.max(0, index - 1), index).some(isTotal)) return 'payment';
+      return entry.figures.at(-1)?.mark === 'currency' ? 'priced' : 'elsewhere';
     default:
       return null;
   }
@@ -92,6 +95,7 @@ export function amountWitnesses(entries: Entry[]): Witness[] {
 export function vatWitnesses(entries: Entry[]): Witness[] {
   const byRate = vatRowsOf(entries);
   const table = vatTableOf(entries);
+  const parts = figuresOf(entries, 'vat');
   const isTableWhole = figuresOf(entries, 'total', 'payable', 'card').some(({ amount }) => amount === amountOf(table));
   return [
     ...entries.flatMap((entry, index) => {
@@ -104,6 +108,8 @@ export function vatWitnesses(entries: Entry[]): Witness[] {
       return entry.role === 'item' || entry.role === 'unlabelled' ? readOff('elsewhere', entry) : [];
     }),
     ...(byRate.length > 1 ? workedOut('vat', vatOf(byRate)) : []),
+    // Rows by rate, of which some rate was not read.
+    ...(parts.length > Math.max(1, byRate.length) ? workedOut('nearby', amountOf(parts)) : []),
     ...(isTableWhole ? workedOut('byRate', vatOf(table)) : []),
   ];
 }
