@@ -7,7 +7,7 @@ import { createCollectingMonitor, createDiskFileStore, createMailOutbox } from '
 import { createLocalDrive } from './stand-ins/drive';
 import { createTestStore, testStoreRoutes } from './stand-ins/store';
 
-interface DevSettings {
+export interface DevSettings {
   databaseUrl: string;
   publicUrl: string;
   /** Where the stand-ins keep their files. */
