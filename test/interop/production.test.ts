@@ -177,10 +177,12 @@ test("a crash in the browser reaches Sentry with nothing that was typed, logged 
   function crash(planted) {
     history.replaceState(history.state, '', `?token=${planted.resetToken}`);
     console.log(planted.amount);
-    reportError(new TypeError(`Could not save ${planted.merchant}`, { cause: new Error(planted.refreshToken) }));
+    reportError(
+      new TypeError(`Could not save\n${planted.merchant} 14/05/2026`, { cause: new Error(planted.refreshToken) }),
+    );
   }
-  // Again and again, since Sentry's code loads after the first screen.
-  const tagsOfCrash = () => page.evaluate(crash, PLANTED).then(() => browserSentry.events()[0]?.tags);
+  await page.evaluate(crash, PLANTED);
+  const tagsOfCrash = () => browserSentry.events()[0]?.tags;
   await expect.poll(tagsOfCrash, PATIENTLY).toEqual({ kind: 'crash', projectId: owner.projectId });
 
   const sent = browserSentry.envelopes.join();

@@ -1,5 +1,3 @@
-import type { Incident } from '../ports/monitor';
-
 /** The parts of an event that matter here. The phone's SDK and the browser's are a major version apart. */
 interface SentryEvent {
   exception?: { values?: { value?: string; stacktrace?: { frames?: { filename?: string }[] } }[] };
@@ -10,6 +8,8 @@ const KEPT_FIELDS = new Set(
   'event_id timestamp platform level release dist environment sdk debug_meta tags contexts exception'.split(' '),
 );
 const KEPT_CONTEXTS = new Set(['app', 'device', 'os', 'react_native_context']);
+
+const SCRIPT = /\.(js|jsbundle|bundle)$/;
 
 function keepOnly(record: object, names: Set<string>) {
   for (const name of Object.keys(record)) if (!names.has(name)) Reflect.deleteProperty(record, name);
@@ -26,15 +26,11 @@ function withoutContent<Event extends SentryEvent>(event: Event, hint: { origina
   keepOnly(event.contexts ?? {}, KEPT_CONTEXTS);
   for (const exception of event.exception?.values ?? []) {
     exception.value = codeOf(hint.originalException);
-    // A frame may name the page itself, whose address can hold a reset token.
-    for (const frame of exception.stacktrace?.frames ?? []) frame.filename = frame.filename?.replace(/[?#].*/, '');
+    // Sentry takes any line of a message that has a slash for a frame, and the page's address can hold a reset token.
+    const { stacktrace = {} } = exception;
+    stacktrace.frames = stacktrace.frames?.filter(({ filename = '' }) => SCRIPT.test(filename));
   }
   return event;
 }
 
 export const privacyOptions = { maxBreadcrumbs: 0, beforeSend: withoutContent };
-
-/** For what the SDK catches by itself. */
-export const standingTags = (projectId = 'none') => ({ kind: 'crash', projectId });
-
-export const tagsOf = ({ kind, projectId }: Incident) => ({ tags: projectId ? { kind, projectId } : { kind } });

@@ -43,6 +43,15 @@ test('a report names the project and the fault, and holds no receipt text, passw
   for (const secret of Object.values(PLANTED)) expect(envelopes.join()).not.toContain(secret);
 });
 
+test('a receipt line that looks like a frame is dropped, and the real frames stay', async () => {
+  const error = new Error(`Could not read\n${PLANTED.merchant} 14/05/2026 12:30:05`);
+  error.stack = `Error: ${error.message}\n    at save (address at main.jsbundle:1:2345)`;
+  monitor.report(error, { kind: 'crash' });
+  await Sentry.flush();
+  const [{ stacktrace }] = JSON.parse(envelopes.at(-1).split('\n')[2]).exception.values;
+  expect(stacktrace.frames).toMatchObject([{ function: 'save', filename: 'app:///main.jsbundle' }]);
+});
+
 test('a crash that the SDK catches by itself names the project on screen', async () => {
   monitor.setProject('p-2');
   Sentry.captureException(new RangeError());

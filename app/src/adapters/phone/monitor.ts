@@ -1,6 +1,6 @@
 import { captureException, init, setTags } from '@sentry/react-native';
 import type { Monitor } from '../../ports/monitor';
-import { privacyOptions, standingTags, tagsOf } from '../sentry-privacy';
+import { privacyOptions } from '../sentry-privacy';
 
 /** With no DSN, nothing leaves the phone. */
 export function createMonitor(dsn: string): Monitor {
@@ -15,9 +15,12 @@ export function createMonitor(dsn: string): Monitor {
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
   });
-  setTags(standingTags());
+  // For what the SDK catches by itself.
+  const setProject = (projectId = 'none') => setTags({ kind: 'crash', projectId });
+  setProject();
   return {
-    report: (error, incident) => void captureException(error, tagsOf(incident)),
-    setProject: (projectId) => setTags(standingTags(projectId)),
+    report: (error, { kind, projectId }) =>
+      void captureException(error, { tags: projectId ? { kind, projectId } : { kind } }),
+    setProject,
   };
 }
