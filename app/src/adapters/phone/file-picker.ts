@@ -1,8 +1,11 @@
 import { keepLocalCopy, pick, types, type DocumentPickerResponse } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { v4 as uuid } from 'uuid';
 import type { FilePicker } from '../../ports/file-picker';
 import { localFileAt, nullIfCancelled, pathOfUri } from './files';
+
+const GALLERY_CLOSING_MS = 600;
 
 /** A picked document is only lent, and may lie in another app's cloud. */
 async function copyToCache({ uri, name, type }: DocumentPickerResponse) {
@@ -27,6 +30,8 @@ export const filePicker: FilePicker = {
       assetRepresentationMode: 'compatible',
     });
     if (errorCode) throw new Error(`The gallery failed: ${errorCode}`);
+    // The library answers while the gallery still slides away, and a sheet closed under it then would freeze iOS.
+    if (Platform.OS === 'ios') await new Promise<void>((resolve) => setTimeout(resolve, GALLERY_CLOSING_MS));
     return assets.map(({ uri = '', fileName = '', type = '', fileSize = 0 }) => ({
       uri,
       name: fileName,

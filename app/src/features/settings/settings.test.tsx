@@ -2,6 +2,7 @@ import { finishDriveConnection, getDriveStatus, startDriveConnection } from '@se
 import { getServices } from '@set-defteri/domain/services';
 import { newExpense } from '@set-defteri/domain/test/production';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { memoryProduction } from '../../../test/memory-production';
 import { refusal } from '../../../test/memory-server';
 import { happen, renderApp } from '../../../test/render-app';
@@ -35,6 +36,16 @@ test('signing out tells of unsent work first, and that work is sent when the per
   fireEvent.changeText(screen.getByLabelText('Şifre'), 'any password');
   await press('Giriş yap');
   expect(books().expenses.size).toBe(2);
+});
+
+test('a sheet asks before losing typed text, and on iOS without a second modal', async () => {
+  await openSettings();
+  await press('Adı değiştir');
+  await happen(() => fireEvent.changeText(screen.getByLabelText('Ad soyad'), 'Emre Kaya'));
+  await press('Kapat');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  await press('Kaydetmeden çık');
+  expect(screen.queryByLabelText('Ad soyad')).toBeNull();
 });
 
 test('Drive shows as off on a server that has none', async () => {

@@ -5,10 +5,7 @@ import { Theme } from '../theme';
 import { QuestionDialog } from './question-dialog';
 import { ToastBar } from './toast-bar';
 
-/**
- * Where questions and toasts show. Each screen and sheet has one and only the topmost draws: a toast under a sheet
- * would go unseen, and iOS opens a second modal only from inside the first.
- */
+/** Where questions and toasts show. Each screen and sheet has one, and only the topmost draws. */
 export function Outlet({ inSheet }: { inSheet?: boolean }) {
   const id = useId();
   const { store } = useFeedback();

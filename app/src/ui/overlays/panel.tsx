@@ -1,15 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../core/i18n';
 import { IconButton } from '../button';
-import { useScreenActive } from '../host';
+
 import { Row, Stack } from '../layout';
 import { strings } from '../strings';
 import { Text } from '../text';
 import { makeStyles, useWide } from '../theme';
 import { SIZE } from '../tokens';
+import { Layer } from './layer';
 
 export interface PanelProps {
   title: string;
@@ -20,33 +21,19 @@ export interface PanelProps {
   footer?: ReactNode;
   /** Fills the window and leaves scrolling to its children, as a picture or a long list needs. */
   tall?: boolean;
+  /** What lies over it, such as a further sheet. One among the children would be cut off on iOS. */
+  overlay?: ReactNode;
   children?: ReactNode;
 }
 
 /** A modal panel: at the bottom of a phone, and in the middle of a desk. */
-export function Panel({
-  title,
-  onClose,
-  toolbar,
-  footer,
-  tall,
-  children,
-  overlay,
-}: PanelProps & { overlay?: ReactNode }) {
+export function Panel({ title, onClose, toolbar, footer, tall, children, overlay }: PanelProps) {
   const t = useStrings(strings);
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={useScreenActive()}
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View style={[styles.stage, wide ? styles.middle : { paddingTop: insets.top + 24 }]}>
@@ -74,7 +61,7 @@ export function Panel({
         </View>
         {overlay}
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

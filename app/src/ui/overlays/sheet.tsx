@@ -21,11 +21,22 @@ export function useDiscardQuestion(): Question {
 }
 
 /** It is open for as long as it is mounted. With `unsaved`, it asks before closing. */
-export function Sheet({ unsaved, onClose, ...rest }: PanelProps & { unsaved?: boolean }) {
+export function Sheet({ unsaved, onClose, overlay, ...rest }: PanelProps & { unsaved?: boolean }) {
   const { confirm } = useFeedback();
   const discard = useDiscardQuestion();
   async function close() {
     if (!unsaved || (await confirm(discard))) onClose();
   }
-  return <Panel onClose={() => void close()} overlay={<Outlet inSheet />} {...rest} />;
+  return (
+    <Panel
+      onClose={() => void close()}
+      overlay={
+        <>
+          <Outlet inSheet />
+          {overlay}
+        </>
+      }
+      {...rest}
+    />
+  );
 }

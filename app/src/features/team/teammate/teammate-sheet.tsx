@@ -49,9 +49,13 @@ export function TeammateSheet({ teammate, onClose }: Props) {
   const format = useFormat();
   const [further, setFurther] = useState<FurtherSheet | null>(null);
   const changes = useChanges(teammate, setFurther);
+  const furtherSheets = {
+    address: <AddressSheet membership={teammate} onClose={() => setFurther(null)} />,
+    removal: <RemovalSheet teammate={teammate} onClose={() => setFurther(null)} />,
+  };
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose} overlay={further && furtherSheets[further]}>
       <Stack gap={8}>
         <Row gap={8} wrap>
           <StandingTag teammate={teammate} />
@@ -72,8 +76,6 @@ export function TeammateSheet({ teammate, onClose }: Props) {
           ))}
         </Group>
       )}
-      {further === 'address' && <AddressSheet membership={teammate} onClose={() => setFurther(null)} />}
-      {further === 'removal' && <RemovalSheet teammate={teammate} onClose={() => setFurther(null)} />}
     </Sheet>
   );
 }
