@@ -14,9 +14,6 @@ import type { TokenVault } from '../../ports/token-vault';
 import { ApiError, createApi, failureCode, type Credentials, type Input } from '../api';
 import { sessionCache, type Standing } from './cache';
 
-/** How long signing out waits for the features' last steps on a weak signal. */
-const FAREWELL_MS = 3000;
-
 type Body<Declared> = Input<Declared> extends { body: infer Fields } ? Omit<Fields, 'cookie'> : never;
 
 interface SessionPorts {
@@ -34,7 +31,7 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
   const { serverUrl, storage, tabs, tokenVault } = ports;
   const cache = sessionCache(storage, tabs, (standing) => onUser(userOf(standing)));
   const api = createApi(serverUrl, runtime, () => credentialsOf(userOf(cache.get())?.id));
-  const farewells = new Set<() => Promise<unknown>>();
+
   const cookie = tokenVault === null;
 
   /** A refresh token works once, so whatever uses or replaces it takes turns. */
@@ -73,14 +70,6 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
     return { token, renew };
   }
 
-  const begin = (ask: () => Promise<Grant>) =>
-    withRefreshToken(async () => {
-      const grant = await ask();
-      const next = await accept(grant);
-      await cache.update(() => next);
-      return grant.user;
-    });
-
   /** Ends on the server a session that has ended here. If that fails, it is still owed at the next call. */
   const finishLeaving = () =>
     withRefreshToken(async () => {
@@ -89,6 +78,17 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
       await tokenVault?.clear();
       await cache.update(() => ({ is: 'signed_out' }));
     }).catch(() => {});
+
+  async function begin(ask: () => Promise<Grant>) {
+    // The last chance: its token is about to be replaced, and it would go on bringing its person's pushes here.
+    await finishLeaving();
+    return withRefreshToken(async () => {
+      const grant = await ask();
+      const next = await accept(grant);
+      await cache.update(() => next);
+      return grant.user;
+    });
+  }
 
   return {
     /** Calls as whoever is signed in. */
@@ -110,20 +110,11 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
         standing.is === 'signed_in' && standing.user.id === user.id ? { ...standing, user } : null,
       ),
 
-    /** `step` runs while the session still works. Its failure stops nothing. */
-    beforeSignOut: (step: () => Promise<unknown>) => {
-      farewells.add(step);
-      return () => void farewells.delete(step);
-    },
+    /** As a session ends: whether its person asked for that. */
+    isLeaving: () => cache.get().is === 'leaving',
 
     /** Works offline, and leaves unsent work on the device for the person's return. */
     signOut: async () => {
-      await new Promise<void>((resolve) => {
-        const cancel = runtime.after(FAREWELL_MS, resolve);
-        void Promise.allSettled([...farewells].map(async (step) => step()))
-          .then(cancel)
-          .then(resolve);
-      });
       await cache.update(() => ({ is: 'leaving' }));
       void finishLeaving();
     },

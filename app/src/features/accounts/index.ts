@@ -3,12 +3,8 @@ import { CODES } from './codes';
 
 /** Someone who did not ask to leave is told why Sign in has opened, and that their entries are safe. */
 function explainEndedSessions({ services: { session, state }, feedback }: App): void {
-  let askedToLeave = false;
-  session.beforeSignOut(async () => (askedToLeave = true));
   state.subscribe(({ user }, { user: before }) => {
-    if (user || !before) return;
-    if (!askedToLeave) feedback.showFailure('session_expired');
-    askedToLeave = false;
+    if (before && !user && !session.isLeaving()) feedback.showFailure('session_expired');
   });
 }
 
