@@ -1,6 +1,7 @@
 import type { Feature } from '../../core/shell';
 import { startScanning } from './drafts/use-drafts';
 import { DraftsBadge, DraftsReminder } from './reminders';
+import { StrandedDrafts } from './stranded-drafts';
 
 export const scans: Feature = {
   start: startScanning,
@@ -8,7 +9,7 @@ export const scans: Feature = {
     scan: () => import('./capture/scan-screen'),
     scanReview: () => import('./review/review-screen'),
   },
-  slots: { scanBadge: DraftsBadge, homeTop: DraftsReminder },
+  slots: { scanBadge: DraftsBadge, homeTop: DraftsReminder, projectsTop: StrandedDrafts },
   codes: {
     reader_failed: {
       tr: 'Fiş okunurken bir sorun çıktı. Fotoğraf duruyor.',

@@ -194,3 +194,17 @@ test('a denied camera is explained, and the gallery offered', async () => {
   await press('Galeriden seç');
   expect(await screen.findByText('Fiş okunuyor…')).toBeVisible();
 });
+
+test('someone who was removed still sees their draft, and can discard it', async () => {
+  const { reads, owner, member, clock, navigation } = await openScan();
+  await shootOne();
+  await reads('1');
+  owner.does({ type: 'crew.remove', membershipId: member.id });
+  await happen(() => clock.pass(5000));
+  await happen(() => navigation.switchTo({ name: 'projects' }));
+
+  await press(/Kadıköy Büfe/);
+  expect(await screen.findByLabelText('Fişin görüntüsü')).toBeOnTheScreen();
+  await press('Fişi sil');
+  expect(screen.queryByText('Kadıköy Büfe')).toBeNull();
+});

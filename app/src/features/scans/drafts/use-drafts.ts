@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { ApiError, useProjects, useServices, type Services } from '../../../core/services';
+import { ApiError, useAccount, useProjects, useServices, type Services } from '../../../core/services';
 import type { App } from '../../../core/shell';
 import type { Draft } from './draft';
 import { isConfirmed, openScanner, type Scanner } from './scanner';
@@ -39,6 +39,13 @@ export function useDrafts(projectId: string): Draft[] | undefined {
     () => drafts?.filter((draft) => draft.projectId === projectId && !isConfirmed(draft, projects)),
     [drafts, projectId, projects],
   );
+}
+
+/** Those of projects that the person is no longer in. */
+export function useStrandedDrafts(): Draft[] {
+  const { drafts = [] } = useStore(scanningIn(useServices()));
+  const projectIds = useProjects().map(({ project }) => project.id);
+  return useAccount() ? drafts.filter(({ projectId }) => !projectIds.includes(projectId)) : [];
 }
 
 /** In all of the person's projects. */
