@@ -13,6 +13,7 @@ export * from './fields/text-field';
 export * from './fields/toggles';
 export * from './fold';
 export * from './forms/bound-fields';
+export * from './forms/form-sheet';
 export * from './forms/schemas';
 export * from './forms/use-form';
 export * from './frame';

@@ -20,6 +20,8 @@ export const vatSpentOn = (expense: Expense): Kurus =>
 export const countsAsHeld = ({ kind, state }: Pick<Advance, 'kind' | 'state'>): boolean =>
   state === 'received' || (state === 'sent' && kind === 'production');
 
+export const cameToNothing = ({ state }: Advance): boolean => ['rejected', 'declined', 'cancelled'].includes(state);
+
 export const isHeldBy = (advance: Advance | undefined, membershipId: string): boolean =>
   advance?.toMembershipId === membershipId && countsAsHeld(advance);
 

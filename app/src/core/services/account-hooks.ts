@@ -37,3 +37,6 @@ function syncStatusOf({ pending, attention, fault }: EngineState): SyncStatus {
 }
 
 export const useSyncStatus = () => useEngineState(useShallow(syncStatusOf));
+
+/** Whether the last sync got no answer. */
+export const useOffline = () => useEngineState(({ fault }) => fault === 'offline');

@@ -14,7 +14,7 @@ import {
   useEndpoint,
   useEndpointMutation,
   useExpenses,
-  useIsPending,
+  useProject,
   useSyncStatus,
 } from '.';
 
@@ -42,7 +42,7 @@ test('a saved expense is listed at once, and is pending until the server has it'
       ...useCommands(projectId),
       ...useSyncStatus(),
       count: useExpenses(projectId).length,
-      isPending: useIsPending(projectId, intent.expenseId),
+      isPending: useProject(projectId).pendingIds.has(intent.expenseId),
     };
   });
 

@@ -19,10 +19,6 @@ export const useProject = (projectId: string) => useFromView(projectId, (view) =
 /** Newest first, without the deleted. The same array until an expense changes. */
 export const useExpenses = (projectId: string) => useFromView(projectId, (view) => view?.expenses() ?? NO_EXPENSES);
 
-/** Whether an expense or an advance, or its photo, has yet to reach the server. */
-export const useIsPending = (projectId: string, rowId: string) =>
-  useFromView(projectId, (view) => view?.pendingIds.has(rowId) ?? false);
-
 /** Runs `select` once for each change to the project. Define it outside the component, or with `useCallback`. */
 export function useBooks<Value>(projectId: string, select: (view: ProjectView) => Value): Value | undefined {
   const view = useProject(projectId);

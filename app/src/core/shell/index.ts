@@ -1,9 +1,11 @@
 export * from './app-context';
+export * from './awaiting-sync';
 export * from './feature';
 export type { Navigation } from './navigation';
 export { useOpenProject } from './project-gate';
 export { SECTION_ICONS, useSections } from './sections';
 export * from './slot';
 export * from './sync-badge';
+export * from './use-drops';
 export * from './use-shortcuts';
 export * from './waiting';

@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, type ComponentType } from 'react';
 import { ErrorState, LoadingState, Screen } from '../../ui';
 import { projectIdOf, ROUTE_NAMES, ROUTES, type Route, type RouteName } from '../routes';
-import { useSyncStatus, useUser } from '../services';
+import { useOffline, useUser } from '../services';
 import { useApp, usePorts } from './app-context';
 import type { Feature } from './feature';
 import { ProjectGate } from './project-gate';
@@ -26,7 +26,7 @@ const screenQuery = (features: Feature[], name: RouteName) =>
 
 function NotLoaded({ retry }: { retry: () => Promise<boolean> }) {
   const { navigator } = usePorts();
-  const offline = useSyncStatus().fault === 'offline';
+  const offline = useOffline();
   async function tryAgain() {
     if (!(await retry()) && !offline) navigator.reload?.();
   }

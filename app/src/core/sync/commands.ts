@@ -25,8 +25,6 @@ function broughtUpToDate(intent: Intent, view: ProjectView | undefined): Intent 
   };
 }
 
-export type Commands = ReturnType<typeof createCommands>;
-
 export function createCommands(store: Store, exchange: Exchange, newCommand: NewCommand, syncSoon: () => void) {
   const { memory } = store;
   let unanswered = new Map<string, Command>();

@@ -1,4 +1,11 @@
-import { isOwner, ProjectSettings, type Advance, type Expense, type Membership } from '@set-defteri/domain/books';
+import {
+  cameToNothing,
+  isOwner,
+  ProjectSettings,
+  type Advance,
+  type Expense,
+  type Membership,
+} from '@set-defteri/domain/books';
 import type { Instant } from '@set-defteri/domain/calendar';
 import { subjectOf, type Intent } from '@set-defteri/domain/commands';
 import { resave, type SaveExpense } from '@set-defteri/domain/expenses';
@@ -50,7 +57,7 @@ export function ownRowsIn(replica: Replica, me: Membership): Copy[] {
   const advances = replica
     .rows('advances')
     .filter(({ fromMembershipId, toMembershipId }) => (fromMembershipId ?? toMembershipId) === me.id)
-    .filter(({ state }) => !['rejected', 'declined', 'cancelled'].includes(state));
+    .filter((advance) => !cameToNothing(advance));
   const expenses = replica.rows('expenses').filter(({ membershipId }) => membershipId === me.id);
   return [
     ...advances.map((advance) => ({ intent: intentBehind(advance), madeAt: advance.createdAt })),

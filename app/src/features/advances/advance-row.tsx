@@ -1,11 +1,11 @@
 import { dayOfAdvance } from '@set-defteri/domain/advances';
-import type { Advance } from '@set-defteri/domain/books';
+import { cameToNothing, type Advance } from '@set-defteri/domain/books';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { useFormat, useStrings } from '../../core/i18n';
 import { useNavigation, useOpenProject } from '../../core/shell';
 import { Icon, Initials, ListRow, Money, Stack, Text } from '../../ui';
 import { useAdvanceName } from '../expenses/field-texts';
-import { AdvanceTag, cameToNothing } from './advance-tag';
+import { AdvanceTag } from './advance-tag';
 import { advanceStrings } from './strings';
 import { useAdvanceTexts } from './use-advance-texts';
 

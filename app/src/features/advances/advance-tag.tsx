@@ -44,8 +44,6 @@ const LOOKS = {
   cancelled: { icon: Ban },
 } as const;
 
-export const cameToNothing = ({ state }: Advance) => ['rejected', 'declined', 'cancelled'].includes(state);
-
 export function AdvanceTag({ advance }: { advance: Advance }) {
   const t = useStrings(strings);
   const state = useOpenProject().pendingIds.has(advance.id) ? 'queued' : advance.state;

@@ -1,7 +1,7 @@
-import { useSyncStatus } from '../../core/services';
+import { useOffline } from '../../core/services';
 import { OfflineBanner } from '../../ui';
 
 /** Says what cannot be done while the device is offline. It draws nothing otherwise. */
 export function NeedsConnection({ message }: { message?: string }) {
-  return useSyncStatus().fault === 'offline' && <OfflineBanner message={message} />;
+  return useOffline() && <OfflineBanner message={message} />;
 }

@@ -15,7 +15,7 @@ export interface Redemption {
 }
 
 /** Turns paid purchases into credits. The store keeps each until it is finished, so a killed app loses none. */
-function createTill({ api, queries }: Services, workspace: Workspace) {
+function createTill({ queries }: Services, workspace: Workspace) {
   const redemptions = createStore<Record<string, Redemption>>(() => ({}));
   /** By product: whether the store has an order for it that waits for a cash payment or a parent. */
   const unpaid = createStore<Record<string, boolean>>(() => ({}));
@@ -23,7 +23,7 @@ function createTill({ api, queries }: Services, workspace: Workspace) {
 
   async function redeem(purchase: StorePurchase) {
     const { store, proof } = purchase;
-    const result = await api.call(redeemPurchase, { body: { store, proof } });
+    const result = await workspace.api.call(redeemPurchase, { body: { store, proof } });
     redemptions.setState({ [proof]: { purchase, result } });
     void workspace.syncNow();
     void queries.invalidateQueries({ queryKey: [getCredits.path] });

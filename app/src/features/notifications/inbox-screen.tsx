@@ -1,9 +1,9 @@
 import { markNotificationsRead, type Notification } from '@set-defteri/domain/notifications';
 import { useEffect, useMemo, useState } from 'react';
 import { useStrings } from '../../core/i18n';
-import { useAccount, useEndpointMutation, useInbox, useServices, useSyncStatus } from '../../core/services';
-import { SECTION_ICONS } from '../../core/shell';
-import { EmptyState, ErrorState, Group, LoadingState, OfflineBanner, Screen, useScreenActive } from '../../ui';
+import { useAccount, useEndpointMutation, useInbox, useOffline } from '../../core/services';
+import { AwaitingSync, SECTION_ICONS } from '../../core/shell';
+import { EmptyState, Group, OfflineBanner, Screen, useScreenActive } from '../../ui';
 import { NotificationRow } from './notification-row';
 import { strings } from './strings';
 
@@ -23,17 +23,15 @@ function useReading(inbox: Notification[], isConnected: boolean): string[] {
 
 function NoNotifications() {
   const t = useStrings(strings);
-  const { workspace } = useServices();
-  const { fault } = useSyncStatus();
   if (useAccount())
     return <EmptyState icon={SECTION_ICONS.inbox} title={t('emptyTitle')} message={t('emptyMessage')} />;
-  return fault ? <ErrorState error={fault} onRetry={() => workspace().syncNow()} /> : <LoadingState />;
+  return <AwaitingSync />;
 }
 
 export default function InboxScreen() {
   const t = useStrings(strings);
   const inbox = useInbox();
-  const offline = useSyncStatus().fault === 'offline';
+  const offline = useOffline();
   const newIds = useReading(inbox, !offline);
 
   return (

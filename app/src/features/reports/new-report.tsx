@@ -2,7 +2,7 @@ import { inScope, tallyOf, usualTemplate, type Report, type Tally, type Template
 import { useMemo } from 'react';
 import { useStrings } from '../../core/i18n';
 import type { Route } from '../../core/routes';
-import { useSyncStatus } from '../../core/services';
+import { useOffline } from '../../core/services';
 import { SECTION_ICONS, useNavigation, useOpenProject } from '../../core/shell';
 import { Banner, Button, Frame, Money, OfflineBanner, Section, Select, Stack, Text } from '../../ui';
 import { OrderedReport } from './ordered-report';
@@ -80,7 +80,7 @@ export function NewReport({ route, reports, templates }: NewReportProps) {
   const t = useStrings(strings);
   const { replace } = useNavigation();
   const { expenses, complete, pendingIds } = useOpenProject();
-  const offline = useSyncStatus().fault === 'offline';
+  const offline = useOffline();
 
   const { projectId, from, to, membershipId, episodeId, departmentId, only, format } = route;
   const scope = useMemo(

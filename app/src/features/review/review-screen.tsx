@@ -5,7 +5,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat, useStrings } from '../../core/i18n';
 import type { Route } from '../../core/routes';
-import { useSyncStatus } from '../../core/services';
+import { useOffline } from '../../core/services';
 import { SyncBadge, useNavigation, useOpenProject } from '../../core/shell';
 import { IconButton, OfflineBanner, Screen, SIZE, Stack, useWide } from '../../ui';
 import { WholeBooks } from '../advances/whole-books';
@@ -29,7 +29,7 @@ const ROOMY_PX = 1200;
 const PICTURES_AHEAD = 3;
 
 function useMoves({ sitting, index, stepTo }: Queue, { expense, flags }: Queued, isSeen: boolean): Moves {
-  const online = useSyncStatus().fault !== 'offline';
+  const online = !useOffline();
   const allowed = useExpenseActions().actionsOn(expense);
   const askReason = useRejectionReason();
 
@@ -62,7 +62,7 @@ function Desk({ queue, item, progress, lastDeed }: DeskProps) {
   const roomy = useWindowDimensions().width >= ROOMY_PX;
   const { id: projectId, archived } = useOpenProject().project;
   const { replace } = useNavigation();
-  const offline = useSyncStatus().fault === 'offline';
+  const offline = useOffline();
 
   const { items, index } = queue;
   const expenses = useMemo(() => items.map(({ expense }) => expense), [items]);

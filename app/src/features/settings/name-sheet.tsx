@@ -1,7 +1,7 @@
 import { PersonName } from '@set-defteri/domain/books';
 import * as z from 'zod';
 import { useStrings } from '../../core/i18n';
-import { FormText, Sheet, SubmitButton, useFeedback, useForm } from '../../ui';
+import { FormSheet, FormText, useFeedback, useForm } from '../../ui';
 import { strings } from './strings';
 import { useUpdateAccount } from './use-update-account';
 
@@ -22,12 +22,7 @@ export function NameSheet({ name, onClose }: { name: string; onClose: () => void
   });
 
   return (
-    <Sheet
-      title={t('changeName')}
-      unsaved={form.unsaved}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('save')} />}
-    >
+    <FormSheet form={form} title={t('changeName')} action={t('save')} onClose={onClose}>
       <FormText
         form={form}
         name="name"
@@ -37,6 +32,6 @@ export function NameSheet({ name, onClose }: { name: string; onClose: () => void
         label={t('name')}
         hint={t('nameHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useFormat, useStrings } from '../../core/i18n';
 import { useEndpointMutation } from '../../core/services';
 import { useNavigation } from '../../core/shell';
-import { FormText, IconButton, ListRow, Row, Sheet, SubmitButton, Tag, Text, useFeedback, useForm } from '../../ui';
+import { FormSheet, FormText, IconButton, ListRow, Row, Tag, Text, useFeedback, useForm } from '../../ui';
 import { strings } from './strings';
 
 interface RenameProps {
@@ -25,14 +25,9 @@ function RenameSheet({ params, name, onClose }: RenameProps) {
     onSubmit: (body) => renaming.mutateAsync({ params, body }).then(onClose),
   });
   return (
-    <Sheet
-      title={t('rename')}
-      unsaved={form.unsaved}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('save')} />}
-    >
+    <FormSheet form={form} title={t('rename')} action={t('save')} onClose={onClose}>
       <FormText form={form} name="name" autoFocus label={t('name')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,12 +1,11 @@
 import { listTemplates, templateNameOf, uploadTemplate } from '@set-defteri/domain/reports';
 import { TEMPLATE_LIMITS } from '@set-defteri/domain/templates';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useStrings } from '../../core/i18n';
 import { ApiError, useServices } from '../../core/services';
-import { useNavigation, usePorts } from '../../core/shell';
+import { useDrops, useNavigation, usePorts } from '../../core/shell';
 import type { LocalFile } from '../../ports/local-file';
-import { useFeedback, useScreenActive } from '../../ui';
+import { useFeedback } from '../../ui';
 import { strings } from './strings';
 
 /** Uploads a picked or dropped form, and opens its mapping. */
@@ -16,8 +15,6 @@ export function useUpload(projectId: string) {
   const { filePicker, transfers } = usePorts();
   const { push } = useNavigation();
   const { toast } = useFeedback();
-  const active = useScreenActive();
-  const [hovering, setHovering] = useState(false);
 
   const { mutate, isPending, error, variables } = useMutation({
     async mutationFn(file: LocalFile) {
@@ -33,14 +30,10 @@ export function useUpload(projectId: string) {
     mutate(file, { onSuccess: ({ id }) => push({ name: 'template', projectId, templateId: id }) });
   }
 
-  const onDrop = useEffectEvent(([first, ...others]: LocalFile[]) => {
+  const hovering = useDrops(([first, ...others]) => {
     if (others.length > 0) toast(t('firstOnly'));
     take(first);
   });
-  useEffect(
-    () => (active ? filePicker.watchDrops?.({ onHover: setHovering, onDrop: (files) => onDrop(files) }) : undefined),
-    [active, filePicker],
-  );
 
   return {
     pick: async () => take(await filePicker.pickWorkbook()),

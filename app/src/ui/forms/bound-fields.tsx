@@ -9,7 +9,7 @@ import { MoneyField } from '../fields/money-field';
 import { Segmented } from '../fields/segmented';
 import { Select } from '../fields/select';
 import { TextField } from '../fields/text-field';
-import { Checkbox, Switch } from '../fields/toggles';
+import { Switch } from '../fields/toggles';
 import { Columns, Stack } from '../layout';
 import { useWide } from '../theme';
 import { SIZE } from '../tokens';
@@ -66,7 +66,6 @@ export const FormSelect = bound(Select<string>);
 export const FormChips = bound(ChoiceChips<string>);
 export const FormSegmented = bound(Segmented<string>);
 export const FormSwitch = bound(Switch);
-export const FormCheckbox = bound(Checkbox);
 
 interface SubmitButtonProps<Values extends FieldValues, Parsed> extends Omit<ButtonProps, 'onPress'> {
   form: Form<Values, Parsed>;

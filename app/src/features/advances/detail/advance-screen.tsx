@@ -1,5 +1,5 @@
 import { drawnOn, freeToHandOver, speaksFor } from '@set-defteri/domain/advances';
-import { actsFor, countsAsHeld, isOwner, type Advance } from '@set-defteri/domain/books';
+import { actsFor, cameToNothing, countsAsHeld, isOwner, type Advance } from '@set-defteri/domain/books';
 import { useMemo } from 'react';
 import { useStrings } from '../../../core/i18n';
 import type { Route } from '../../../core/routes';
@@ -9,7 +9,7 @@ import { AttentionBanner } from '../../attention/attention-banner';
 import { useAdvanceName } from '../../expenses/field-texts';
 import { History } from '../../history';
 import { ArchivedBanner } from '../../projects/archived-banner';
-import { AdvanceTag, cameToNothing } from '../advance-tag';
+import { AdvanceTag } from '../advance-tag';
 import { advanceLines, expenseLines } from '../money-lines';
 import { NeedsConnection } from '../needs-connection';
 import { NotHere } from '../not-here';

@@ -3,11 +3,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useStrings } from '../../../core/i18n';
 import { useServices } from '../../../core/services';
-import { usePorts } from '../../../core/shell';
+import { useDrops, usePorts } from '../../../core/shell';
 import type { LocalFile } from '../../../ports/local-file';
 import { Field, Group, Stack, TileButton, useWide } from '../../../ui';
 import { fieldNames } from '../field-names';
@@ -27,7 +27,7 @@ export function ReceiptInput({ form, expenseId }: { form: ExpenseForm; expenseId
   const receipt = useWatch({ control: form.control, name: 'receipt' });
   const attaching = useController({ control: form.control, name: 'attaching' });
   const [shooting, setShooting] = useState(false);
-  const [hovering, setHovering] = useState(false);
+  const hovering = useDrops(attach);
   const height = wide ? undefined : 240;
 
   async function attach([file]: LocalFile[]) {
@@ -43,9 +43,6 @@ export function ReceiptInput({ form, expenseId }: { form: ExpenseForm; expenseId
   const pickPhoto = async () => attach(await filePicker.pickPhotos(1));
   const pickPdf = async () => attach(await filePicker.pickPdfs(1));
   const remove = () => form.setValue('receipt', null, { shouldDirty: true });
-
-  const drop = useEffectEvent(attach);
-  useEffect(() => filePicker.watchDrops?.({ onHover: setHovering, onDrop: (files) => void drop(files) }), [filePicker]);
 
   function preview() {
     if (attaching.field.value) return <PictureNotice height={height} />;

@@ -1,13 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useEffect, useState } from 'react';
 import { useStrings } from '../../../core/i18n';
 import { usePorts } from '../../../core/shell';
 import type { CameraAccess, Lens } from '../../../ports/camera';
 import type { LocalFile } from '../../../ports/local-file';
-import { Button, Chip, EmptyState, LoadingState, Row, Sheet, Stack, useScreenActive, type Action } from '../../../ui';
+import { Button, EmptyState, LoadingState, Row, Sheet, Stack, useScreenActive, type Action } from '../../../ui';
 import { strings } from './strings';
+import { TorchChip } from './torch-chip';
 
 interface CameraSheetProps {
   onPhoto: (file: LocalFile) => unknown;
@@ -30,16 +30,7 @@ export function CameraSheet({ onPhoto, onGallery, onClose }: CameraSheetProps) {
 
   const controls = access === 'granted' && (
     <Row gap={8}>
-      {lens?.hasTorch && (
-        <Chip
-          role="switch"
-          aria-checked={torch}
-          selected={torch}
-          icon={Flashlight}
-          label={t('torch')}
-          onPress={() => setTorch(!torch)}
-        />
-      )}
+      {lens?.hasTorch && <TorchChip lit={torch} onChange={setTorch} />}
       <Stack grow>
         <Button
           kind="primary"

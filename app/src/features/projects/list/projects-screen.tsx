@@ -1,16 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useStrings } from '../../../core/i18n';
 import type { Route } from '../../../core/routes';
-import { useAccount, useProjects, useServices, useSyncStatus, type ProjectView } from '../../../core/services';
-import { SECTION_ICONS, Slot, useNavigation, useSections } from '../../../core/shell';
+import { useAccount, useProjects, useSyncStatus, type ProjectView } from '../../../core/services';
+import { AwaitingSync, SECTION_ICONS, Slot, useNavigation, useSections } from '../../../core/shell';
 import {
   Banner,
   Button,
   EmptyState,
-  ErrorState,
   Group,
   IconButton,
-  LoadingState,
   Screen,
   Section,
   Stack,
@@ -29,10 +27,7 @@ function NewProjectButton({ kind }: Pick<ButtonProps, 'kind'>) {
 /** Until the first sync, nobody knows whether there are any. */
 function NoProjects() {
   const t = useStrings(strings);
-  const { workspace } = useServices();
-  const { fault } = useSyncStatus();
-  if (!useAccount())
-    return fault ? <ErrorState error={fault} onRetry={() => workspace().syncNow()} /> : <LoadingState />;
+  if (!useAccount()) return <AwaitingSync />;
   return (
     <EmptyState icon={SECTION_ICONS.projects} title={t('emptyTitle')} message={t('emptyMessage')}>
       <NewProjectButton kind="primary" />

@@ -1,24 +1,12 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../../core/i18n';
 import { useOpenProject, usePorts } from '../../../core/shell';
 import type { Lens } from '../../../ports/camera';
-import {
-  Button,
-  Chip,
-  Frame,
-  makeStyles,
-  Row,
-  Screen,
-  SIZE,
-  Stack,
-  Text,
-  useAction,
-  useScreenActive,
-} from '../../../ui';
+import { Button, Frame, makeStyles, Row, Screen, SIZE, Stack, Text, useAction, useScreenActive } from '../../../ui';
 import { strings as receiptStrings } from '../../expenses/receipt/strings';
+import { TorchChip } from '../../expenses/receipt/torch-chip';
 import { BatchStrip } from './batch-strip';
 import { CameraControls } from './camera-controls';
 import { IntakeNotices } from './notices';
@@ -68,16 +56,7 @@ export function CameraView({ intake, allowed, onFailure }: CameraViewProps) {
             {t(intake.mode === 'batch' ? 'aimAtNext' : 'aim')}
           </Text>
           <Row grow align="end" justify="center">
-            {lens?.hasTorch && (
-              <Chip
-                role="switch"
-                aria-checked={torch}
-                selected={torch}
-                icon={Flashlight}
-                label={word('torch')}
-                onPress={() => setTorch(!torch)}
-              />
-            )}
+            {lens?.hasTorch && <TorchChip lit={torch} onChange={setTorch} />}
           </Row>
         </Frame>
         {hasStrip && (

@@ -4,11 +4,11 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Images from 'lucide-react-native/icons/images';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStrings } from '../../../core/i18n';
-import { useOpenProject, usePorts } from '../../../core/shell';
+import { useDrops, useOpenProject, usePorts } from '../../../core/shell';
 import type { CameraAccess } from '../../../ports/camera';
-import { Button, EmptyState, makeStyles, Screen, SIZE, Stack, Theme, useFeedback, useWide } from '../../../ui';
+import { Button, EmptyState, makeStyles, Screen, SIZE, Stack, Theme, useWide } from '../../../ui';
 import { strings as receiptStrings } from '../../expenses/receipt/strings';
 import { ArchivedBanner } from '../../projects/archived-banner';
 import { DraftsReminder } from '../reminders';
@@ -16,20 +16,7 @@ import { BatchStrip } from './batch-strip';
 import { CameraView } from './camera-view';
 import { IntakeNotices } from './notices';
 import { strings } from './strings';
-import { useIntake, type Intake } from './use-intake';
-
-/** Takes the files that are dropped on the window, and says whether some hang over it. */
-function useDrops({ take }: Intake): boolean {
-  const { filePicker } = usePorts();
-  const { showFailure } = useFeedback();
-  const [hovering, setHovering] = useState(false);
-  const drop = useEffectEvent(take);
-  useEffect(
-    () => filePicker.watchDrops?.({ onHover: setHovering, onDrop: (files) => void drop(files).catch(showFailure) }),
-    [filePicker, showFailure],
-  );
-  return hovering;
-}
+import { useIntake } from './use-intake';
 
 function Capture() {
   const t = useStrings(strings);
@@ -38,7 +25,7 @@ function Capture() {
   const { camera, filePicker } = usePorts();
   const { project } = useOpenProject();
   const intake = useIntake(project.id);
-  const hovering = useDrops(intake);
+  const hovering = useDrops(intake.take);
 
   // At a desk receipts come as files, so the webcam stays off until it is asked for.
   const atDesk = useWide() && filePicker.watchDrops !== null;

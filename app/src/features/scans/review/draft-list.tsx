@@ -1,7 +1,7 @@
 import type { Paper } from '@set-defteri/domain/duplicates';
 import { isForeign, unsureFields } from '@set-defteri/domain/scans';
 import { useStrings } from '../../../core/i18n';
-import { useSyncStatus, useToday } from '../../../core/services';
+import { useOffline, useToday } from '../../../core/services';
 import { SECTION_ICONS, useNavigation, useOpenProject } from '../../../core/shell';
 import {
   Button,
@@ -25,7 +25,7 @@ import { strings } from './strings';
 function Progress({ drafts }: { drafts: Draft[] }) {
   const t = useStrings(strings);
   const progress = { done: drafts.filter((draft) => !isUnderWay(draft)).length, total: drafts.length };
-  if (useSyncStatus().fault === 'offline') return <OfflineBanner message={t('offlineList')} />;
+  if (useOffline()) return <OfflineBanner message={t('offlineList')} />;
   return (
     <Stack gap={8} padY={4}>
       <ProgressBar label={t('progress', progress)} {...progress} />

@@ -5,7 +5,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ActivityIndicator } from 'react-native';
 import { useFormat, useStrings, useWording } from '../../../core/i18n';
-import { useSyncStatus } from '../../../core/services';
+import { useOffline } from '../../../core/services';
 import { Banner, Button, Row, useColors, type Action } from '../../../ui';
 import { fieldNames } from '../../expenses/field-names';
 import type { Draft } from '../drafts/draft';
@@ -65,7 +65,7 @@ export function DraftNotice({ draft, unsure, onType }: { draft: Draft; unsure: S
   const standing = useStrings(standingStrings);
   const word = useWording();
   const { accent } = useColors();
-  const offline = useSyncStatus().fault === 'offline';
+  const offline = useOffline();
 
   if (draft.state === 'ready') return <ReadingNotice reading={draft.reading} unsure={unsure} />;
   if (draft.state === 'failed') {

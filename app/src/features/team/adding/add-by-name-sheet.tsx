@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { useStrings } from '../../../core/i18n';
 import { useCommands, useServices } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
-import { FormText, orThrow, Sheet, SubmitButton, Text, useFeedback, useForm } from '../../../ui';
+import { FormSheet, FormText, orThrow, Text, useFeedback, useForm } from '../../../ui';
 import { strings } from './strings';
 
 const Naming = z.object({ name: PersonName });
@@ -32,12 +32,7 @@ export function AddByNameSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet
-      title={t('addTitle')}
-      unsaved={form.unsaved}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('add')} />}
-    >
+    <FormSheet form={form} title={t('addTitle')} action={t('add')} onClose={onClose}>
       <Text tone="muted">{t('addLead')}</Text>
       <FormText
         form={form}
@@ -47,6 +42,6 @@ export function AddByNameSheet({ onClose }: { onClose: () => void }) {
         label={t('name')}
         warning={hasNamesake ? t('namesake') : undefined}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { useStrings } from '../../../core/i18n';
 import { useCommands } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
-import { FormText, orThrow, Sheet, SubmitButton, Text, useFeedback, useForm } from '../../../ui';
+import { FormSheet, FormText, orThrow, Text, useFeedback, useForm } from '../../../ui';
 import { strings } from './strings';
 
 const Addressing = z.object({ email: Email });
@@ -26,14 +26,9 @@ export function AddressSheet({ membership: { id, name }, onClose }: { membership
   });
 
   return (
-    <Sheet
-      title={t('addressTitle')}
-      unsaved={form.unsaved}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('send')} />}
-    >
+    <FormSheet form={form} title={t('addressTitle')} action={t('send')} onClose={onClose}>
       <Text tone="muted">{t('addressLead', { name })}</Text>
       <FormText form={form} name="email" kind="email" autoComplete="off" autoFocus label={t('email')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { useStrings } from '../../../core/i18n';
 import { useCommands, useServices } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
-import { FormText, Sheet, SubmitButton, Text, useFeedback, useForm } from '../../../ui';
+import { FormSheet, FormText, Text, useFeedback, useForm } from '../../../ui';
 import { strings } from './strings';
 
 const Inviting = z.object({ emails: Addresses });
@@ -33,12 +33,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <Sheet
-      title={t('inviteTitle')}
-      unsaved={form.unsaved}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('send')} />}
-    >
+    <FormSheet form={form} title={t('inviteTitle')} action={t('send')} onClose={onClose}>
       <Text tone="muted">{t('inviteLead')}</Text>
       <FormText
         form={form}
@@ -49,6 +44,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         label={t('email')}
         hint={t('emailsHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { rosterTotals, type Teammate } from '@set-defteri/domain/team';
 import { useStrings } from '../../../core/i18n';
-import { useSyncStatus } from '../../../core/services';
+import { useOffline } from '../../../core/services';
 import { useOpenProject } from '../../../core/shell';
 import { Banner, Fact, Group, Money, OfflineBanner, ProgressBar, Stack, Stat, useWide } from '../../../ui';
 import { ArchivedBanner } from '../../projects/archived-banner';
@@ -26,11 +26,11 @@ function Totals({ teammates }: { teammates: Teammate[] }) {
 export function TeamHeader({ teammates }: { teammates: Teammate[] }) {
   const t = useStrings(strings);
   const { complete, progress } = useOpenProject();
-  const { fault } = useSyncStatus();
+  const offline = useOffline();
   return (
     <Stack gap={12} padX={useWide() ? 0 : 16} style={{ paddingBottom: 12 }}>
       <ArchivedBanner />
-      {fault === 'offline' && <OfflineBanner message={t('offline')} />}
+      {offline && <OfflineBanner message={t('offline')} />}
       {progress && (
         <Banner message={t('arriving')}>
           <ProgressBar label={t('arriving')} {...progress} />
