@@ -4,10 +4,10 @@ import type { Language } from '@set-defteri/domain/text';
 import { createContext, use, useMemo } from 'react';
 import { useLanguage } from './instance';
 
-/** The open project's currency. */
-export const CurrencyContext = createContext<Currency>('TRY');
+/** The open project's currency. Where none is known, amounts carry no sign. */
+export const CurrencyContext = createContext<Currency | undefined>(undefined);
 
-const formatIn = (language: Language, currency: Currency) => ({
+const formatIn = (language: Language, currency: Currency | undefined) => ({
   language,
   currency,
   money: (amount: Kurus) => formatMoney(amount, language, currency),

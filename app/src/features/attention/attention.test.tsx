@@ -47,6 +47,8 @@ test('someone who was removed still sees their entry, and resends it once they a
   await press(/Girdiğiniz bilgiler/);
   expect(await screen.findByLabelText('Fişin görüntüsü')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Düzelt ve gönder' })).toBeNull();
+  // Its project's currency has left the device too.
+  expect(screen.queryAllByText(/₺/)).toEqual([]);
 
   production.invite(production.member);
   await happen(() => production.clock.pass(5000));

@@ -84,7 +84,7 @@ export function RefusedCard({ entry: { command, problem } }: { entry: RefusedEnt
   }
 
   return (
-    <CurrencyContext value={books?.project.currency ?? format.currency}>
+    <CurrencyContext value={books?.project.currency}>
       <Group>
         <ListRow
           title={about || title}

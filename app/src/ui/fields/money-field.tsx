@@ -22,7 +22,7 @@ export function MoneyField({ currency: given, variant = 'figure', onBlur, ...res
       understood={untidy ? formatMoney(parsed.amount, language, currency) : undefined}
       leading={
         <Text aria-hidden variant={variant} tone="muted">
-          {CURRENCY_SIGNS[currency]}
+          {currency && CURRENCY_SIGNS[currency]}
         </Text>
       }
       onBlur={() => {

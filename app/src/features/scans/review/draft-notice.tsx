@@ -6,6 +6,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ActivityIndicator } from 'react-native';
 import { useFormat, useStrings, useWording } from '../../../core/i18n';
 import { useOffline } from '../../../core/services';
+import { useOpenProject } from '../../../core/shell';
 import { Banner, Button, Row, useColors, type Action } from '../../../ui';
 import { fieldNames } from '../../expenses/field-names';
 import type { Draft } from '../drafts/draft';
@@ -28,7 +29,8 @@ export function FailureChoices({ draft, onType }: { draft: Draft; onType: Action
 function ReadingNotice({ reading, unsure }: { reading: Reading; unsure: ScannedField[] }) {
   const t = useStrings(strings);
   const name = useStrings(fieldNames);
-  const { language, currency, day, money } = useFormat();
+  const { language, day, money } = useFormat();
+  const { currency } = useOpenProject().project;
 
   if (isForeign(reading, currency)) {
     const printed =
