@@ -29,6 +29,7 @@ export const openPhotoStore: OpenPhotoStore = (name) => {
   return {
     async keep({ uri, mediaType }) {
       const original = new Blob([await (await fetch(uri)).blob()], { type: mediaType });
+      URL.revokeObjectURL(uri);
       const kept = await shrinkPhoto(original);
       const photo: StoredPhoto = { bytes: await kept.arrayBuffer(), type: kept.type };
       if (photo.type !== 'application/pdf') eraseLocation(new Uint8Array(photo.bytes));

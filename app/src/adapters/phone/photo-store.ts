@@ -22,7 +22,7 @@ async function shrunkLongSide({ uri, bytes }: LocalFile): Promise<number | null>
   return size && Math.max(size.width, size.height);
 }
 
-/** A copy of our own, so that a screen can go on showing the original. */
+/** A copy of our own, since it is about to be changed and moved. */
 async function shrunkCopy(file: LocalFile): Promise<{ path: string; mediaType: string }> {
   const original = pathOfUri(file.uri);
   const side = await shrunkLongSide(file);
