@@ -24,12 +24,12 @@ export function useEndpoint<Declared extends Endpoint>(
 
 /** Calls an endpoint that changes something. Then it syncs, and reads the endpoints of `refreshes` again. */
 export function useEndpointMutation<Declared extends Endpoint>(endpoint: Declared, refreshes: Endpoint[] = []) {
-  const { api, queries, state, workspace } = useServices();
+  const { api, refresh, state, workspace } = useServices();
   return useMutation<Reply<Declared>, ApiError, unknown extends Input<Declared> ? void : Input<Declared>>({
     mutationFn: (input) => call(api, endpoint, input),
     onSuccess() {
       if (state.getState().user) void workspace().syncNow();
-      return Promise.all(refreshes.map(({ path }) => queries.invalidateQueries({ queryKey: [path] })));
+      return Promise.all(refreshes.map(refresh));
     },
   });
 }

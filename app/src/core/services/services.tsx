@@ -1,3 +1,4 @@
+import type { Endpoint } from '@set-defteri/domain/api';
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, type ReactNode } from 'react';
 import { v7 as newId } from 'uuid';
@@ -17,6 +18,8 @@ const systemRuntime: Runtime = {
 
 export interface Services extends Engine {
   queries: QueryClient;
+  /** Reads the endpoint again, after a change to what it answers. */
+  refresh: (endpoint: Endpoint) => Promise<void>;
 }
 
 export function createServices(ports: EnginePorts, runtime = systemRuntime): Services {
@@ -31,7 +34,14 @@ export function createServices(ports: EnginePorts, runtime = systemRuntime): Ser
     if (before.user && now.user?.id !== before.user.id) queries.getQueryCache().clear();
     else if (before.fault && !now.fault) void queries.invalidateQueries();
   });
-  return { ...engine, queries };
+
+  async function refresh({ path }: Endpoint) {
+    // Invalidating leaves a first read to run on, and its answer may be from before the change.
+    await queries.cancelQueries({ queryKey: [path] });
+    await queries.invalidateQueries({ queryKey: [path] });
+  }
+
+  return { ...engine, queries, refresh };
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -15,7 +15,7 @@ export interface Redemption {
 }
 
 /** Turns paid purchases into credits. The store keeps each until it is finished, so a killed app loses none. */
-function createTill({ queries }: Services, workspace: Workspace) {
+function createTill({ refresh }: Services, workspace: Workspace) {
   const redemptions = createStore<Record<string, Redemption>>(() => ({}));
   /** By product: whether the store has an order for it that waits for a cash payment or a parent. */
   const unpaid = createStore<Record<string, boolean>>(() => ({}));
@@ -26,7 +26,7 @@ function createTill({ queries }: Services, workspace: Workspace) {
     const result = await workspace.api.call(redeemPurchase, { body: { store, proof } });
     redemptions.setState({ [proof]: { purchase, result } });
     void workspace.syncNow();
-    void queries.invalidateQueries({ queryKey: [getCredits.path] });
+    void refresh(getCredits);
     if (mayFinish(result)) await purchase.finish();
     if (result.state !== 'pending') unsettled.delete(proof);
   }

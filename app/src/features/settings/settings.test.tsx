@@ -82,3 +82,23 @@ test('a phone goes to Google and back, and says what to do where the Drive box w
   expect(await screen.findByText(/Drive kutusunu işaretleyin/)).toBeVisible();
   expect(bodiesOf(server, finishDriveConnection)).toEqual([{ handle: 'handle-1' }]);
 });
+
+test('a slow answer from before Drive was connected does not show it as disconnected', async () => {
+  const production = memoryProduction();
+  const { server, clock } = production;
+  let state = 'disconnected';
+  server.serve(getServices, () => ({ drive: true, stores: [], push: [] }));
+  server.serve(getDriveStatus, async () => {
+    const status = { state, account: null, folders: [] };
+    await new Promise((resolve) => clock.after(2000, resolve));
+    return status;
+  });
+  server.serve(finishDriveConnection, async () => {
+    await new Promise((resolve) => clock.after(1000, resolve));
+    state = 'connected';
+  });
+  await renderApp(production, { as: production.member, at: { name: 'settings', drive: 'handle-1' } });
+  await screen.findByText('Google Drive');
+  await happen(() => clock.pass(4000));
+  expect(await screen.findByRole('button', { name: 'Bağlantıyı kes' })).toBeVisible();
+});

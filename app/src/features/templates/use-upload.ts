@@ -11,7 +11,7 @@ import { strings } from './strings';
 /** Uploads a picked or dropped form, and opens its mapping. */
 export function useUpload(projectId: string) {
   const t = useStrings(strings);
-  const { api, queries } = useServices();
+  const { api, refresh } = useServices();
   const { filePicker, transfers } = usePorts();
   const { push } = useNavigation();
   const { toast } = useFeedback();
@@ -22,7 +22,7 @@ export function useUpload(projectId: string) {
       const address = { params: { projectId }, query: { name: templateNameOf(file.name) } };
       return api.upload(uploadTemplate, address, (request) => transfers.upload(file, request));
     },
-    onSuccess: () => void queries.invalidateQueries({ queryKey: [listTemplates.path] }),
+    onSuccess: () => void refresh(listTemplates),
   });
 
   function take(file: LocalFile | null | undefined) {
