@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { useHost } from '../host';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { makeStyles } from '../theme';
@@ -94,7 +95,13 @@ export function Table<Item, Key extends string>({
   ...list
 }: TableProps<Item, Key>) {
   const styles = useStyles();
+  const { scrolls } = useHost();
   if (list.items.length === 0) return list.empty;
+
+  function sortFromTop(order: Sort<Key>) {
+    scrolls.clear();
+    onSort?.(order);
+  }
 
   const renderRow = (item: Item) => (
     <Touchable role="row" onPress={() => onOpen(item)} style={[styles.row, isSelected?.(item) && styles.selected]}>
@@ -113,10 +120,11 @@ export function Table<Item, Key extends string>({
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={[styles.row, styles.head]}>
         {columns.map((column) => (
-          <Head key={column.key} {...{ column, sort, onSort }} />
+          <Head key={column.key} {...{ column, sort }} onSort={sortFromTop} />
         ))}
       </View>
-      <List renderItem={renderRow} {...list} />
+      {/* Recycled rows would keep their old order for the Tab key and for a screen reader. */}
+      <List key={JSON.stringify(sort)} renderItem={renderRow} {...list} />
     </View>
   );
 }

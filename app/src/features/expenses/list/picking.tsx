@@ -38,7 +38,8 @@ export function usePicking(listed: readonly Expense[]) {
       if (!next.delete(revision)) next.add(revision);
       setRevisions(next);
     },
-    pickAll: (all: boolean) => setRevisions(all ? new Set(candidates.map(({ revision }) => revision)) : NONE),
+    pickAll: (all: boolean) =>
+      setRevisions(all ? new Set(listed.filter(awaits).map(({ revision }) => revision)) : NONE),
     stop: () => setRevisions(null),
   };
 }
