@@ -6,12 +6,13 @@ import { sumOf } from '@set-defteri/domain/money';
 import { expect, test } from 'vitest';
 import { createClock, PROJECT_ID, seedDemo } from '.';
 import { snapshotOf } from '../../src/core/commands';
+import { formReader } from '../../test/reporting';
 import { startTestServer } from '../../test/test-server';
 import { apiAt } from '../client';
 import { devPages } from '../pages';
 
 const clock = createClock();
-const { db, http, mail, workers } = await startTestServer({ now: clock.now });
+const { db, http, mail, workers } = await startTestServer({ now: clock.now, reader: formReader });
 await http.register(devPages, { db, outbox: mail, mounted: {} });
 const api = apiAt(await http.listen({ host: '127.0.0.1', port: 0 }));
 await workers.start();

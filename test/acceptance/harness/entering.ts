@@ -5,7 +5,12 @@ export const syncBadge = (page) => page.getByTestId('sync-badge');
 
 /** Airplane mode. The app's own files stay within reach, as they are on a phone that has it installed. */
 export async function goOffline(page) {
-  await page.context().route('/app/**', async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.context().route('/app/**', async (route) => {
+    // The answer of `route.fetch` would be disposed of if the page closed meanwhile, and fail the test.
+    const reply = await fetch(route.request().url(), { headers: { 'accept-encoding': 'identity' } });
+    const body = Buffer.from(await reply.arrayBuffer());
+    await route.fulfill({ status: reply.status, headers: Object.fromEntries(reply.headers), body });
+  });
   await page.context().setOffline(true);
 }
 

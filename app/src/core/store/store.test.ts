@@ -30,7 +30,12 @@ test('a first pull shows its progress and the true total, takes entries meanwhil
   await phone.restart();
   expect(phone.view().progress.done).toBeGreaterThan(progress.done);
   expect(totalSpent(phone.view().totals)).toBe(lira(200_007));
-  expect(phone.view().expenses().filter(({ amount }) => amount === lira(7))).toHaveLength(1);
+  expect(
+    phone
+      .view()
+      .expenses()
+      .filter(({ amount }) => amount === lira(7)),
+  ).toHaveLength(1);
 
   server.network = working;
   await phone.restart();
@@ -67,7 +72,9 @@ test('a change rewrites one bucket, and the list stays in order', async () => {
     const rewritten = [...recordsOf(phone, owner)].filter(([key, text]) => records.get(key) !== text);
     expect(rewritten.filter(([key]) => key.includes('/expenses/'))).toHaveLength(1);
     expect(phone.view().expenses()).not.toBe(list);
-    expect(phone.view().expenses()).toEqual([...books().expenses.values()].filter((each) => !each.deleted).sort(newestFirst));
+    expect(phone.view().expenses()).toEqual(
+      [...books().expenses.values()].filter((each) => !each.deleted).sort(newestFirst),
+    );
   }
 });
 

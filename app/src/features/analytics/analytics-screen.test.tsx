@@ -13,7 +13,8 @@ test("on a phone, a finger picks a day on the line, and its figure opens that da
 
   const plots = await screen.findAllByTestId('plot');
   await happen(() => plots.forEach((plot) => fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300 } } })));
-  fireEvent(plots[0], 'responderMove', { nativeEvent: { locationX: 25 } });
-  await press(/18 Nis · 2 harcama.*₺420.*,00/);
+  await happen(() => fireEvent(plots[0], 'responderMove', { nativeEvent: { locationX: 25 } }));
+  expect(screen.getByRole('button', { name: '18 Nis · 2 harcama' })).toHaveTextContent(/₺420,00/);
+  await press('18 Nis · 2 harcama');
   expect(navigator.current()).toMatchObject({ name: 'expenses', from: '2026-04-18', to: '2026-04-18' });
 });
