@@ -56,10 +56,15 @@ export async function launchSeaweedFs() {
   });
 
   const deadline = Date.now() + PATIENCE_MS;
-  const makeBucket = () =>
-    client
-      .makeBucket(settings.bucket)
-      .catch((error) => (Date.now() < deadline ? setTimeout(250).then(makeBucket) : Promise.reject(error)));
+  const onceUp = (ask) =>
+    ask().catch((error) => (Date.now() < deadline ? setTimeout(250).then(() => onceUp(ask)) : Promise.reject(error)));
+
+  async function makeBucket() {
+    await onceUp(() => client.makeBucket(settings.bucket));
+    // A new SeaweedFS takes one write, and holds the second until it has run for fifteen seconds.
+    for (const text of ['first', 'second']) await onceUp(() => client.putObject(settings.bucket, 'probe', text));
+    await client.removeObject(settings.bucket, 'probe');
+  }
 
   async function stop() {
     // Asked politely, it takes half a minute.
