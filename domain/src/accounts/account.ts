@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { Id, Language } from '../text';
 
+export const SESSION_TOKEN_MS = 15 * 60_000;
 export const MIN_PASSWORD_LENGTH = 8;
 export const EMAIL_CODE_LENGTH = 6;
 

@@ -46,7 +46,9 @@ export interface Api {
 
 export interface Credentials {
   token(): string;
-  /** A token in place of one that the server called expired. */
+  /** Whether that token is about to expire. Sending it anyway could cost a whole photo's upload. */
+  isStale(): boolean;
+  /** A token in place of one that is stale, or that the server called expired. */
   renew(expired: string): Promise<string>;
 }
 
@@ -74,7 +76,7 @@ export function createApi(serverUrl: string, runtime: Runtime, signedIn: () => C
     if (endpoint.public) return attempt();
 
     const credentials = signedIn();
-    const token = credentials.token();
+    const token = credentials.isStale() ? await credentials.renew(credentials.token()) : credentials.token();
     try {
       return await attempt({ authorization: `Bearer ${token}` });
     } catch (error) {

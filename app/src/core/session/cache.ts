@@ -3,7 +3,8 @@ import type { Storage } from '../../ports/storage';
 import type { Tabs } from '../../ports/tabs';
 
 export type Standing =
-  | { is: 'signed_in'; user: User; sessionToken: string }
+  /** `renewAt` is by the device's own clock. */
+  | { is: 'signed_in'; user: User; sessionToken: string; renewAt: number }
   /** Signed out here, and the server has yet to hear of it. */
   | { is: 'leaving' }
   | { is: 'signed_out' };

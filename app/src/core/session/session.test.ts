@@ -1,4 +1,4 @@
-import { refreshSession, requestEmailCode } from '@set-defteri/domain/accounts';
+import { refreshSession, requestEmailCode, SESSION_TOKEN_MS } from '@set-defteri/domain/accounts';
 import { newExpense } from '@set-defteri/domain/test/production';
 import { settle } from '../../../test/memory-clock';
 import { photoFile } from '../../../test/memory-disk';
@@ -25,6 +25,14 @@ test('calls from two tabs that meet an expired token share one refresh, and are 
   const tabs = [phone.app, phone.app, await phone.device.start()];
   server.sessionTokens.clear();
   await Promise.all(tabs.map(({ api }) => api.call(requestEmailCode)));
+  expect(callsTo(refreshSession)).toHaveLength(1);
+});
+
+test('an open app refreshes once, shortly before its token expires', async () => {
+  const { clock, callsTo } = await signedIn();
+  await clock.pass(SESSION_TOKEN_MS / 2);
+  expect(callsTo(refreshSession)).toHaveLength(0);
+  await clock.pass(SESSION_TOKEN_MS / 2 - 1000);
   expect(callsTo(refreshSession)).toHaveLength(1);
 });
 

@@ -1,6 +1,7 @@
 import {
   refreshSession,
   resetPassword,
+  SESSION_TOKEN_MS,
   signIn,
   signOut,
   signUp,
@@ -13,6 +14,8 @@ import type { Tabs } from '../../ports/tabs';
 import type { TokenVault } from '../../ports/token-vault';
 import { ApiError, createApi, failureCode, type Credentials, type Input } from '../api';
 import { sessionCache, type Standing } from './cache';
+
+const RENEW_AFTER_MS = SESSION_TOKEN_MS - 60_000;
 
 type Body<Declared> = Input<Declared> extends { body: infer Fields } ? Omit<Fields, 'cookie'> : never;
 
@@ -42,7 +45,7 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
 
   async function accept({ user, sessionToken, refreshToken }: Grant): Promise<Standing> {
     if (refreshToken) await tokenVault?.write(refreshToken);
-    return { is: 'signed_in', user, sessionToken };
+    return { is: 'signed_in', user, sessionToken, renewAt: runtime.now() + RENEW_AFTER_MS };
   }
 
   async function refreshed(): Promise<Standing> {
@@ -55,11 +58,12 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
   }
 
   function credentialsOf(userId: string | undefined): Credentials {
-    function token() {
+    function own() {
       const standing = cache.get();
-      if (standing.is === 'signed_in' && standing.user.id === userId) return standing.sessionToken;
+      if (standing.is === 'signed_in' && standing.user.id === userId) return standing;
       throw new ApiError({ code: 'session_expired' });
     }
+    const token = () => own().sessionToken;
     const renew = (expired: string) =>
       withRefreshToken(async () => {
         if (token() !== expired) return token();
@@ -67,7 +71,7 @@ export function createSession(ports: SessionPorts, runtime: Runtime, onUser: (us
         await cache.update(({ is }) => (is === 'signed_in' ? next : null));
         return token();
       });
-    return { token, renew };
+    return { token, renew, isStale: () => runtime.now() >= own().renewAt };
   }
 
   /** Ends on the server a session that has ended here. If that fails, it is still owed at the next call. */

@@ -1,4 +1,4 @@
-import type { Session, User } from '@set-defteri/domain/accounts';
+import { SESSION_TOKEN_MS, type Session, type User } from '@set-defteri/domain/accounts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Services } from '../../core/feature';
@@ -8,7 +8,6 @@ import { closeSession, IDLE_LIMIT_MS, openSession, trade, type Grant } from './r
 import { refusal } from './refusal';
 import { USER_COLUMNS, type Account } from './tables';
 
-const SESSION_TOKEN_MS = 15 * 60_000;
 const COOKIE = 'refresh_token';
 
 /** The parts of a call that carry a refresh token, in its body or as a cookie. */
