@@ -8,7 +8,7 @@ import type { SheetView } from './sheet-view';
 export interface Candidate extends Guess {
   first: DumpCell | undefined;
   samples: DumpCell[];
-  /** What its drop-down list offers, or else what its samples say. */
+  /** What its drop-down list or its title offers, or else what its samples say. */
   entries: Sense[];
   holdsMoney: boolean;
   width: number;
@@ -17,6 +17,8 @@ export interface Candidate extends Guess {
 }
 
 const SAMPLED_ROWS = 3;
+/** As in `Belge (Fiş / Fatura)`. */
+const LISTED = /\((.+[/,].+)\)/;
 const BY_LAYOUT = 0.5;
 
 export function candidatesUnder(view: SheetView, header: Header, startRow: number): Candidate[] {
@@ -32,7 +34,7 @@ export function candidatesUnder(view: SheetView, header: Header, startRow: numbe
       ({ top, bottom, left, right }) => left === column && right <= box.right && top <= startRow && bottom > startRow,
     );
     const samples = first?.text ? cells.flatMap((cell) => (cell?.text && !cell.formula ? cell : [])) : [];
-    const offered = view.choicesAt({ row: startRow, column });
+    const offered = view.choicesAt({ row: startRow, column }) ?? LISTED.exec(title.text)?.[1]?.split(/[/,]/);
     return {
       ...guessFrom(view, title),
       first,

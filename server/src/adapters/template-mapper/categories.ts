@@ -12,6 +12,7 @@ export interface NamesCategories {
 
 const CATEGORY_WORDS: [Meaning, DefaultCategory, score: number][] = [
   ...DefaultCategory.options.map((category): [Meaning, DefaultCategory, number] => [category, category, 1]),
+  ['eatery', 'meals', 0.8],
   ['vehicle', 'transport', 0.8],
   ['fare', 'transport', 0.6],
 ];

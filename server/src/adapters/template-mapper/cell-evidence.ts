@@ -4,7 +4,7 @@ import { LINE_FIELDS, type LineField } from '@set-defteri/domain/templates';
 import { become, holding, type Candidate } from './candidates';
 import { isKnownTitle } from './column-titles';
 import { says } from './meanings';
-import { holdsWords, readsColumn } from './sheet-view';
+import { holdsWords, readsColumn, subtracts } from './sheet-view';
 import type { Meaning } from './vocabulary';
 
 // What the cells under a title say for or against it, whatever the title's words.
@@ -34,6 +34,22 @@ export function dropContradicted(candidates: Candidate[]): void {
   for (const converted of amounts.filter(isConverted)) become(converted, null);
 }
 
+/** Over amounts, `Personel` and `Şirket` say who paid them. */
+export function findPayerColumns(candidates: Candidate[]): void {
+  const paidBy = (...payers: Meaning[]) =>
+    candidates.find(
+      ({ sense, holdsMoney, runs }) =>
+        holdsMoney &&
+        !runs &&
+        says(sense, ...payers) &&
+        !says(sense, 'income', 'handed', 'balance', 'owed', 'quantity', 'number'),
+    );
+  const [own, company] = [paidBy('person', 'cash'), paidBy('company', 'card')];
+  if (!own || !company || own === company) return;
+  become(own, 'cashAmount', NAMED);
+  become(company, 'companyAmount', NAMED);
+}
+
 const ENTRY_WORDS: [LineField, Meaning[]][] = [
   ['documentType', ['receipt', 'document']],
   ['paidFrom', ['cash', 'card']],
@@ -59,7 +75,6 @@ export function useFormulas(candidates: Candidate[]): void {
   const unknown = () => candidates.filter(({ field, sense, runs }) => !field && !runs && !isKnownTitle(sense));
   const reads = ({ first }: Candidate, ...fields: LineField[]) =>
     holding(candidates, ...fields).some(({ column }) => readsColumn(first, column));
-  const subtracts = ({ first }: Candidate) => first?.formula?.includes('-');
   const lacks = (...fields: LineField[]) => holding(candidates, ...fields).length === 0;
 
   // In `Gün × Günlük Ücret`, the days are a quantity.
@@ -73,7 +88,7 @@ export function useFormulas(candidates: Candidate[]): void {
 
   const makesTotal = (each: Candidate) =>
     reads(each, 'amount', 'netAmount', 'unitPrice') &&
-    !subtracts(each) &&
+    !subtracts(each.first) &&
     (reads(each, 'exchangeRate', 'vatAmount') || (reads(each, 'quantity') && each.first?.formula?.includes('*')));
   become(unknown().find(makesTotal), 'amount', BY_FORMULA);
 
@@ -81,7 +96,9 @@ export function useFormulas(candidates: Candidate[]): void {
   const [part, another] = unknown().filter(({ column }) => readsColumn(total?.first, column));
   const onlyPartBeside = (field: LineField) => (total && reads(total, field) && !another ? part : undefined);
   if (lacks('netAmount', 'categoryAmount', 'unitPrice') && !holding(candidates, 'amount')[1]) {
-    const lessVat = unknown().find((each) => subtracts(each) && reads(each, 'amount') && reads(each, 'vatAmount'));
+    const lessVat = unknown().find(
+      (each) => subtracts(each.first) && reads(each, 'amount') && reads(each, 'vatAmount'),
+    );
     become(lessVat ?? onlyPartBeside('vatAmount'), 'netAmount', BY_FORMULA);
   }
 }

@@ -2,7 +2,7 @@ import { LineField } from '@set-defteri/domain/templates';
 import { fold } from '@set-defteri/domain/text';
 import { categoriesIn, type NamesCategories } from './categories';
 import type { Title } from './headers';
-import { fits, says, type Pattern, type Sense } from './meanings';
+import { alternativesIn, fits, says, type Pattern, type Sense } from './meanings';
 import type { SheetView } from './sheet-view';
 import type { Meaning } from './vocabulary';
 
@@ -29,6 +29,7 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['date', ['document', 'expense']], 'date', 1],
   [['date', ['payment', 'paid', 'start', 'income', 'sequence']], 'date', 0.7],
   [['date'], 'date', 0.9],
+  [['day', ['payment', 'expense']], 'date', 0.7],
   [['description'], 'note', 1],
   [[['unrelated', 'included', 'signature', 'approval', 'balance', 'opening']], null, 0],
   [[SELLER, PAPER, 'number'], 'receiptNo', 1],
@@ -71,7 +72,7 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['card', 'number'], null, 0],
   [['card'], 'companyAmount', 0.5],
   [['amount', ['kind', 'category']], 'category', 0.9],
-  [['amount', ['code', 'account']], null, 0],
+  [['amount', ['code', 'account', 'budget']], null, 0],
   [['amount', 'owed'], 'amount', 0.6],
   [['amount', ['lira', 'paid']], 'amount', 0.95],
   [['amount'], 'amount', 0.9],
@@ -82,7 +83,7 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['episode'], 'episode', 0.9],
   [
     [
-      ['project', 'department', 'person', 'account', 'day', 'period'],
+      ['project', 'department', 'person', 'account', 'budget', 'day', 'period'],
       ['number', 'code'],
     ],
     null,
@@ -96,10 +97,10 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [['category'], 'category', 1],
   [['kind', 'expense'], 'category', 1],
   [['kind'], 'category', 0.75],
-  [['account'], 'category', 0.55],
+  [[['account', 'budget']], 'category', 0.55],
   [['number', ['sequence', 'goods', 'expense']], 'rowNo', 1],
   [['place', ['expense', 'payment', 'paid']], 'merchant', 0.85],
-  [['company'], 'merchant', 0.8],
+  [[['company', 'eatery']], 'merchant', 0.8],
   [['goods'], 'note', 0.8],
   [['sequence'], 'rowNo', 0.9],
   [['number'], 'rowNo', 0.7],
@@ -115,7 +116,8 @@ const RULES: [Pattern, LineField | null, score: number][] = [
   [[['payment', 'method']], 'paidFrom', 0.6],
   [['day'], 'date', 0.6],
   [[PAPER], 'receiptNo', 0.55],
-  [['name'], 'member', 0.5],
+  [[['name', 'receiver']], 'member', 0.5],
+  [['author'], 'member', 0.5],
   [['code'], null, 0],
   [['expense'], 'note', 0.5],
 ];
@@ -163,8 +165,14 @@ const YES_OR_NO =
   /\bm[iu]\W*$|\b(?:y|yes|e|evet|var) ?\/ ?(?:n|no|h|hayir|yok)\b|^(?!.*\b(?:wh|how|ne|nicin|kim|kac|hangi)).*\?$/;
 const asksYesOrNo = (text: string) => YES_OR_NO.test(text) && !/\bm[iu]\b.+\bm[iu]\b|\bor\b/.test(text);
 
+/** `Vendor & City` takes the merchant, though the books hold no city. */
+function leadOf(view: SheetView, text: string): string {
+  const [lead = text] = alternativesIn(text);
+  return says(view.sense(text), 'unrelated') && ruleFor(view.sense(lead))?.[1] ? lead : text;
+}
+
 export function guessFrom(view: SheetView, { column, text, above }: Title): Guess {
-  const main = text.replace(/\(.*?(?:\)|$)/gs, ' ');
+  const main = leadOf(view, text.replace(/\(.*?(?:\)|$)/gs, ' '));
   const isChatty = view.sense(text).unknownWords > view.sense(main).unknownWords + 1;
   const own = joined(
     view.sense(main),

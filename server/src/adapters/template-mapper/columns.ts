@@ -2,7 +2,7 @@ import { SURE } from '@set-defteri/domain/scans';
 import type { ColumnUse, LineField } from '@set-defteri/domain/templates';
 import { become, candidatesUnder, holding, type Candidate } from './candidates';
 import { categoriesTakenBy, ownCategoryNames } from './categories';
-import { dropContradicted, useEntries, useFormulas } from './cell-evidence';
+import { dropContradicted, findPayerColumns, useEntries, useFormulas } from './cell-evidence';
 import { isKnownTitle } from './column-titles';
 import type { Header } from './headers';
 import { says } from './meanings';
@@ -33,7 +33,9 @@ function useLayout(candidates: Candidate[]): void {
   const lacks = (...fields: LineField[]) => holding(candidates, ...fields).length === 0;
   const vague = () =>
     candidates.filter(({ field, sense, score }) =>
-      field ? score <= SURE : !says(sense, 'unrelated', 'income', 'balance', 'advance', 'approval', 'account', 'owed'),
+      field
+        ? score <= SURE
+        : !says(sense, 'unrelated', 'income', 'balance', 'advance', 'approval', 'account', 'budget', 'owed'),
     );
   const isNumbered = ({ samples }: Candidate) =>
     samples.length >= 2 && samples.every(({ text }, index) => text.replace(/[.)-]$/, '') === String(index + 1));
@@ -45,6 +47,14 @@ function useLayout(candidates: Candidate[]): void {
     if (isBareNumber && column > (candidates[0]?.column ?? 0) && !isNumbered(candidate))
       become(candidate, 'receiptNo', 0.65);
   }
+  // So does an `Item` that comes first, where another column describes the line.
+  const [firstColumn] = candidates;
+  if (
+    firstColumn?.sense.head === 'goods' &&
+    holding(candidates, 'note').indexOf(firstColumn) > 0 &&
+    !holdsWords(firstColumn.first)
+  )
+    become(firstColumn, 'rowNo');
   if (lacks('date'))
     become(
       vague().find(({ first }) => first?.format === 'date'),
@@ -78,16 +88,16 @@ function useLayout(candidates: Candidate[]): void {
 function findTextColumns(candidates: Candidate[]): void {
   const usualWidth =
     candidates.map(({ width }) => width).sort((a, b) => a - b)[Math.floor((candidates.length - 1) / 2)] ?? 0;
+  // A title that is half understood, and loses its field to another, is as good as unknown.
+  const isUnclaimed = (each: Candidate) =>
+    each.field ? each.sense.unknownWords > 0 && holding(candidates, each.field)[0] !== each : !isKnownTitle(each.sense);
   const spare = () =>
-    candidates.find(
-      ({ field, sense, width, first, holdsMoney }) =>
-        !field &&
-        !isKnownTitle(sense) &&
-        width >= usualWidth * WIDE &&
-        !holdsMoney &&
-        !first?.formula &&
-        !first?.format,
-    );
+    candidates
+      .filter(isUnclaimed)
+      .find(
+        ({ width, first, holdsMoney }) =>
+          width >= usualWidth * WIDE && !holdsMoney && !first?.formula && !first?.format,
+      );
   const [, secondName] = holding(candidates, 'member');
   const [, widerCategory] = holding(candidates, 'category')
     .filter(({ score }) => score === 1)
@@ -117,6 +127,7 @@ const ONLY_AS_INPUT: LineField[] = ['quantity', 'unitPrice', 'netUnitPrice', 'ex
 
 const STEPS = [
   dropContradicted,
+  findPayerColumns,
   findCategoryColumns,
   useEntries,
   useFormulas,

@@ -1,5 +1,4 @@
 import { addressOf, contains, span, type DumpCell, type Position } from '@set-defteri/domain/templates';
-import type { Beside } from './label-fields';
 import { holdsWords, type SheetView } from './sheet-view';
 
 /** A taller range is a column of lines, and no figure by itself. */
@@ -26,6 +25,13 @@ export function figureFor(view: SheetView, label: DumpCell, amountColumn: number
   const underAmounts = places.find((at) => at.column === amountColumn && view.box(at).left === at.column);
   if (figures.length > 0) return figures.find((at) => at === underAmounts) ?? figures[0];
   return underAmounts && (view.at(row, underAmounts.column) || !view.at(row, right + 1)) ? underAmounts : undefined;
+}
+
+/** What stands beside a label. */
+export interface Beside {
+  hasFigure(): boolean;
+  /** A typed figure that the form subtracts something from, or subtracts. */
+  offset(): 'spentFrom' | 'deducted' | undefined;
 }
 
 export function besideOf(view: SheetView, label: DumpCell): Beside {

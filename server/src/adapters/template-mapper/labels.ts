@@ -1,7 +1,9 @@
+import { SURE } from '@set-defteri/domain/scans';
 import { contains, span, type Area, type CellField, type DumpCell, type Position } from '@set-defteri/domain/templates';
+import { blankFor, holdsOwnWords } from './blanks';
 import { besideOf, figureFor } from './figures';
-import { fieldOf, isFormWord, isMoneyField } from './label-fields';
-import { says } from './meanings';
+import { isMoneyField, requestOf, type Request } from './label-fields';
+import { says, type Sense } from './meanings';
 import { holdsWords, looksLike, type SheetView } from './sheet-view';
 
 /** A cell outside the table that a label asks to have filled. */
@@ -10,57 +12,31 @@ export interface Blank extends Position {
   unsure: boolean;
 }
 
+interface Label extends DumpCell, Request {
+  sense: Sense;
+}
+
 /** `Proje: ........` is its own blank. */
 const OWN_BLANK = /:\s*[._…][\s._…/]{2,}/;
+const ALREADY_FILLED = /:.*\p{L}{3}/su;
 const TWO_DAYS = /^(?:\d+[./]){2}\d+ ?[-–] ?(?:\d+[./]){2}\d+$/;
-const MAX_REACH = 3;
-const MAX_VALUE_WORDS = 4;
 const SENTENCE_LENGTH = 50;
+const HEADS_OF_HEADINGS = new Set<Sense['head']>(['expense', 'description']);
 
 /** A label's words, up to its colon and without asides. */
 const wordsOf = (view: SheetView, text: string) =>
   text.replace(/:.*/s, '').replace(/\(.*?\)/gs, (aside) => (says(view.sense(aside), 'net', 'gross') ? aside : ''));
 
-/** A label's value goes to its right, or under it where labels stand in a row. */
-function blankFor(view: SheetView, label: DumpCell, table: Area): (Position & { unsure: boolean }) | undefined {
-  const box = view.box(label);
-  const cellAt = ({ row, column }: Position) => view.at(row, column);
-  const isLabel = (cell: DumpCell | undefined) =>
-    cell !== undefined &&
-    holdsWords(cell) &&
-    !cell.formula &&
-    (/[:?]/.test(cell.text) ||
-      cell.text.trim().split(/\s+/).length > MAX_VALUE_WORDS ||
-      isFormWord(view.sense(cell.text)) ||
-      (looksLike(cell, label) && (label.bold || label.shaded)));
-  const isFree = (at: Position) =>
-    !contains(table, at) && view.box(at).top === at.row && view.box(at).left === at.column && !isLabel(cellAt(at));
-  const isMarked = (at: Position) => cellAt(at) !== undefined || view.box(at).right > at.column;
-
-  const beside = span(box.right + 1, box.right + MAX_REACH)
-    .map((column) => ({ row: box.top, column }))
-    .filter(
-      (at) =>
-        cellAt(at)?.text.trim() !== ':' &&
-        (view.box(at).right > at.column || (view.dump.widths[at.column - 1] ?? Infinity) > 3),
-    );
-  const marked = beside.find(isMarked);
-  const right = [marked && !holdsWords(cellAt(marked)) ? marked : undefined, beside[0]].find((at) => at && isFree(at));
-  const under = { row: box.bottom + 1, column: box.left };
-  const neighbour = view.box({ row: box.top, column: box.left - 1 });
-  const inRowOfLabels = !right || isLabel(view.at(neighbour.top, neighbour.left));
-  const fitsUnder = isFree(under) && (holdsWords(cellAt(under)) ? inRowOfLabels : isMarked(under) || inRowOfLabels);
-
-  // A label that is merged wide stands over a box of its own width.
-  const isCaption = fitsUnder && box.right - box.left > MAX_REACH && view.box(under).right === box.right;
-  const prefersRight =
-    right && !isCaption && (isMarked(right) || (label.text.includes(':') && !inRowOfLabels) || !fitsUnder);
-  const blank = prefersRight ? right : fitsUnder ? under : undefined;
-  return blank && { ...blank, unsure: blank === under || (holdsWords(cellAt(blank)) && !cellAt(blank)?.formula) };
+function labelIn(view: SheetView, cell: DumpCell): Label | undefined {
+  const text = cell.text.replace(/^(?:less|eksi|add):/i, '');
+  if (ALREADY_FILLED.test(text)) return undefined;
+  const words = wordsOf(view, text);
+  const request = requestOf(view, words, besideOf(view, cell));
+  return request && { ...cell, ...request, text, sense: view.sense(words) };
 }
 
 /** Another table's header, or a line for signatures, holds no labels. */
-function isOtherBusiness(view: SheetView, { row }: DumpCell, field: CellField): boolean {
+function isOtherBusiness(view: SheetView, { row, field }: Label): boolean {
   const cells = view.row(row).filter((cell) => holdsWords(cell) && cell.text.length < SENTENCE_LENGTH);
   const isTitleOfAmounts = ({ column, text }: DumpCell) => {
     const sense = view.sense(text);
@@ -76,40 +52,89 @@ function isOtherBusiness(view: SheetView, { row }: DumpCell, field: CellField): 
   );
 }
 
-function blankOf(view: SheetView, label: DumpCell, table: Area, amountColumn: number | undefined): Blank | undefined {
-  const { row, column } = label;
-  const text = label.text.replace(/^(?:less|eksi|add):/i, '');
-  if (row < table.top && TWO_DAYS.test(text)) return { row, column, field: 'period', unsure: true };
-  const sense = view.sense(wordsOf(view, text));
-  const field = holdsWords(label) && fieldOf(sense, text, besideOf(view, label));
-  if (!field || isOtherBusiness(view, label, field)) return undefined;
+/** A title block's labels look alike and stand in line, below the form's heading. */
+function standsAmongLabels(view: SheetView, label: Label): boolean {
+  const { row, column, field } = label;
+  // A company's name, such as `Atlas Film`, may stand just above them.
+  const rows = field === 'project' ? [row - 2, row - 1] : span(row - 2, row + 2);
+  const isFellow = (other?: DumpCell) =>
+    other &&
+    other.text !== label.text &&
+    holdsWords(other) &&
+    looksLike(other, label) &&
+    labelIn(view, other)?.score === 1;
+  return (
+    row !== view.dump.cells.find(holdsWords)?.row &&
+    [...view.row(row), ...rows.map((each) => view.at(each, column))].some(isFellow)
+  );
+}
+
+/** With no colon and no box beside them, `İŞ AVANSI` and `Proje Giderleri` are headings, and `Atlas Film` is a name. */
+function isHeading(view: SheetView, label: Label, blank: Position, table: Area): boolean {
+  const { text, sense, field, score, row } = label;
+  const box = view.at(blank.row, blank.column);
+  if (text.includes(':') || box?.text === '') return false;
+  if (sense.unknownWords > 0 && score < 1 && !standsAmongLabels(view, label)) return true;
+  if (isMoneyField(field)) return !box && row < table.top;
+  const spansTable = view.box(label).right >= table.right && blank.row === row;
+  return HEADS_OF_HEADINGS.has(sense.head) || (sense.head === 'paid' && field === 'member') || (!box && spansTable);
+}
+
+function placeFor(view: SheetView, label: Label, table: Area, amountColumn?: number): Omit<Blank, 'field'> | undefined {
+  const { row, column, text, sense, field } = label;
   const isMoney = isMoneyField(field);
   // Under the table, names and dates belong to signatures.
   const isBesideTable = row <= table.bottom && (column < table.left || column > table.right);
   if (!isMoney && row >= table.top && !isBesideTable) return undefined;
-  if (OWN_BLANK.test(text)) return { row, column, field, unsure: sense.unknownWords > 0 };
+  if (OWN_BLANK.test(text)) return { row, column, unsure: false };
 
   const figure = isMoney && figureFor(view, label, row > table.bottom ? amountColumn : undefined);
   const blank = figure ? { ...figure, unsure: false } : blankFor(view, label, table);
   const isOffThePage = !blank || (blank.column > table.right && !view.at(blank.row, blank.column));
-  if (isOffThePage && view.box(label).right > column && /:\s*$/.test(text)) return { row, column, field, unsure: true };
+  if (isOffThePage && view.box(label).right > column && /:\s*$/.test(text)) return { row, column, unsure: true };
   if (!blank || contains(table, blank)) return undefined;
-  if (isMoney && view.at(blank.row, blank.column)?.formula) return { ...blank, field };
+  if (isMoney && view.at(blank.row, blank.column)?.formula) return blank;
   // Who owes whom is for the form's own formula to say.
   if (says(sense, 'owed') || (field === 'balance' && says(sense, 'paid'))) return undefined;
-  // With no colon and no box beside it, `İŞ AVANSI` is a heading.
-  const isHeading =
-    !figure &&
-    !view.at(blank.row, blank.column) &&
-    (isMoney ? row < table.top : view.box(label).right >= table.right && blank.row === row);
-  const isDoubtful = sense.unknownWords > 0 && view.at(blank.row, blank.column)?.text !== '';
-  if ((isDoubtful || isHeading) && !text.includes(':')) return undefined;
-  return { ...blank, field, unsure: blank.unsure || sense.unknownWords > 0 || says(sense, 'purpose') };
+  return (figure && sense.unknownWords === 0) || !isHeading(view, label, blank, table) ? blank : undefined;
 }
 
-/** The surest first, and then in reading order. */
-export const labelledBlanks = (view: SheetView, table: Area, amountColumn: number | undefined): Blank[] =>
-  view.dump.cells
-    .filter((cell) => cell.text && !contains(table, cell))
-    .flatMap((label) => blankOf(view, label, table, amountColumn) ?? [])
-    .sort((a, b) => Number(a.unsure) - Number(b.unsure));
+/** `Bölüm` is an episode in a production, and a department anywhere else. */
+function withBolumSettled(view: SheetView, blanks: Blank[]): Blank[] {
+  const senses = view.dump.cells.filter(holdsWords).map(({ text }) => view.sense(text));
+  const meansEpisode = (sense: Sense) =>
+    says(sense, 'project', 'shoot', 'department') ||
+    (says(sense, 'episode') && (says(sense, 'number') || sense.languages.includes('en')));
+  if (senses.some(meansEpisode) || blanks.some(({ field }) => field === 'department')) return blanks;
+  return blanks.map((blank) => (blank.field === 'episode' ? { ...blank, field: 'department', unsure: true } : blank));
+}
+
+/** The likeliest first, and then in reading order. */
+export function labelledBlanks(view: SheetView, table: Area, amountColumn: number | undefined): Blank[] {
+  const outside = view.dump.cells.filter((cell) => !contains(table, cell));
+  const labelled = outside
+    .flatMap((cell) => (holdsOwnWords(cell) && labelIn(view, cell)) || [])
+    .filter((label) => !isOtherBusiness(view, label))
+    .flatMap((label) => {
+      const place = placeFor(view, label, table, amountColumn);
+      return place ? { ...place, label } : [];
+    })
+    // What one label has for its entry is no label itself.
+    .filter(
+      ({ label }, _, all) =>
+        !all.some(
+          (other) =>
+            other.label !== label &&
+            other.label.row === label.row &&
+            other.row === label.row &&
+            other.column === label.column,
+        ),
+    )
+    .sort((a, b) => b.label.score - a.label.score || Number(a.unsure) - Number(b.unsure))
+    .map(({ label, ...place }) => ({ ...place, field: label.field, unsure: place.unsure || label.score < SURE }));
+  const periods = outside.filter(({ row, text }) => row < table.top && TWO_DAYS.test(text));
+  return [
+    ...withBolumSettled(view, labelled),
+    ...periods.map(({ row, column }): Blank => ({ row, column, field: 'period', unsure: true })),
+  ];
+}

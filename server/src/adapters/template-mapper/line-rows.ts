@@ -73,7 +73,7 @@ function rowReader(view: SheetView, header: Header, startRow: number, columns: M
     const isLabel = ({ text }: DumpCell) => {
       const sense = view.sense(text);
       return (
-        says(sense, 'total', 'subtotal', 'signature', 'approval', 'author', 'advance', 'balance') &&
+        says(sense, 'total', 'subtotal', 'signature', 'approval', 'author', 'receiver', 'advance', 'balance') &&
         (!isEntry(row) || sense.unknownWords === 0)
       );
     };

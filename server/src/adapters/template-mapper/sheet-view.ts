@@ -14,17 +14,20 @@ const isOneCell = ({ top, left, bottom, right }: Area) => top === bottom && left
 /** A sheet's dump, arranged for looking things up. */
 export class SheetView {
   readonly dump: SheetDump;
-  /** Each single cell that a subtraction reads. */
+  /** Each single cell that a subtraction reads. One that builds on another, as a cash count does, is left out. */
   readonly differences: { formula: string; area: Area }[];
   readonly #rows = new Map<number, DumpCell[]>();
   readonly #senses = new Map<string, Sense>();
 
   constructor(dump: SheetDump) {
     this.dump = dump;
-    this.differences = dump.cells.flatMap(({ formula = '', reads = [] }) =>
-      formula.includes('-') ? reads.filter(isOneCell).map((area) => ({ formula, area })) : [],
-    );
     for (const cell of dump.cells) this.#rows.set(cell.row, [...(this.#rows.get(cell.row) ?? []), cell]);
+    this.differences = dump.cells
+      .filter(
+        (cell) =>
+          subtracts(cell) && !cell.reads?.some((area) => isOneCell(area) && subtracts(this.at(area.top, area.left))),
+      )
+      .flatMap(({ formula = '', reads = [] }) => reads.filter(isOneCell).map((area) => ({ formula, area })));
   }
 
   at = (row: number, column: number): DumpCell | undefined =>
@@ -62,6 +65,8 @@ export const holdsWords = (cell: DumpCell | undefined): boolean =>
 /** A number or a date, even one that was typed as text. */
 export const holdsFigure = (cell: DumpCell | undefined): boolean =>
   cell?.number === undefined ? /^[\s₺$€£-]*\d[\d\s.,/-]*(?:TL|₺|€)?$/i.test(cell?.text ?? '') : cell.number !== 0;
+
+export const subtracts = (cell: DumpCell | undefined): boolean => cell?.formula?.includes('-') ?? false;
 
 export const looksLike = (a: DumpCell, b: DumpCell): boolean => a.bold === b.bold && a.shaded === b.shaded;
 

@@ -31,6 +31,17 @@ test('the total under a thousand blank rows is found', () => {
   expect(mapping).toMatchObject({ startRow: 2, lastRow: 1001, cells: { C1002: { field: 'total' } } });
 });
 
+test.each([2, 11, 100])('VAT that is added to the net is an amount, with the lines starting on row %i', (row) => {
+  const { columns } = mappingOf(`${'|\n'.repeat(row - 2)}H|Tarih|Matrah|KDV|Toplam\n3|~d|~m|~m|=B{r}+C{r}`);
+  expect(columns.C.field).toBe('vatAmount');
+});
+
+test('an unknown job title is only a guess at the member, and yields to a plain label', () => {
+  const table = 'H|Date|Shop|Amount\n3|~d||~m';
+  expect(mappingOf(`|Runner|_\n${table}`).cells).toEqual({ B1: { field: 'member', unsure: true } });
+  expect(mappingOf(`|Runner|_\n|Name|_\n${table}`).cells).toEqual({ B2: { field: 'member', unsure: false } });
+});
+
 test('a form has the language of its titles', () => {
   expect(mappingOf('H|#|Tarih|Firma|Net|KDV %|Tutar\n1|').language).toBe('tr');
   expect(mappingOf('H|No|Date|Vendor|Amount (TL)|Notes\n1|').language).toBe('en');

@@ -11,9 +11,14 @@ import {
 } from '@set-defteri/domain/templates';
 import type { MappedColumn } from './columns';
 import type { Blank } from './labels';
-import { holdsWords, type SheetView } from './sheet-view';
+import { holdsWords, subtracts, type SheetView } from './sheet-view';
 
 const TOTAL_FIELDS: CellField[] = ['total', 'netTotal', 'vatTotal'];
+const WITHOUT_VAT: Partial<Record<LineField, LineField>> = {
+  amount: 'netAmount',
+  categoryAmount: 'categoryNet',
+  unitPrice: 'netUnitPrice',
+};
 const MAX_DEPTH = 2;
 const MAX_SUMS = 100;
 
@@ -71,7 +76,8 @@ export function withTotals(view: SheetView, lines: Area, columns: MappedColumn[]
       (blank) =>
         !formulaAt(blank) &&
         !isUnderCategory(blank) &&
-        (blank.row < lines.top || !(blank.unsure || (addsUp && blank.row > lines.bottom + 1))),
+        ((blank.row < lines.top && !(blank.unsure && addsUp)) ||
+          (blank.row === lines.bottom + 1 ? !(blank.unsure && addsUp) : !blank.unsure && !addsUp)),
     );
   const addsBoth = (a?: Position, b?: Position) =>
     a && b && sums.find(({ reads = [] }) => [a, b].every((at) => reads.some((area) => contains(area, at))));
@@ -85,8 +91,7 @@ export function withTotals(view: SheetView, lines: Area, columns: MappedColumn[]
       (blank, _, all) => all.length === 1 && !added.get(view.at(blank.row, blank.column) as DumpCell),
     );
   if (!net && addsBoth(gross, vat)) {
-    for (const use of columns)
-      use.field = use.field === 'amount' ? 'netAmount' : isCategoryField(use.field) ? 'categoryNet' : use.field;
+    for (const use of columns) use.field = WITHOUT_VAT[use.field] ?? use.field;
     [net, gross] = [gross, undefined];
   }
   // With no VAT under it, a subtotal is the total.
@@ -114,10 +119,7 @@ export function withTotals(view: SheetView, lines: Area, columns: MappedColumn[]
   const [advance] = labelledAs('advance');
   const balance = view.dump.cells.find(
     (cell) =>
-      advance &&
-      cell.formula?.includes('-') &&
-      !contains(lines, cell) &&
-      cell.reads?.some((area) => contains(area, advance)),
+      advance && subtracts(cell) && !contains(lines, cell) && cell.reads?.some((area) => contains(area, advance)),
   );
   // `Period:` before `From` and `To` only introduces them.
   const isLeadIn = ({ field, unsure }: Blank) => field === 'period' && unsure && labelledAs('periodStart').length > 0;

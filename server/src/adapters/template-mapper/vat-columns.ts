@@ -4,6 +4,8 @@ import { says } from './meanings';
 import { readsColumn } from './sheet-view';
 
 const USUAL_RATES = [1, 8, 10, 18, 20];
+/** As in `/100` or `(1+H9)`. The digits of `F11+G11` are only a row's. */
+const AS_RATE = /(?<![\w$])(?:100\b|1\+)|\+1\b/;
 
 /** A bare `KDV` is the rate or the amount, and a bare `%` may be neither. */
 export function tellRateFromVat(candidates: Candidate[]): void {
@@ -18,7 +20,7 @@ export function tellRateFromVat(candidates: Candidate[]): void {
       samples.length > 0 &&
       samples.every(({ number = 0, text }) => USUAL_RATES.includes(number) || text.includes('%'))) ||
     (!first?.formula &&
-      candidates.some((other) => readsColumn(other.first, column) && /100|1\+|\+1\b/.test(other.first?.formula ?? '')));
+      candidates.some((other) => readsColumn(other.first, column) && AS_RATE.test(other.first?.formula ?? '')));
   for (const rate of holding(candidates, 'vatRate')) {
     if (USUAL_RATES.includes(Number(rate.sense.numbers.join())) && !looksLikeRate(rate))
       become(rate, 'vatAmount', 0.85);
@@ -29,12 +31,11 @@ export function tellRateFromVat(candidates: Candidate[]): void {
     become(bare.find(looksLikeRate) ?? (isOneOfTwo ? bare[0] : undefined), 'vatRate', 0.8);
   }
   for (const rate of holding(candidates, 'vatRate').filter(({ sense }) => !says(sense, 'vat'))) {
-    const besideVat = holding(candidates, 'vatAmount').some(({ column }) => Math.abs(column - rate.column) === 1);
-    if (!besideVat)
-      become(
-        rate,
-        holding(candidates, 'quantity')[0] ? 'unitPrice' : holding(candidates, 'currency')[0] ? 'exchangeRate' : null,
-      );
+    const vats = holding(candidates, 'vatAmount');
+    if (vats.some(({ column }) => Math.abs(column - rate.column) === 1)) continue;
+    if (holding(candidates, 'quantity')[0]) become(rate, 'unitPrice');
+    else if (holding(candidates, 'currency')[0]) become(rate, 'exchangeRate');
+    else if (!vats[0] || rate.sense.unknownWords > 0) become(rate, null);
   }
 }
 
@@ -74,7 +75,9 @@ export function tellNetFromGross(candidates: Candidate[]): void {
   if (!gross && !hasVat) become(holding(candidates, 'netAmount')[0], 'amount');
 
   const addsVat = holding(candidates, 'vatAmount', 'vatRate').some(({ column }) => readsColumn(gross?.first, column));
-  if (!addsVat) return;
-  for (const price of holding(candidates, 'unitPrice')) price.field = 'netUnitPrice';
-  for (const category of holding(candidates, 'categoryAmount')) category.field = 'categoryNet';
+  const [net] = holding(candidates, 'netAmount');
+  const makesNet = ({ column }: Candidate) =>
+    addsVat || (readsColumn(net?.first, column) && !/[-/]/.test(net?.first?.formula ?? ''));
+  for (const price of holding(candidates, 'unitPrice').filter(makesNet)) price.field = 'netUnitPrice';
+  for (const category of holding(candidates, 'categoryAmount').filter(makesNet)) category.field = 'categoryNet';
 }
