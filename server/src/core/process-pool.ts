@@ -6,6 +6,8 @@ import { Tinypool } from 'tinypool';
 
 const TASK_TIMEOUT_MS = 180_000;
 const IDLE_TIMEOUT_MS = 600_000;
+/** Left to itself, V8 lets the garbage of large tasks pile up to several gigabytes. */
+const HEAP_MB = 1200;
 
 export interface ProcessPool<Task, Result> {
   /** Rejects if the task throws, crashes its process or hangs. The next task gets a fresh process. */
@@ -24,9 +26,10 @@ interface PoolOptions {
 /** Runs heavy work in child processes, so that it neither blocks the server nor can crash it. They start on demand. */
 export function createProcessPool<Task, Result>({ entry, beside, size }: PoolOptions): ProcessPool<Task, Result> {
   const extension = extname(new URL(beside).pathname);
+  const loader = extension === '.ts' ? ['--import', pathToFileURL(createRequire(beside).resolve('tsx')).href] : [];
   const pool = new Tinypool({
     filename: new URL(entry + extension, beside).href,
-    execArgv: extension === '.ts' ? ['--import', pathToFileURL(createRequire(beside).resolve('tsx')).href] : [],
+    execArgv: [`--max-old-space-size=${HEAP_MB}`, ...loader],
     runtime: 'child_process',
     serialization: 'advanced',
     minThreads: 0,

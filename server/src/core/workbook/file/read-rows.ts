@@ -39,7 +39,7 @@ function formulaReader() {
 const isWithin = (number: number, last: number) => Number.isInteger(number) && number >= 1 && number <= last;
 
 /** Streams through a sheet's cells. What is left, the frame, is small enough to handle as a tree. */
-export function readRows(xml: string, strings: string[], countCell: () => void): { rows: Rows; frame: string } {
+export function readRows(xml: string, strings: string[]): { rows: Rows; frame: string } {
   const rows: Rows = new Map();
   const parser = new SaxesParser();
   const formulaOf = formulaReader();
@@ -79,12 +79,10 @@ export function readRows(xml: string, strings: string[], countCell: () => void):
       [row, column] = [number ? Number(number) : row + 1, 0];
       if (!isWithin(row, LAST_ROW)) throw new RangeError('A row lies outside the sheet');
       ensureRow(rows, row).attributes = rest;
-      countCell();
     } else if (name === 'c') {
       column = attributes.r ? columnNumber(attributes.r) : column + 1;
       if (!isWithin(column, LAST_COLUMN)) throw new RangeError('A cell lies outside the sheet');
       stored = { row, column, attributes, start: parser.position, text: '' };
-      countCell();
     }
   });
   parser.on('closetag', () => {

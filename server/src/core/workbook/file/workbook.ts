@@ -50,16 +50,19 @@ function workbookPath(parts: Parts): string {
   return path;
 }
 
+const CELL_OR_ROW = /<(?:[^\s<>/:]+:)?(?:c|row)[\s/>]/g;
+
 function readSheets(parts: Parts, owner: string, strings: string[]): Sheet[] {
   let cellCount = 0;
-  const countCell = () => {
-    if (++cellCount > TEMPLATE_LIMITS.cells) throw new WorkbookRefusal('template_unpacks_too_large');
-  };
   const paths = new Map(parts.related(owner, 'worksheet').map(({ id, path }) => [id, path]));
   return children(child(parts.xml(owner), 'sheets'), 'sheet').flatMap((tab, index) => {
     const path = paths.get([...tab.attributes].find(({ localName }) => localName === 'id')?.value ?? '');
     if (!path) return [];
-    const { rows, frame } = readRows(parts.text(path), strings, countCell);
+    const xml = parts.text(path);
+    for (const _ of xml.matchAll(CELL_OR_ROW)) {
+      if (++cellCount > TEMPLATE_LIMITS.cells) throw new WorkbookRefusal('template_unpacks_too_large');
+    }
+    const { rows, frame } = readRows(xml, strings);
     const hidden = !['', 'visible'].includes(attribute(tab, 'state'));
     const tables = parts.related(path, 'table').map((table) => parts.xml(table.path));
     return { name: attribute(tab, 'name'), index, path, hidden, rows, frame: parts.parse(frame), tables };
