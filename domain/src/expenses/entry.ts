@@ -109,7 +109,8 @@ export const entryRules: Rules<EntryIntent> = {
     worksOffline: true,
     decide({ expenseId }, { books, me, commandId }) {
       const expense = books.expenses.get(expenseId);
-      if (!expense || !actsFor(me, expense.membershipId)) return refuse('not_found');
+      if (!expense) return refuse('not_found');
+      if (!actsFor(me, expense.membershipId)) return refuse('not_allowed');
       if (expense.status === 'approved') return refuse('expense_locked');
       return accept({ expenses: [{ ...expense, deleted: true, revision: commandId }] });
     },

@@ -11,6 +11,8 @@ export type Stage =
   | { stage: 'accepted' }
   /** Its row is confirmed, and its photo is not up yet. */
   | { stage: 'uploading' }
+  /** Its photo is up, and no row has said so yet. A restore in between would leave no other trace. */
+  | { stage: 'uploaded' }
   | { stage: 'refused'; problem: Problem };
 
 /** A command in the outbox. `order` is a count, because the clock may be set back between two saves. */

@@ -82,16 +82,22 @@ async function supplyPhotos(photos: PhotoStore, settlement: Settlement, { projec
   for (const expense of awaiting) if (here.has(awaitedPhotoOf(expense))) settlement.supplyPhoto(projectId, expense);
 }
 
+interface Sent {
+  commands: Command[];
+  /** The ids of the entries whose photos were up before the request left. */
+  uploaded: Set<string>;
+}
+
 /** All that a reply changes on the device, as one step. For an idle reply that is nothing. */
 export async function changeFor(
   absorbing: Absorbing,
-  sent: Command[],
+  { commands, uploaded }: Sent,
   reply: SyncReply,
   arrivedAt: Instant,
 ): Promise<Change> {
   const { memory } = absorbing.store;
-  const settlement = new Settlement(memory.outbox, reply, arrivedAt, absorbing.newCommand);
-  for (const { id, projectId, intent } of sent.filter((command) => givesCash(command.intent))) {
+  const settlement = new Settlement(memory.outbox, uploaded, reply, arrivedAt, absorbing.newCommand);
+  for (const { id, projectId, intent } of commands.filter((command) => givesCash(command.intent))) {
     const isTaken = reply.results.some((result) => result.id === id && !result.refusal);
     if (isTaken) settlement.keep(projectId, { intent, madeAt: reply.serverTime });
   }

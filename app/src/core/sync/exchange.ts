@@ -20,7 +20,8 @@ export function createExchange(absorbing: Absorbing, api: Api, deviceTime: () =>
   // One request at a time among all tabs, so a reply always answers the cursors that are on disk.
   return (urgent = [], onResults) =>
     store.alone('sync', async () => {
-      const request = await store.transactOnAll(() => ({
+      const { uploaded, ...request } = await store.transactOnAll(() => ({
+        uploaded: new Set(memory.outbox.flatMap(({ stage, command }) => (stage === 'uploaded' ? command.id : []))),
         commands: [...queued(), ...urgent].slice(0, batchSize),
         cursors: Object.fromEntries([...memory.projects].map(([id, { replica }]) => [id, replica.head.cursor])),
         inboxCursor: memory.profile.inboxCursor,
@@ -35,7 +36,7 @@ export function createExchange(absorbing: Absorbing, api: Api, deviceTime: () =>
 
       onResults?.(reply.results);
       await store.transactOnAll(async (commit) =>
-        commit(await changeFor(absorbing, request.commands, reply, arrivedAt)),
+        commit(await changeFor(absorbing, { commands: request.commands, uploaded }, reply, arrivedAt)),
       );
       return queued().length > 0 || reply.pages.some(({ remaining }) => remaining > 0);
     });

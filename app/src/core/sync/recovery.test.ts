@@ -125,6 +125,36 @@ test('a photo that a restore lost goes up again by itself', async () => {
   expect(offers(phone)).toEqual([]);
 });
 
+test('a photo goes up again though the device never heard of the commit that the restore lost', async () => {
+  const { member, books, server, phoneOf } = memoryProduction();
+  const phone = await phoneOf(member);
+  let uploads = 0;
+  server.network = async (deliver, { method }) => {
+    if (method !== 'PUT' || uploads++ > 0) return deliver();
+    const restore = server.books.backUp();
+    const reply = await deliver();
+    restore();
+    return reply;
+  };
+  const { receipt } = await phone.app.workspace().keepPhoto(photoFile('paint'));
+  await phone.run(newExpense(member.id, { receipt }));
+  await phone.sync();
+  expect([...books().expenses.values()]).toMatchObject([{ receiptState: 'stored' }]);
+  expect([uploads, phone.state().pending]).toEqual([2, 0]);
+});
+
+test("deleting another's expense needs attention where the person was no longer an owner", async () => {
+  const { owner, member, phoneOf } = memoryProduction();
+  const { id: expenseId } = owner.spends();
+  owner.does({ type: 'crew.setRole', membershipId: member.id, role: 'owner' });
+  const phone = await phoneOf(member);
+  await phone.connect(false);
+  await phone.run({ type: 'expense.delete', expenseId });
+  owner.does({ type: 'crew.setRole', membershipId: member.id, role: 'member' });
+  await phone.connect();
+  expect(offers(phone)).toEqual(['not_allowed: expense.delete']);
+});
+
 test('a project newer than the backup is offered to its owner, ahead of its entries', async () => {
   const server = memoryServer();
   const restore = server.books.backUp();

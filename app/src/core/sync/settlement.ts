@@ -22,7 +22,7 @@ export const awaitedPhotoOf = ({ deleted, receiptState, receipt }: Expense): str
   receipt && receiptState === 'awaited' && !deleted ? receipt.hash : null;
 
 const owesOnlyItsPhoto = (entry: Entry) =>
-  entry.stage === 'uploading' || (isRefused(entry) && entry.problem === 'photo_refused');
+  entry.stage === 'uploading' || entry.stage === 'uploaded' || (isRefused(entry) && entry.problem === 'photo_refused');
 
 const isDeletion = ({ type }: Intent) => type === 'expense.delete' || type === 'advance.delete';
 
@@ -33,16 +33,19 @@ export class Settlement {
   private readonly accepted: Entry[] = [];
   private readonly entriesByRow = new Map<string | null, Entry[]>();
   private readonly offers: Entry[];
+  private readonly uploaded: Entry[];
   private nextOrder: number;
 
   constructor(
     before: Entry[],
+    uploadedIds: Set<string>,
     private readonly reply: SyncReply,
     private readonly deviceTime: Instant,
     private readonly newCommand: NewCommand,
   ) {
     for (const entry of before) this.entriesByRow.set(rowIdOf(entry), [...this.about(entry.command.intent), entry]);
     this.offers = before.filter((entry) => isRefused(entry) && entry.problem === 'server_restored');
+    this.uploaded = before.filter(({ command }) => uploadedIds.has(command.id));
     this.nextOrder = orderAfter(before);
 
     const refusals = new Map(reply.results.map(({ id, refusal }) => [id, refusal]));
@@ -71,6 +74,12 @@ export class Settlement {
 
   /** No more of the project's rows are to come, so what this reply accepted is done but for its photo. */
   finish(projectId: string, confirmed: Lookup): void {
+    for (const entry of this.uploaded.filter(({ command }) => command.projectId === projectId)) {
+      const expense = confirmed('expenses', rowIdOf(entry));
+      const wasRestored = expense && awaitedPhotoOf(expense) === photoOf(entry.command.intent);
+      this.move(entry, wasRestored ? { stage: 'uploading' } : null);
+    }
+
     for (const entry of this.accepted.filter(({ command }) => command.projectId === projectId)) {
       const { intent } = entry.command;
       const { serverTime } = this.reply;

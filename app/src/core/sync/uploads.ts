@@ -9,20 +9,24 @@ const isVerdict = (error: unknown) =>
   (error.status ?? 500) < 500 &&
   !['session_expired', 'rate_limited', 'server_error'].includes(error.code);
 
-async function send(api: Api, photos: PhotoStore, { command: { projectId, intent } }: Entry): Promise<void> {
-  if (intent.type !== 'expense.save' || !intent.fields.receipt) return;
+/** Answers whether there was anything to send. */
+async function send(api: Api, photos: PhotoStore, { command: { projectId, intent } }: Entry): Promise<boolean> {
+  if (intent.type !== 'expense.save' || !intent.fields.receipt) return false;
   const { hash } = intent.fields.receipt;
   const params = { projectId, expenseId: intent.expenseId, hash };
 
   if (intent.fields.source === 'scan') {
     try {
-      return await api.call(adoptScannedReceipt, { params });
+      await api.call(adoptScannedReceipt, { params });
+      return true;
     } catch (error) {
       if (failureCode(error) !== 'not_found') throw error;
     }
   }
   // An edit may name a photo that another device took, and has yet to send.
-  if (await photos.uriOf(hash)) await api.upload(uploadReceipt, { params }, (request) => photos.upload(hash, request));
+  if (!(await photos.uriOf(hash))) return false;
+  await api.upload(uploadReceipt, { params }, (request) => photos.upload(hash, request));
+  return true;
 }
 
 /** Sends the photos of confirmed entries, and calls `onSent` after each. Rejects where any must be tried again. */
@@ -31,8 +35,7 @@ export function uploadPhotos(store: Store, api: Api, photos: PhotoStore, onSent:
 
   async function stageAfterSending(entry: Entry): Promise<Stage | null> {
     try {
-      await send(api, photos, entry);
-      return null;
+      return (await send(api, photos, entry)) ? { stage: 'uploaded' } : null;
     } catch (error) {
       if (!isVerdict(error)) throw error;
       const expense = store.viewOf(entry.command.projectId)?.books.expenses.get(rowIdOf(entry));
