@@ -3,7 +3,7 @@ import { Failure } from '@set-defteri/domain/api';
 import { checkDuplicates, Paper } from '@set-defteri/domain/duplicates';
 import { markNotificationsRead } from '@set-defteri/domain/notifications';
 import { receiveAppleNotification, redeemPurchase } from '@set-defteri/domain/purchases';
-import { orderReport } from '@set-defteri/domain/reports';
+import { deleteTemplate, listTemplates, orderReport } from '@set-defteri/domain/reports';
 import { inRows, sync, SyncReply } from '@set-defteri/domain/sync';
 import { COMMAND_TYPES, PERMISSIONS } from '@set-defteri/domain/test/permissions';
 import { newExpense, newId } from '@set-defteri/domain/test/production';
@@ -59,7 +59,12 @@ let sample;
 beforeEach(() => void (sample = undefined));
 
 const expectNoIncident = () => expect(server.monitor.reports.splice(0)).toEqual([]);
-afterEach(() => server.workers.drain().then(expectNoIncident));
+afterEach(async () => {
+  await server.workers.drain();
+  expectNoIncident();
+  // Many seeds would otherwise fill the project up.
+  for (const { id } of (await crew.call(listTemplates)).body) await crew.call(deleteTemplate, { templateId: id });
+});
 
 async function expectAnswered(caller, endpoint, request) {
   // Otherwise most trials would get no further than a 429.

@@ -19,6 +19,7 @@ export interface Sheet {
 }
 
 const DEFAULT_WIDTH = 9.14;
+const MAX_WIDTH = 255;
 
 export const cellAt = (sheet: Sheet, { row, column }: Position): Cell | undefined =>
   sheet.rows.get(row)?.cells.get(column);
@@ -39,7 +40,7 @@ export function columnWidth(sheet: Sheet, column: number): number {
   const element = columnElement(sheet, column);
   if (isOn(attribute(element, 'hidden'))) return 0;
   const width = attribute(element, 'width') || attribute(child(sheet.frame, 'sheetFormatPr'), 'defaultColWidth');
-  return Number(width) || DEFAULT_WIDTH;
+  return Number(width) > 0 ? Math.min(Number(width), MAX_WIDTH) : DEFAULT_WIDTH;
 }
 
 export const widthOf = (sheet: Sheet, { left, right }: Area): number =>
