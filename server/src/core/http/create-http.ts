@@ -18,6 +18,8 @@ import { serve, type Authenticate, type Route } from './route';
 const SILENCE_MS = 10 * 60_000;
 /** Rows are mostly random ids, so a higher level takes much longer and saves little. */
 const GZIP_LEVEL = 2;
+/** Up to here it takes about a millisecond, and a stream would cost more in time and in memory. */
+const GZIP_AT_ONCE_BYTES = 64 * 1024;
 
 export async function createHttp(
   routes: Route[],
@@ -67,6 +69,7 @@ export async function createHttp(
   await http.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: GZIP_LEVEL },
+    syncThreshold: GZIP_AT_ONCE_BYTES,
     globalDecompression: false,
   });
   await http.register(swagger, {
