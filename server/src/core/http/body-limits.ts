@@ -1,4 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Endpoint } from '@set-defteri/domain/api';
+import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 
 /** Room for a full sync request of the longest expenses. */
 const JSON_LIMITS = { bytes: 4 * 1024 * 1024, values: 50_000 };
@@ -17,4 +20,13 @@ export function hasTooManyValues(json: unknown): boolean {
     values.push(...inside);
   }
   return false;
+}
+
+/** About twenty expenses. */
+const LARGE_BYTES = 16 * 1024;
+const oneByOne = pLimit(1);
+
+/** Lets in one large body for each turn of the event loop. Parsed back to back, a crew's would stall everyone else. */
+export async function paceLargeBodies({ headers }: FastifyRequest): Promise<void> {
+  if (Number(headers['content-length']) > LARGE_BYTES) await oneByOne(setImmediate);
 }

@@ -4,7 +4,7 @@ import { Failure, isFile, type Endpoint, type FileContent } from '@set-defteri/d
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
-import { hasTooManyValues, jsonLimitOf } from './body-limits';
+import { hasTooManyValues, jsonLimitOf, paceLargeBodies } from './body-limits';
 import { Refused } from './failures';
 import type { JsonText } from './json-text';
 
@@ -78,6 +78,7 @@ export function serve(scope: FastifyInstance, served: Route, authenticate: Authe
     // Before the body is read, so that a stranger's upload takes no memory.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
+      await paceLargeBodies(request);
       if (endpoint.public) return;
       const [, token] = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '') ?? [];
       const caller = token && (await authenticate(token));
