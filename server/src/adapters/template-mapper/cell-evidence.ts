@@ -2,15 +2,13 @@ import { DefaultCategory } from '@set-defteri/domain/categories';
 import { SURE } from '@set-defteri/domain/scans';
 import { LINE_FIELDS, type LineField } from '@set-defteri/domain/templates';
 import { become, holding, type Candidate } from './candidates';
-import { isKnownTitle } from './column-titles';
+import { isKnownTitle, NAMED } from './column-titles';
 import { says } from './meanings';
 import { holdsWords, readsColumn, subtracts } from './sheet-view';
 import type { Meaning } from './vocabulary';
 
 // What the cells under a title say for or against it, whatever the title's words.
 
-/** The score from which a title names its field outright. */
-const NAMED = 0.8;
 /** A formula is surer than a format, and less sure than a name. */
 const BY_FORMULA = 0.75;
 const PRODUCT = /^[A-Z]+\d+\*[A-Z]+\d+$/;

@@ -14,6 +14,9 @@ export interface Guess extends NamesCategories {
   score: number;
 }
 
+/** The score from which a title names its field outright. */
+export const NAMED = 0.8;
+
 const MONEY: Meaning[] = ['amount', 'total', 'price', 'measure', 'lira', 'sign'];
 const SELLER: Meaning[] = ['merchant', 'payee'];
 const PAPER: Meaning[] = ['document', 'receipt'];
@@ -166,13 +169,13 @@ const YES_OR_NO =
 const asksYesOrNo = (text: string) => YES_OR_NO.test(text) && !/\bm[iu]\b.+\bm[iu]\b|\bor\b/.test(text);
 
 /** `Vendor & City` takes the merchant, though the books hold no city. */
-function leadOf(view: SheetView, text: string): string {
-  const [lead = text] = alternativesIn(text);
-  return says(view.sense(text), 'unrelated') && ruleFor(view.sense(lead))?.[1] ? lead : text;
+function heldPartOf(view: SheetView, text: string): string {
+  const isHeld = (part: string) => (ruleFor(view.sense(part))?.[2] ?? 0) >= NAMED;
+  return says(view.sense(text), 'unrelated') ? (alternativesIn(text).find(isHeld) ?? text) : text;
 }
 
 export function guessFrom(view: SheetView, { column, text, above }: Title): Guess {
-  const main = leadOf(view, text.replace(/\(.*?(?:\)|$)/gs, ' '));
+  const main = heldPartOf(view, text.replace(/\(.*?(?:\)|$)/gs, ' '));
   const isChatty = view.sense(text).unknownWords > view.sense(main).unknownWords + 1;
   const own = joined(
     view.sense(main),

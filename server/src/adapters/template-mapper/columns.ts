@@ -3,7 +3,7 @@ import type { ColumnUse, LineField } from '@set-defteri/domain/templates';
 import { become, candidatesUnder, holding, type Candidate } from './candidates';
 import { categoriesTakenBy, ownCategoryNames } from './categories';
 import { dropContradicted, findPayerColumns, useEntries, useFormulas } from './cell-evidence';
-import { isKnownTitle } from './column-titles';
+import { isKnownTitle, NAMED } from './column-titles';
 import type { Header } from './headers';
 import { says } from './meanings';
 import { holdsFigure, holdsWords, readsColumn, type SheetView } from './sheet-view';
@@ -28,15 +28,7 @@ function findCategoryColumns(candidates: Candidate[]): void {
   for (const candidate of added.length >= 2 ? added : isByCategory ? named : []) become(candidate, 'categoryAmount', 1);
 }
 
-/** Where a title is vague or unknown, the cells under it may still tell. */
-function useLayout(candidates: Candidate[]): void {
-  const lacks = (...fields: LineField[]) => holding(candidates, ...fields).length === 0;
-  const vague = () =>
-    candidates.filter(({ field, sense, score }) =>
-      field
-        ? score <= SURE
-        : !says(sense, 'unrelated', 'income', 'balance', 'advance', 'approval', 'account', 'budget', 'owed'),
-    );
+function findLineNumbers(candidates: Candidate[]): void {
   const isNumbered = ({ samples }: Candidate) =>
     samples.length >= 2 && samples.every(({ text }, index) => text.replace(/[.)-]$/, '') === String(index + 1));
 
@@ -55,16 +47,23 @@ function useLayout(candidates: Candidate[]): void {
     !holdsWords(firstColumn.first)
   )
     become(firstColumn, 'rowNo');
+  const numbered = candidates.find((each) => each.field !== 'receiptNo' && isNumbered(each));
+  if (!holding(candidates, 'rowNo')[0]) become(numbered, 'rowNo', NAMED);
+}
+
+/** Where a title is vague or unknown, the cells under it may still tell. */
+function useLayout(candidates: Candidate[]): void {
+  const lacks = (...fields: LineField[]) => holding(candidates, ...fields).length === 0;
+  const vague = () =>
+    candidates.filter(({ field, sense, score }) =>
+      field
+        ? score <= SURE
+        : !says(sense, 'unrelated', 'income', 'balance', 'advance', 'approval', 'account', 'budget', 'owed'),
+    );
   if (lacks('date'))
     become(
       vague().find(({ first }) => first?.format === 'date'),
       'date',
-    );
-  if (lacks('rowNo'))
-    become(
-      candidates.find((each) => each.field !== 'receiptNo' && isNumbered(each)),
-      'rowNo',
-      0.8,
     );
   if (lacks('amount', 'categoryAmount')) {
     const possible = [...vague(), ...candidates.filter(({ sense }) => says(sense, 'measure'))].filter(
@@ -131,6 +130,7 @@ const STEPS = [
   findCategoryColumns,
   useEntries,
   useFormulas,
+  findLineNumbers,
   useLayout,
   findTextColumns,
   tellRateFromVat,

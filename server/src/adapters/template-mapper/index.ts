@@ -13,7 +13,7 @@ import {
 import { fold, type Language } from '@set-defteri/domain/text';
 import { mapColumns, type MappedColumn } from './columns';
 import { possibleHeaders, type Header } from './headers';
-import { labelledBlanks } from './labels';
+import { labelledBlanks } from './labelled-blanks';
 import { findLastRow, findStartRow } from './line-rows';
 import { says } from './meanings';
 import { SheetView } from './sheet-view';

@@ -18,7 +18,9 @@ const SPAN: Meaning[] = ['date', 'period', 'transport', 'shoot'];
 
 /** The first pattern that fits decides, or beside a figure the first for money. Null is a label that reports leave alone. */
 const RULES: [Pattern, CellField | null, score?: number][] = [
-  [[['unrelated', 'signature', 'taxId', 'code', 'exchange', 'price', 'budget']], null],
+  [[['unrelated', 'signature', 'taxId', 'exchange', 'price', 'budget']], null],
+  [['project', 'name', ['code', 'number']], 'project'],
+  [['code'], null],
   [['date', 'advance', 'heading'], 'date'],
   [['date', ['advance', 'approval', 'payment', 'income', 'receiver', 'owed']], null],
   [['start', 'end', SPAN], 'period'],
@@ -34,12 +36,12 @@ const RULES: [Pattern, CellField | null, score?: number][] = [
   [['approval'], 'approver'],
   [['department'], 'department'],
   [['episode'], 'episode'],
-  [[['number', 'kind']], null],
+  [[['number', 'kind', 'method']], null],
   [['purpose'], 'project', LOOSE],
   [[['balance', 'owed']], 'balance'],
   [['person', 'paid', ['amount', 'total']], 'balance'],
   [[['person', 'superior'], 'project'], 'member', LOOSE],
-  [['receiver'], 'member', LOOSE],
+  [[['receiver', 'role']], 'member', LOOSE],
   [[['person', 'author', 'payee']], 'member'],
   [['person', 'paid'], 'balance'],
   [['advance'], 'advance'],
@@ -76,7 +78,7 @@ const NAMED_BY_HEAD: Partial<Record<Meaning, CellField>> = {
 /** Labels that mean more than their words do. A person's group or section is their department. */
 const IDIOMS: [RegExp, CellField][] = [
   [/^(?:from|baslangic)\W*$/, 'periodStart'],
-  [/^(?:to|through|thru|until|bitis)\W*$/, 'periodEnd'],
+  [/^(?:date |period )?(?:to|through|thru|until|bitis)(?: date)?\W*$/, 'periodEnd'],
   [/^is\W*$/, 'project'],
   [/^(?:grubu|bolumu)\W*$/, 'department'],
 ];
@@ -116,7 +118,10 @@ function byMeanings(sense: Sense, beside: Beside): Request | undefined {
   }
   const asMoney = first[1] && fitting.find(([, field]) => isMoneyField(field));
   const [, field, score = 1] = asMoney && beside.hasFigure() ? asMoney : first;
-  return field ? { field: named && asksForName(sense, field, beside) ? named : field, score } : undefined;
+  if (field) return { field: named && asksForName(sense, field, beside) ? named : field, score };
+  // `Charge to project` is still a project, but `Kontrol Eden` is someone other than the member.
+  const isSomeoneElse = named === 'member' && says(sense, 'signature', 'unrelated', 'company', 'merchant', 'number');
+  return named && !isSomeoneElse ? { field: named, score: LOOSE } : undefined;
 }
 
 function requestIn(view: SheetView, words: string, beside: Beside): Request | undefined {
@@ -135,6 +140,9 @@ export function requestOf(view: SheetView, words: string, beside: Beside): Reque
   const isOneThing =
     says(sense, 'signature', 'heading', 'merchant') || fits(sense, ['episode', ['department', 'unit']]);
   if (isOneThing || (whole && isMoneyField(whole.field))) return whole;
-  const offered = alternativesIn(words).flatMap((part) => requestIn(view, part, beside) ?? []);
+  // In `Proje Kodu / Adı`, the name is the project's.
+  const offered = alternativesIn(words)
+    .filter((part) => whole?.field !== 'project' || view.sense(part).head)
+    .flatMap((part) => requestIn(view, part, beside) ?? []);
   return offered.find(({ field, score }) => CELL_FIELDS[field].kind === 'text' && score === 1) ?? whole;
 }

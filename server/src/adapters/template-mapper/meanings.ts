@@ -18,6 +18,7 @@ export interface Sense {
 const DOER = /..(?:[ae]n(?:in)?|.c[iu](?:s[iu]|n[iu]n)?|..[eo]r|.ist|.ant|.ee)$/;
 
 function headOf(words: Word[]): Meaning | undefined {
+  if (words.at(-1)?.spelling === 'by') return 'person';
   const isTelling = ({ meaning }: Word) => meaning !== 'filler' && meaning !== 'name';
   // `Purpose of Trip` is a purpose.
   const beforeOf = words.slice(

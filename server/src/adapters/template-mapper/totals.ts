@@ -10,7 +10,7 @@ import {
   type Position,
 } from '@set-defteri/domain/templates';
 import type { MappedColumn } from './columns';
-import type { Blank } from './labels';
+import type { Blank } from './labelled-blanks';
 import { holdsWords, subtracts, type SheetView } from './sheet-view';
 
 const TOTAL_FIELDS: CellField[] = ['total', 'netTotal', 'vatTotal'];

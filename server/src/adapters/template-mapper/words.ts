@@ -77,6 +77,7 @@ function spellingsIn(text: string): string[] {
     .replace(/n°/g, ' no ')
     .replace(/\+ ?(?:kdv|vat|tax)/, ' gross ')
     .replace(/\bin\s*$/, ' income ')
+    .replace(/(?<=ed|paid|bought) on\W*$/, ' date')
     .replace(/\bw\/([ce])\b/, (_, edge) => (edge === 'c' ? 'week commencing' : 'week ending'))
     // K.D.V. and T A R İ H
     .replace(/\b[a-z](?:(?:[./]| )[a-z]\b)+/g, (letters) => letters.replace(/[^a-z]/g, ''));
