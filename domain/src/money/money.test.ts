@@ -13,6 +13,7 @@ test.each([
   ['1,250.50', '1.250,50'],
   ['₺ 1.250', '1.250,00'],
   ['1 250,50 TL', '1.250,50'],
+  ['1 250 000', '1.250.000,00'],
   [',5', '0,50'],
 ])('in Turkish, %s is understood as %s', (typed, understood) => {
   expect(formatMoney(parseMoney(typed, 'tr').amount, 'tr')).toBe(understood);
@@ -24,6 +25,9 @@ test.each([
   ['1.2.3', 'amount_unreadable'],
   ['-5', 'amount_unreadable'],
   ['1e3', 'amount_unreadable'],
+  ['12 50', 'amount_unreadable'],
+  ['12 TL 50', 'amount_unreadable'],
+  ['3*500', 'amount_unreadable'],
   ['1,250', 'amount_ambiguous'],
   ['9'.repeat(20), 'amount_too_large'],
 ])('in Turkish, "%s" is refused as %s', (typed, problem) => {

@@ -6,6 +6,8 @@ export type MoneyProblem = 'required' | 'amount_unreadable' | 'amount_ambiguous'
 export type ParsedMoney = { ok: true; amount: Kurus } | { ok: false; problem: MoneyProblem };
 
 const DECORATION = /[\s₺€$£*]|tl|try|eur|usd|gbp/gi;
+/** `12 50`, `12 TL 50` and `3*50` are two numbers. Only a space before three digits leaves them one. */
+const TWO_NUMBERS = /\d(?!\s+\d{3}(?!\d))[^\d.,]+\d/;
 /** Plain or grouped digits, then at most two decimals. Three digits after a mark are always a group. */
 const NUMBER = /^(\d*|[1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
 const MAX_WHOLE_DIGITS = 13;
@@ -14,6 +16,7 @@ const MAX_WHOLE_DIGITS = 13;
 export function parseMoney(typed: string, language: Language): ParsedMoney {
   const text = typed.replace(DECORATION, '');
   if (text === '') return { ok: false, problem: 'required' };
+  if (TWO_NUMBERS.test(typed)) return { ok: false, problem: 'amount_unreadable' };
 
   const [matched, grouped = '', group, decimal, fraction = ''] = NUMBER.exec(text) ?? [];
   if (!matched || !/\d/.test(text) || (group && group === decimal)) return { ok: false, problem: 'amount_unreadable' };
