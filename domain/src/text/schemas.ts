@@ -13,8 +13,12 @@ export const requiredText = (maxLength: number) => optionalText(maxLength).min(1
 /** Lower case, as PostgreSQL hands it back. */
 export const Id = z.uuid().toLowerCase();
 
+/** What a chat app or a contact card wraps a copied address in, and the dot that İ leaves when another program lowers it. */
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\u0307/g;
+
 export const Email = z
   .string()
+  .overwrite((address) => address.replace(INVISIBLE, ''))
   .trim()
   // A Turkish keyboard gives İ and ı where an address has i.
   .overwrite((address) => address.replace(/[İı]/g, 'i').toLowerCase())
