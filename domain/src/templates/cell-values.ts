@@ -1,6 +1,6 @@
-import { isOwner, type Books, type Expense } from '../books';
+import { isOwner, spentOn, type Books, type Expense } from '../books';
 import { formatNumericDay, type Day } from '../calendar';
-import { statementsOf } from '../closings';
+import { statementsOf, type Statement } from '../closings';
 import { add, subtract, sumOf, type Kurus } from '../money';
 import type { Language } from '../text';
 import type { CellField, FieldValue } from './fields';
@@ -45,11 +45,17 @@ const paidByPeople = (lines: ReportLine[]) =>
     grossOf,
   );
 
-/** The cash that the report's people have had to spend since their last closing, and what paid for its closed lines. */
-function advanceBehind(books: Books, lines: ReportLine<Expense>[]): Kurus {
+/** The cash that a person has had since their last closing, less what they had spent of it before the period began. */
+function cashForPeriod({ advanceBalance, entries }: Statement, from: Day | undefined): Kurus {
+  const since = entries.expenses.filter(({ paidFrom, date }) => paidFrom === 'advance' && date >= (from ?? date));
+  return add(advanceBalance, sumOf(since, spentOn));
+}
+
+/** The cash that the report's people had to spend, and what paid for its closed lines. */
+function advanceBehind(books: Books, lines: ReportLine<Expense>[], from: Day | undefined): Kurus {
   const statements = [...new Set(lines.map((line) => line.expense.membershipId))].map(statementsOf(books));
   return add(
-    sumOf(statements, ({ advanceBalance, spent }) => add(advanceBalance, spent.advance)),
+    sumOf(statements, (statement) => cashForPeriod(statement, from)),
     paidByPeople(lines.filter((line) => line.expense.closingId !== null)),
   );
 }
@@ -61,9 +67,15 @@ function approverOf(books: Books, lines: ReportLine<Expense>[]): string | null {
   return owner && !another && allApproved ? owner.name : null;
 }
 
-/** What goes into a form's single cells. */
-export function cellValues(books: Books, lines: ReportLine<Expense>[], language: Language, today: Day): CellValues {
-  const advance = advanceBehind(books, lines);
+/** What goes into a form's single cells. `from` is the first day of the report's period, where it has one. */
+export function cellValues(
+  books: Books,
+  lines: ReportLine<Expense>[],
+  language: Language,
+  today: Day,
+  from?: Day,
+): CellValues {
+  const advance = advanceBehind(books, lines, from);
   return {
     ...cellValuesOfLines(lines, language, today),
     approver: approverOf(books, lines),

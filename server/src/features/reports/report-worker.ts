@@ -1,6 +1,6 @@
 import type { Day } from '@set-defteri/domain/calendar';
 import { inScope, tallyOf, type ReportFailure, type Tally } from '@set-defteri/domain/reports';
-import { MAX_REPORT_LINES, reportLines, WritingRefusal } from '@set-defteri/domain/templates';
+import { reportLines, WritingRefusal } from '@set-defteri/domain/templates';
 import { snapshotOf } from '../../core/commands';
 import { databaseOn, openPool } from '../../core/database';
 import { createLogger } from '../../core/logging';
@@ -24,16 +24,15 @@ export interface Written {
 
 /** It reads the books itself, since parsing a season and handing it over would hold up the server as writing would. */
 export default async function write(task: WritingTask): Promise<Written | ReportFailure> {
-  const { language, today, template } = task;
+  const { scope, language, today, template } = task;
   const pool = openPool({ connectionString: task.databaseUrl, max: 1 }, createLogger('warn'));
   const books = await snapshotOf(databaseOn(pool), task.projectId).finally(() => pool.end());
   if (!books) return 'report_failed';
 
-  const expenses = [...books.expenses.values()].filter(inScope(task.scope));
-  if (expenses.length > MAX_REPORT_LINES) return 'too_many_lines';
+  const expenses = [...books.expenses.values()].filter(inScope(scope));
   try {
     return {
-      workbook: writeReport({ books, expenses, language, today, template }),
+      workbook: writeReport({ books, expenses, from: scope.from, language, today, template }),
       receiptList: receiptListOf(reportLines(books, expenses, language), language),
       tally: tallyOf(expenses),
     };

@@ -3,11 +3,11 @@ import { lira } from '@set-defteri/domain/money';
 import { uploadReceipt } from '@set-defteri/domain/receipts';
 import { downloadReport, downloadReportReceipts, listReports } from '@set-defteri/domain/reports';
 import { addressOf, MAX_REPORT_LINES } from '@set-defteri/domain/templates';
-import { newExpense, newId } from '@set-defteri/domain/test/production';
+import { from, newExpense, newId } from '@set-defteri/domain/test/production';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { copyExpense } from '../../../test/copy-expense';
-import { formReader, reporting } from '../../../test/reporting';
+import { drawnForm, formReader, reporting } from '../../../test/reporting';
 import { startTestServer } from '../../../test/test-server';
 
 const server = await startTestServer({ reader: formReader });
@@ -39,6 +39,26 @@ test('forty lines of 100 on a form of five rows total 4.000, and the signatures 
   expect(report.templateName).toBe('Masraf formu');
   expect(cellAt(sheet, 'D44')).toMatchObject({ formula: 'SUM(D4:D43)', number: 4000 });
   expect(cellAt(sheet, 'A46').text).toBe('Teslim Eden');
+});
+
+test("a later week's form starts from the cash that the weeks before have left", async () => {
+  const { owner, member, grant, confirmedForm, generate, sheetsOf } = await reporting(server);
+  const advance = await owner.gives(member, lira(10_000));
+  await member.spends(lira(4_000), { ...from(advance), date: '2026-05-04' });
+  await member.spends(lira(2_500), { ...from(advance), date: '2026-05-11' });
+  await grant(1);
+  const form = drawnForm(`
+    |Alınan Avans:|_
+    H|Sıra No|Tarih|Firma|Tutar
+    5||~d||~m
+    B|TOPLAM|<|<|=SUM({D})~m
+    B|Kalan Avans|<|<|=B1-D8~m`);
+
+  const [sheet] = await sheetsOf(
+    await generate({ templateId: await confirmedForm(form), scope: { from: '2026-05-11' } }),
+  );
+
+  expect(['B1', 'D8', 'D9'].map((address) => cellAt(sheet, address).number)).toEqual([6000, 2500, 3500]);
 });
 
 test('a merchant that looks like a formula or markup stays text', async () => {

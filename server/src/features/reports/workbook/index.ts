@@ -6,11 +6,13 @@ import { WorkbookRefusal } from '../../../core/workbook';
 import { fillCompanyForm, type CompanyForm } from './company-form';
 import { defaultWorkbook } from './default-workbook';
 
-export interface ReportOrder {
+interface Material {
   /** All of the project's rows, since a balance needs those outside the report too. */
   books: Books;
   /** Those that do not count as spent are left out. */
   expenses: Iterable<Expense>;
+  /** The first day of the report's period, where it has one. */
+  from?: Day;
   /** Of the default workbook. A company's form is filled in its own language. */
   language: Language;
   today: Day;
@@ -18,9 +20,9 @@ export interface ReportOrder {
 }
 
 /** Keeps its thread busy, so it is run off the event loop. Throws a `WorkbookRefusal` rather than give a wrong total. */
-export function writeReport({ books, expenses, language, today, template }: ReportOrder): Uint8Array {
+export function writeReport({ books, expenses, from, language, today, template }: Material): Uint8Array {
   const lines = reportLines(books, expenses, template?.mapping.language ?? language);
   if (lines.length > MAX_REPORT_LINES) throw new WorkbookRefusal('too_many_lines');
   if (!template) return defaultWorkbook(books, lines, language, today);
-  return fillCompanyForm(template, lines, cellValues(books, lines, template.mapping.language, today), today);
+  return fillCompanyForm(template, lines, cellValues(books, lines, template.mapping.language, today, from), today);
 }
