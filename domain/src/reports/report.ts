@@ -36,12 +36,15 @@ export type Report = z.infer<typeof Report>;
 
 export const isUnderWay = ({ state }: Pick<Report, 'state'>): boolean => state !== 'ready' && state !== 'failed';
 
-export const ReportOrder = z.object({
+/** Strict, because a misspelt field that was passed over would spend a credit on the wrong report. */
+export const ReportOrder = z.strictObject({
   /** Made by the device. Sent again, it answers with the same report. */
-  orderId: Id,
+  orderId: Id.optional(),
   projectId: Id,
   templateId: Id.nullable().default(null),
-  scope: ReportScope.default({}),
+  scope: ReportScope.strict()
+    .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'before_start' })
+    .default({}),
 });
 export type ReportOrder = z.infer<typeof ReportOrder>;
 

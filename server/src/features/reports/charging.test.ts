@@ -54,6 +54,24 @@ test('with no credit nothing is ordered', async () => {
   expect(await listed()).toEqual([]);
 });
 
+test('a misspelt field or a period that ends before it starts costs no credit', async () => {
+  const { grant, order, listed } = await reporting(server);
+  await grant(3);
+  const slips = [
+    { template: newId() },
+    { scope: { member: newId() } },
+    { scope: { from: '2026-05-15', to: '2026-05-01' } },
+  ];
+  for (const slip of slips) expect(await order(slip)).toMatchObject({ status: 400 });
+  expect(await listed()).toEqual([]);
+});
+
+test('an order needs nothing but its project', async () => {
+  const { grant, generate } = await reporting(server);
+  await grant(1);
+  expect(await generate({ orderId: undefined })).toMatchObject({ state: 'ready' });
+});
+
 test.for([1, 5])('tapped twice and on a second device, with %i credits, Generate costs one', async (credits) => {
   const { grant, order, listed, balance } = await reporting(server);
   await grant(credits);

@@ -41,7 +41,7 @@ const contentOf = ({ projectId, templateId, scope }: ReportOrder | ReportRow) =>
 
 /** Queues a report, or answers with the one that this order, or its twin from another device, has already begun. */
 export function placeOrder({ db, now }: Services, user: User, order: ReportOrder): Promise<ReportRow> {
-  const { orderId, projectId } = order;
+  const { orderId = randomUUID(), projectId } = order;
   return db.transaction().execute(async (tx) => {
     await lockPayer(tx, user.id);
     const own = tx.selectFrom('reports').selectAll().where('orderedBy', '=', user.id);
