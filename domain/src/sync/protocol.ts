@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { User } from '../accounts';
-import { endpoint } from '../api';
+import { endpoint, FieldProblems, fieldProblemsOf } from '../api';
 import { Changes, Expense, Refusal } from '../books';
 import { Instant } from '../calendar';
 import { Command, Intent } from '../commands';
@@ -15,20 +15,36 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** Only the server reads it. It holds a place in the project's changes, that commit's stamp, and the role that saw it. */
 const Cursor = z.string().max(300);
 
+/** A command whose intent does not parse is refused by itself, so that it never blocks the others. */
+const InvalidCommand = Command.extend({ intent: z.unknown().optional() })
+  .describe('Any other intent is refused as command_invalid')
+  .transform(({ intent, ...command }) => ({
+    ...command,
+    intent: null,
+    fields: fieldProblemsOf(Intent.safeParse(intent).error?.issues),
+  }));
+
 export const SyncRequest = z.object({
   /** The device's clock now, from which the server corrects each command's `madeAt`. */
-  deviceTime: Instant,
-  /** An intent that does not parse arrives as null and is refused by itself, so that it never blocks the others. */
-  commands: z.array(Command.extend({ intent: Intent.nullable().catch(null) })).max(MAX_COMMANDS, 'too_many_commands'),
+  deviceTime: Instant.optional(),
+  commands: z
+    .array(z.union([Command, InvalidCommand]))
+    .max(MAX_COMMANDS, 'too_many_commands')
+    .default([]),
   /** By project id. A project without one is sent from its start. */
-  cursors: z.record(Id, Cursor),
-  inboxCursor: Cursor.nullable(),
+  cursors: z.record(Id, Cursor).default({}),
+  inboxCursor: Cursor.nullable().default(null),
   /** Asks for `expenseColumns`, which is half the text of rows. `inRows` turns them back. */
   expensesByColumn: z.boolean().optional(),
 });
 export type SyncRequest = z.infer<typeof SyncRequest>;
 
-export const CommandResult = z.object({ id: Id, refusal: Refusal.nullable() });
+export const CommandResult = z.object({
+  id: Id,
+  refusal: Refusal.nullable(),
+  /** For an intent that did not parse. */
+  fields: FieldProblems.optional(),
+});
 export type CommandResult = z.infer<typeof CommandResult>;
 
 export const ProjectPage = z.object({

@@ -1,4 +1,4 @@
-import type { CommonFailure, Failure } from '@set-defteri/domain/api';
+import { fieldProblemsOf, type CommonFailure, type Failure } from '@set-defteri/domain/api';
 import type { FastifyError } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
@@ -18,12 +18,11 @@ export const notFound = () => new Refused(404, 'not_found');
 export function failureOf(error: FastifyError): { status: number; failure: Failure } | null {
   if (error instanceof Refused) return { status: error.status, failure: { code: error.code } };
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const fields = error.validation.map(({ instancePath, message = '' }) => [
-      instancePath.slice(1).replaceAll('/', '.'),
+    const issues = error.validation.map(({ instancePath, message = '' }) => ({
+      path: instancePath.split('/').slice(1),
       message,
-    ]);
-    // Reversed, so that a field's first problem is the one that stays.
-    return { status: 400, failure: { code: 'request_invalid', fields: Object.fromEntries(fields.reverse()) } };
+    }));
+    return { status: 400, failure: { code: 'request_invalid', fields: fieldProblemsOf(issues) } };
   }
   const { statusCode: status = 500 } = error;
   if (status >= 500) return null;

@@ -1,12 +1,30 @@
 import { lira } from '@set-defteri/domain/money';
-import { moveAdvance, sendInvitation } from '@set-defteri/domain/sync';
-import { newId, settings } from '@set-defteri/domain/test/production';
+import { moveAdvance, sendInvitation, sync } from '@set-defteri/domain/sync';
+import { newExpense, newId, settings } from '@set-defteri/domain/test/production';
 import { expect, test } from 'vitest';
 import { production } from '../../../test/production';
 import { startTestServer } from '../../../test/test-server';
 
 const server = await startTestServer();
 const move = (person, { id }, state, rest) => person.call(moveAdvance, { params: { id }, body: { state, ...rest } });
+
+test('POST /sync needs no field, and says which field of a command it could not read', async () => {
+  const { member, projectId } = await production(server);
+  expect((await member.call(sync, { body: {} })).body.pages).toMatchObject([{ projectId }]);
+
+  const sound = newExpense(member.id);
+  const slip = { ...sound, fields: { ...sound.fields, amount: 0, date: '15.05.2026' } };
+  const { body } = await member.call(sync, { body: { commands: [member.command(slip), member.command(sound)] } });
+  expect(body.results).toMatchObject([
+    {
+      refusal: 'command_invalid',
+      fields: { 'fields.amount': 'amount_not_positive', 'fields.date': 'date_unreadable' },
+    },
+    { refusal: null },
+  ]);
+  const unnamed = await member.call(sync, { body: { commands: [{ ...member.command(sound), id: '1' }] } });
+  expect(unnamed.body.fields).toEqual({ 'commands.0.id': 'Invalid UUID' });
+});
 
 test('POST /invites invites once, answers a retry alike, and refuses a duplicate and a member', async () => {
   const { owner, member, projectId } = await production(server);

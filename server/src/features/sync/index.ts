@@ -1,5 +1,11 @@
 import type { Notification } from '@set-defteri/domain/notifications';
-import { correctedTime, sync as syncEndpoint, type SyncReply } from '@set-defteri/domain/sync';
+import {
+  correctedTime,
+  sync as syncEndpoint,
+  type CommandResult,
+  type SyncReply,
+  type SyncRequest,
+} from '@set-defteri/domain/sync';
 import type { Bookkeeper } from '../../core/commands';
 import type { Database } from '../../core/database';
 import type { Feature, Services } from '../../core/feature';
@@ -17,12 +23,17 @@ interface FromOthers extends AccountFacts {
   inboxOf: (db: Database, userId: string) => Promise<Notification[]>;
 }
 
+function withFieldProblems(results: CommandResult[], commands: SyncRequest['commands']): CommandResult[] {
+  const invalid = new Map(commands.flatMap((command) => (command.intent ? [] : [[command.id, command.fields]])));
+  return results.map((result) => (result.refusal ? { ...result, fields: invalid.get(result.id) } : result));
+}
+
 export function sync({ db, now, settings }: Services, books: Bookkeeper, others: FromOthers): Feature {
   const syncRoute = route(syncEndpoint, async ({ user, body }) => {
     const serverTime = now();
     const commands = body.commands.map((command) => ({
       ...command,
-      madeAt: correctedTime(command.madeAt, body.deviceTime, serverTime),
+      madeAt: correctedTime(command.madeAt, body.deviceTime ?? serverTime, serverTime),
     }));
     const results = await books.run(user, commands);
 
@@ -35,7 +46,7 @@ export function sync({ db, now, settings }: Services, books: Bookkeeper, others:
 
     return jsonObject<SyncReply>({
       serverTime: jsonOf(serverTime),
-      results: jsonOf(results),
+      results: jsonOf(withFieldProblems(results, body.commands)),
       projectIds: jsonOf(projectIds),
       forgottenProjectIds: jsonOf(await forgottenProjectIds(db, body.cursors, projectIds)),
       account: jsonOf({ user, ...account }),
