@@ -18,6 +18,9 @@ import { serve, type Authenticate, type Route } from './route';
 const SILENCE_MS = 10 * 60_000;
 /** Rows are mostly random ids, so a higher level takes much longer and saves little. */
 const GZIP_LEVEL = 2;
+
+const CONVENTIONS =
+  'Every amount is a whole number of kuruş: 1.200,50 TL is 120050. Days are YYYY-MM-DD, and instants are milliseconds since 1970.';
 /** Up to here it takes about a millisecond, and a stream would cost more in time and in memory. */
 const GZIP_AT_ONCE_BYTES = 64 * 1024;
 
@@ -76,7 +79,7 @@ export async function createHttp(
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Set Defteri', version: '1' },
+      info: { title: 'Set Defteri', version: '1', description: CONVENTIONS },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
   });

@@ -18,6 +18,7 @@ const http = await createHttp(
       mediaType: 'application/pdf',
       name: 'Işık "fişi"\r\n.pdf',
     })),
+    route(post('/bare'), async () => {}),
     route(post('/broken', { public: true }), () => Promise.reject(new Error('Kadıköy Büfe'))),
   ],
   async (token) => (token === 'good' ? { user: {}, sessionId: 's' } : null),
@@ -60,6 +61,10 @@ test("a file's bytes pass untouched whatever type they claim, and its name stays
   );
 });
 
+test('a route without a body answers a client that calls every request JSON', async () => {
+  expect((await send('/bare')).statusCode).toBe(204);
+});
+
 test("the server's own fault is reported, and its message is not sent", async () => {
   expect((await send('/broken', {})).json()).toEqual({ code: 'server_error' });
   expect(monitor.reports).toMatchObject([{ kind: 'request_failed' }]);
@@ -67,5 +72,5 @@ test("the server's own fault is reported, and its message is not sent", async ()
 
 test('the OpenAPI document lists every route', async () => {
   const { paths } = (await http.inject('/openapi.json')).json();
-  expect(Object.keys(paths)).toEqual(['/echo', '/file', '/broken']);
+  expect(Object.keys(paths)).toEqual(['/echo', '/file', '/bare', '/broken']);
 });

@@ -60,10 +60,10 @@ function sendFile(reply: FastifyReply, { content, mediaType, name }: ServedFile)
   return reply.type(mediaType).send(content);
 }
 
-/** `scope` is the route's own, since a file's bytes are taken as they are, whatever type they claim. */
+/** `scope` is the route's own, since one that takes a file, or no body at all, ignores the type that a request claims. */
 export function serve(scope: FastifyInstance, served: Route, authenticate: Authenticate): void {
   const { endpoint } = served;
-  if (isFile(endpoint.body)) {
+  if (!endpoint.body || isFile(endpoint.body)) {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
   }
