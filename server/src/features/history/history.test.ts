@@ -74,3 +74,17 @@ test("a member reads no teammate's history, not even through a row of their own 
   expect(await storyOf(teammate, expense)).toEqual(['Ayşe advance.request']);
   expect(await storyOf(teammate, member)).toEqual(['Ayşe expense.save']);
 });
+
+test('a member does not learn an address that was invited onto their row by mistake', async () => {
+  const { owner, person, projectId } = await production(server);
+  const [driver, membershipId] = [await person('Hasan'), newId()];
+  await owner.does({ type: 'crew.add', membershipId, name: 'Hasan' });
+  for (const email of ['baskasi@example.com', driver.user.email])
+    await owner.does({ type: 'invitation.send', membershipId, email });
+  await driver.does({ type: 'invitation.answer', membershipId, accepted: true }, { projectId });
+
+  const addressesFor = async (one) =>
+    (await ask(one, { id: membershipId })).body.flatMap(({ intent }) => intent.email ?? []);
+  expect(await addressesFor(driver)).toEqual([driver.user.email]);
+  expect(await addressesFor(owner)).toEqual(['baskasi@example.com', driver.user.email]);
+});

@@ -1,4 +1,5 @@
-import { Conflict, getHistory, HISTORY_LENGTH } from '@set-defteri/domain/history';
+import { isOwner, type Membership } from '@set-defteri/domain/books';
+import { Conflict, getHistory, HISTORY_LENGTH, type HistoryEntry } from '@set-defteri/domain/history';
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import { openTo, requireMember, ROW_TABLES, type RowTable } from '../../core/commands';
 import type { Feature, Services } from '../../core/feature';
@@ -11,6 +12,12 @@ const TYPES_ABOUT: Record<RowTable, string[]> = {
   advances: ['advance.%'],
   expenses: ['expense.%'],
 };
+
+/** Someone else's address may have been invited onto a member's row before their own. */
+const isReadableBy =
+  (me: Membership) =>
+  ({ intent }: HistoryEntry) =>
+    isOwner(me) || intent?.type !== 'invitation.send' || intent.email === me.email;
 
 export const history = ({ db }: Services): Feature => ({
   routes: [
@@ -33,7 +40,7 @@ export const history = ({ db }: Services): Feature => ({
         .limit(HISTORY_LENGTH)
         .$narrowType<{ membershipId: NotNull; conflict: Conflict | null }>()
         .execute();
-      return newestFirst.reverse();
+      return newestFirst.filter(isReadableBy(me)).reverse();
     }),
   ],
 });
