@@ -90,3 +90,17 @@ test("workers carry on after the connection is lost with a job's outcome", async
   await job.enqueue(db, { n: 2 }, { runAt: Date.now() + 500 });
   await expect.poll(() => runs).toEqual([{ n: 1 }, { n: 2 }]);
 });
+
+test('closing in the middle of a search for abandoned jobs lets it finish', async () => {
+  const warnings = [];
+  const workers = createWorkers(relay.url, [], { log: pino({}, { write: (line) => warnings.push(line) }), monitor });
+  await workers.start();
+  const held = await new Promise((hold) =>
+    relay.fromNowOn((piece) => (piece.bytes.includes('idle_session_timeout') ? hold(piece) : passes(piece))),
+  );
+  relay.fromNowOn(passes);
+  setTimeout(passes, 1000, held);
+
+  await workers.close();
+  expect(warnings).toEqual([]);
+});

@@ -50,10 +50,12 @@ export function createWorkers(
     return workInShifts(newOptions, livingPoolIds, closing.signal);
   }
 
-  const rescue = () =>
-    rescueAbandonedJobs(lifeline, [...livingPoolIds]).catch((err) =>
-      log.warn({ err }, 'Could not look for abandoned jobs'),
-    );
+  let rescueInHand: Promise<void> | undefined;
+  function rescue() {
+    rescueInHand ??= rescueAbandonedJobs(lifeline, [...livingPoolIds])
+      .catch((err) => log.warn({ err }, 'Could not look for abandoned jobs'))
+      .finally(() => (rescueInHand = undefined));
+  }
 
   let lanes: { ended: Promise<void> }[] = [];
   let rescuing: NodeJS.Timeout | undefined;
@@ -79,6 +81,7 @@ export function createWorkers(
       closing.abort();
       await Promise.all(lanes.map(({ ended }) => ended));
       clearInterval(rescuing);
+      await rescueInHand;
       await Promise.all([pgPool.end(), lifeline.end()]);
     },
   };
