@@ -35,11 +35,18 @@ test('every missing setting is named at once, and an empty one counts as missing
 });
 
 test('wrong values and half-given services are named without being quoted', () => {
-  const wrong = { PUBLIC_URL: 'hunter2', SECRET: 'hunter2', PORT: '0', SENTRY_DSN: 'https://hunter2.test' };
+  const wrong = {
+    PUBLIC_URL: 'hunter2',
+    SECRET: 'hunter2',
+    PORT: '0',
+    READER_MODEL_FOLDER: 'hunter2',
+    SENTRY_DSN: 'https://hunter2.test',
+  };
   expect(problemsOf({ ...REQUIRED, ...wrong, DRIVE_CLIENT_ID: 'id', APNS_KEY_FILE: 'hunter2' })).toEqual([
     'PUBLIC_URL must look like https://defter.example.com',
     'SECRET must be at least 32 characters long: openssl rand -base64 32',
     'PORT must be a whole number from 1 to 65535',
+    'READER_MODEL_FOLDER must be the path of a folder',
     'SENTRY_DSN must look like https://KEY@HOST/PROJECT',
     'DRIVE_CLIENT_SECRET is missing',
     'APNS_KEY_FILE must be the path of a .p8 key',

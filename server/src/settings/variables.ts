@@ -1,5 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import * as z from 'zod';
 
 // No message quotes a value, since most are secrets.
@@ -59,7 +59,7 @@ export const CORE = z.object({
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error').default('info'),
   SCAN_WORKERS: count(64).default(1),
   REPORT_WORKERS: count(64).default(1),
-  READER_MODEL_FOLDER: text.optional(),
+  READER_MODEL_FOLDER: text.refine(existsSync, 'must be the path of a folder').optional(),
   SENTRY_DSN: dsn.optional(),
   BROWSER_SENTRY_DSN: dsn.optional(),
   APP_ID: text.default('com.setdefteri.app'),

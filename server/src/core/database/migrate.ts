@@ -18,7 +18,10 @@ const migrationIn = (file: string): [string, Migration] => [
   },
 ];
 
-const provider = { getMigrations: async () => Object.fromEntries((await readdir(FOLDER)).map(migrationIn)) };
+async function getMigrations() {
+  const files = await readdir(FOLDER);
+  return Object.fromEntries(files.filter((file) => file.endsWith('.sql')).map(migrationIn));
+}
 
 /** Processes that start together take turns. */
 export async function migrate(pool: pg.Pool): Promise<void> {
@@ -26,7 +29,7 @@ export async function migrate(pool: pg.Pool): Promise<void> {
   try {
     await turn.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
     await runMigrations({ pgPool: pool });
-    const { error } = await new Migrator({ db: databaseOn(pool), provider }).migrateToLatest();
+    const { error } = await new Migrator({ db: databaseOn(pool), provider: { getMigrations } }).migrateToLatest();
     if (error) throw error;
   } finally {
     // Closing the connection frees its lock.
