@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { addDays, dayOf, daysBetween, formatInstant, formatNumericDay, parseDay, startOfWeek } from '.';
+import { addDays, dayOf, daysBetween, formatDayBriefly, formatInstant, formatNumericDay, parseDay, startOfWeek } from '.';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -33,4 +33,13 @@ test.each(['03.04.2026', '03/04/26', '2026-04-03', '3-4-2026', ' 3 NİSAN 2026 '
 
 test.each(['', 'dün', '31.04.2026', '29.02.2026', '04.13.2026', '3 Foo 2026', '03.04'])('"%s" is no day', (typed) => {
   expect(parseDay(typed)).toBeNull();
+});
+
+test.each([
+  ['2026-12-17', '17 Ara'],
+  ['2027-03-13', '13 Mar'],
+  ['2025-12-17', '17 Ara 2025'],
+  ['2027-12-17', '17 Ara 2027'],
+])('on 8 January 2027, %s is listed as %s', (day, text) => {
+  expect(formatDayBriefly(day, '2027-01-08', 'tr')).toBe(text);
 });

@@ -1,5 +1,5 @@
 import { fold, type Language } from '../text';
-import { dayOf, makeDay, timeOf, type Day, type Instant } from './day';
+import { dayOf, daysBetween, makeDay, timeOf, type Day, type Instant } from './day';
 
 const MONTHS: Record<Language, readonly string[]> = {
   tr: ['Oca', 'Şub', 'Mar', 'Nis', 'May', 'Haz', 'Tem', 'Ağu', 'Eyl', 'Eki', 'Kas', 'Ara'],
@@ -10,12 +10,18 @@ const MONTHS: Record<Language, readonly string[]> = {
 export const formatNumericDay = (day: Day): string => `${day.slice(8)}.${day.slice(5, 7)}.${day.slice(0, 4)}`;
 
 /** `15 May` */
-export const formatShortDay = (day: Day, language: Language): string =>
+const formatShortDay = (day: Day, language: Language): string =>
   `${Number(day.slice(8))} ${MONTHS[language][Number(day.slice(5, 7)) - 1]}`;
 
 /** `15 May 2026` */
 export const formatDay = (day: Day, language: Language): string =>
   `${formatShortDay(day, language)} ${day.slice(0, 4)}`;
+
+const HALF_A_YEAR_DAYS = 182;
+
+/** `15 May`, with its year only where a reader would take it for another year's. */
+export const formatDayBriefly = (day: Day, today: Day, language: Language): string =>
+  (Math.abs(daysBetween(day, today)) > HALF_A_YEAR_DAYS ? formatDay : formatShortDay)(day, language);
 
 /** `15 May 2026 01:30`, in Istanbul. */
 export const formatInstant = (instant: Instant, language: Language): string =>
