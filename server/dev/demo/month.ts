@@ -123,7 +123,7 @@ function ordinarySpending({ buy }: FilmSet, day: ShootingDay) {
     const shop = shops[Math.floor(day.number / 2) % shops.length];
     return shop && day.number % 2 === place % 2 ? buy(who, shop, day) : [];
   });
-  const supplier = SUPPLIERS[(day.number * 4) % 7];
+  const supplier = SUPPLIERS[day.number % 7];
   const invoices = supplier ? [buy('selin', supplier, day, { documentType: 'invoice', paidFrom: 'company' })] : [];
   return Promise.all([...errands, ...invoices]);
 }
