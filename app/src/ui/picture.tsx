@@ -5,7 +5,6 @@ import { useRef, useState } from 'react';
 import { Image, View, type GestureResponderEvent } from 'react-native';
 import { useStrings } from '../core/i18n';
 import { IconButton } from './button';
-import { Row } from './layout';
 import { strings } from './strings';
 import { makeStyles } from './theme';
 import { SIZE } from './tokens';
@@ -72,7 +71,7 @@ function Viewer({ uri, label, height }: PictureProps) {
           style={[size, { transform }, touchAction(view.scale)]}
         />
       </View>
-      <Row style={styles.tools}>
+      <View style={styles.tools}>
         <IconButton
           icon={ZoomOut}
           label={t('zoomOut')}
@@ -86,7 +85,7 @@ function Viewer({ uri, label, height }: PictureProps) {
           onPress={() => setView(zoomed(view, STEP, box))}
         />
         <IconButton icon={RotateCw} label={t('rotate')} onPress={() => setTurns(turns + 1)} />
-      </Row>
+      </View>
     </View>
   );
 }
@@ -104,6 +103,7 @@ const useStyles = makeStyles((colors) => ({
   viewer: { backgroundColor: colors.pressed, borderRadius: SIZE.radius, overflow: 'hidden' },
   fill: { flex: 1, minHeight: 200 },
   stage: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  // Upright, since a receipt is tall and leaves room beside it.
   tools: {
     position: 'absolute',
     right: 8,

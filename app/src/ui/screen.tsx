@@ -149,7 +149,7 @@ export function Screen({ layout = 'page', bare, toolbar, footer, unsaved, childr
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 60, paddingVertical: 6 },
+  header: { minHeight: 64, paddingVertical: 8 },
   wideHeader: { minHeight: 84, paddingVertical: 16 },
   // Icons line up with the gutter, and their targets reach into it.
   back: { marginLeft: -12 },

@@ -38,7 +38,11 @@ export function EmptyState({ icon, title, message, tone = 'accent', children }: 
           {message}
         </Text>
       </Stack>
-      {children && <Stack gap={8}>{children}</Stack>}
+      {children && (
+        <Stack gap={8} style={styles.buttons}>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
@@ -79,4 +83,5 @@ export function OfflineBanner({ message }: { message?: string }) {
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 32 },
   words: { maxWidth: 340 },
+  buttons: { width: 264, maxWidth: '100%' },
 });

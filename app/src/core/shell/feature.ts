@@ -22,8 +22,8 @@ export interface Slots {
   overlay: { route: Route };
   /** Above the list of projects. `invitation` is the token of the mailed link that led here. */
   projectsTop: { invitation?: string };
-  /** Above the budget on Project Home. */
-  homeTop: { projectId: string };
+  /** On Project Home, under its buttons, so that Scan never moves. */
+  homeNotices: { projectId: string };
   /** On the Scan tab: a `Badge`. */
   scanBadge: { projectId: string };
 }

@@ -42,6 +42,7 @@ export function AdvanceRow({ advance, named, nested, note }: AdvanceRowProps) {
   return (
     <ListRow
       testID="advance-row"
+      strong
       leading={named ? <Initials name={recipient} /> : nested && <Indent />}
       title={named ? recipient : titleOf(advance)}
       detail={details.filter(Boolean).join(' · ')}

@@ -25,6 +25,7 @@ export function ExpenseRow({ expense, undated, ...row }: ExpenseRowProps) {
   ];
   return (
     <ListRow
+      strong
       icon={categoryIcon(expense.category)}
       title={expense.merchant || category}
       detail={details.filter(Boolean).slice(0, 2).join(' · ')}

@@ -6,7 +6,7 @@ import { followTaps } from './taps';
 
 export const notifications: Feature = {
   screens: { inbox: () => import('./inbox-screen') },
-  slots: { homeTop: PermissionOffer },
+  slots: { homeNotices: PermissionOffer },
   start(app) {
     followTaps(app);
     app.services.whileSignedIn((workspace) => announceNews(app, workspace));

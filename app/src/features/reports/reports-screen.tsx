@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useStrings } from '../../core/i18n';
 import type { Route } from '../../core/routes';
 import { useAccount, useEndpoint, useServices } from '../../core/services';
-import { useNavigation } from '../../core/shell';
+import { useNavigation, useOpenProject } from '../../core/shell';
 import { Button, ErrorState, LoadingState, Panes, Screen, useScreenActive } from '../../ui';
 import { NewReport } from './new-report';
 import { PastReports } from './past-reports';
@@ -30,6 +30,7 @@ function useReports(projectId: string) {
 
 export default function ReportsScreen(route: Route<'reports'>) {
   const t = useStrings(strings);
+  const { project } = useOpenProject();
   const { push } = useNavigation();
   const credits = useAccount()?.credits ?? 0;
   const reports = useReports(route.projectId);
@@ -39,6 +40,7 @@ export default function ReportsScreen(route: Route<'reports'>) {
   return (
     <Screen
       title={t('title')}
+      subtitle={project.name}
       actions={
         <Button
           kind="quiet"

@@ -43,7 +43,7 @@ export function UnderReview({ expense, flags, isSeen }: Queued & { isSeen: boole
             {texts.merchant || texts.category}
           </Text>
           <Text variant="caption" align="center">
-            {[books.memberships.get(expense.membershipId)?.name, texts.date].join(' · ')}
+            {[texts.date, books.memberships.get(expense.membershipId)?.name].join(' · ')}
           </Text>
         </Frame>
         {flags.map((flag) => (

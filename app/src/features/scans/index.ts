@@ -9,7 +9,7 @@ export const scans: Feature = {
     scan: () => import('./capture/scan-screen'),
     scanReview: () => import('./review/review-screen'),
   },
-  slots: { scanBadge: DraftsBadge, homeTop: DraftsReminder, projectsTop: StrandedDrafts },
+  slots: { scanBadge: DraftsBadge, homeNotices: DraftsReminder, projectsTop: StrandedDrafts },
   codes: {
     reader_failed: {
       tr: 'Fiş okunurken bir sorun çıktı. Fotoğraf duruyor.',

@@ -51,6 +51,7 @@ export function TemplateRow({ projectId, template }: { projectId: string; templa
   return (
     <>
       <ListRow
+        strong
         title={name}
         onPress={() => push({ name: 'template', ...params })}
         after={

@@ -3,7 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useStrings, useWording } from '../../core/i18n';
 import type { Route } from '../../core/routes';
 import { useEndpoint } from '../../core/services';
-import { SECTION_ICONS } from '../../core/shell';
+import { SECTION_ICONS, useOpenProject } from '../../core/shell';
 import { Banner, Button, EmptyState, ErrorState, Group, LoadingState, Screen, Stack, Text } from '../../ui';
 import { strings } from './strings';
 import { TemplateRow } from './template-row';
@@ -12,6 +12,7 @@ import { useUpload } from './use-upload';
 export default function TemplatesScreen({ projectId }: Route<'templates'>) {
   const t = useStrings(strings);
   const word = useWording();
+  const { project } = useOpenProject();
   const { data: templates, error, refetch } = useEndpoint(listTemplates, { params: { projectId } });
   const { pick, hint, hovering, busy, refusal } = useUpload(projectId);
 
@@ -48,7 +49,7 @@ export default function TemplatesScreen({ projectId }: Route<'templates'>) {
   }
 
   return (
-    <Screen title={t('title')} layout="form">
+    <Screen title={t('title')} subtitle={project.name} layout="form">
       {refusal && (
         <Banner tone="danger" title={t('refused', { name: refusal.fileName })} message={word(refusal.error)} />
       )}

@@ -5,12 +5,13 @@ import { useStrings } from '../../core/i18n';
 import { ApiError, useServices } from '../../core/services';
 import { useDrops, useNavigation, usePorts } from '../../core/shell';
 import type { LocalFile } from '../../ports/local-file';
-import { useFeedback } from '../../ui';
+import { useFeedback, useWide } from '../../ui';
 import { strings } from './strings';
 
 /** Uploads a picked or dropped form, and opens its mapping. */
 export function useUpload(projectId: string) {
   const t = useStrings(strings);
+  const wide = useWide();
   const { api, refresh } = useServices();
   const { filePicker, transfers } = usePorts();
   const { push } = useNavigation();
@@ -37,7 +38,7 @@ export function useUpload(projectId: string) {
 
   return {
     pick: async () => take(await filePicker.pickWorkbook()),
-    hint: t(filePicker.watchDrops ? 'dropHint' : 'limits'),
+    hint: t(wide && filePicker.watchDrops ? 'dropHint' : 'limits'),
     hovering,
     busy: isPending,
     refusal: error && { error, fileName: variables.name },

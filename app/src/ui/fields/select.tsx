@@ -46,6 +46,7 @@ export function OptionSheet<Value>({ label, options, value, onChange, onClose }:
             icon={option.icon}
             title={option.label}
             detail={option.detail}
+            strong={option.value === value}
             trailing={option.value === value && <Icon icon={Check} tone="accent" />}
             onPress={() => {
               onClose();

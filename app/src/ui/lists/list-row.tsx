@@ -18,6 +18,8 @@ function Cell({ onPress, ...rest }: ViewProps & { onPress?: Action }) {
 export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
   title: string;
   detail?: string;
+  /** A title is strong over a detail. A list in which only some rows have one settles it for all. */
+  strong?: boolean;
   icon?: Glyph;
   /** The icon's. */
   tone?: Tone;
@@ -40,6 +42,7 @@ export function ListRow(props: ListRowProps) {
   const {
     title,
     detail,
+    strong = !!detail,
     icon,
     tone = 'muted',
     leading,
@@ -58,7 +61,7 @@ export function ListRow(props: ListRowProps) {
       <Cell style={[styles.row, !!before && styles.tucked]} {...rest}>
         {leading ?? (icon && <Icon icon={icon} tone={tone} />)}
         <Stack gap={2} grow>
-          <Text variant={detail ? 'strong' : 'body'} lines={2}>
+          <Text variant={strong ? 'strong' : 'body'} lines={2}>
             {title}
           </Text>
           {detail ? (
@@ -90,12 +93,17 @@ interface FactProps {
 
 /** A label and its value on one line, for a `Group`. `strong` marks a total. */
 export function Fact({ label, strong, children, ...rest }: FactProps & { strong?: boolean }) {
+  const styles = useStyles();
   return (
-    <Cell style={useStyles().fact} {...rest}>
+    <Cell style={styles.fact} {...rest}>
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'text' : 'muted'}>
         {label}
       </Text>
-      {typeof children === 'string' ? <Text selectable>{children}</Text> : children}
+      {typeof children === 'string' ? (
+        <Text selectable>{children}</Text>
+      ) : (
+        <View style={styles.figure}>{children}</View>
+      )}
     </Cell>
   );
 }
@@ -134,5 +142,6 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: SIZE.gutter,
     paddingVertical: 11,
   },
+  figure: { marginLeft: 'auto', maxWidth: '100%' },
   stat: { flexGrow: 1, gap: 4, paddingHorizontal: SIZE.gutter, paddingVertical: 12 },
 }));

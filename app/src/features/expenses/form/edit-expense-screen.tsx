@@ -35,7 +35,7 @@ function Editor({ expense }: { expense: Expense }) {
     >
       {expense.status === 'approved' && <Banner tone="warning" icon={Lock} message={locked} />}
       {expense.rejectionReason ? (
-        <Banner tone="warning" title={status('rejected')} message={expense.rejectionReason} />
+        <Banner tone="danger" title={status('rejected')} message={expense.rejectionReason} />
       ) : null}
     </ExpenseFormScreen>
   );

@@ -49,6 +49,8 @@ export function ExpenseFormScreen(props: FormScreenProps) {
     onSave: (entered) => save({ type: 'expense.save', expenseId, baseRevision, ...entered }, replaces).then(back),
   });
   const receipt = <ReceiptInput form={form} expenseId={expenseId} />;
+  // A correction is made against the receipt, so on a phone one that is already there comes first.
+  const receiptLeads = !!start.receipt;
 
   return (
     <ReceiptScreen
@@ -65,12 +67,12 @@ export function ExpenseFormScreen(props: FormScreenProps) {
     >
       <ArchivedBanner />
       {children}
-
+      {!wide && receiptLeads && receipt}
       <ExpenseInputs
         form={form}
         isNew={baseRevision === null}
         autoFocus={wide || !start.amount}
-        receipt={!wide && receipt}
+        receipt={!wide && !receiptLeads && receipt}
       />
     </ReceiptScreen>
   );

@@ -13,17 +13,19 @@ const ownCash = ({ books, me, complete }: ProjectView) => (complete ? cashOf(sta
 export function CashFrame() {
   const t = useStrings(strings);
   const cash = useBooks(useOpenProject().project.id, ownCash);
+  // What is owed leads once no cash is left.
+  const lead = cash?.owed && !cash.held ? 'owed' : 'held';
   return (
-    <Frame gap={4} padY={24}>
-      <Text variant="label">{t('cashHeld')}</Text>
+    <Frame gap={4} padY={20}>
+      <Text variant="label">{t(lead === 'held' ? 'cashHeld' : 'owedToYou')}</Text>
       {cash ? (
-        <Money testID="cash-held" variant="hero" amount={cash.held} />
+        <Money testID={`cash-${lead}`} variant="hero" amount={cash[lead]} />
       ) : (
         <Text variant="hero" tone="muted">
           {UNKNOWN}
         </Text>
       )}
-      {cash && cash.owed > 0 && (
+      {cash && cash.owed > 0 && lead === 'held' && (
         <Row gap={8} wrap>
           <Text tone="muted">{t('owedToYou')}</Text>
           <Money testID="cash-owed" amount={cash.owed} />

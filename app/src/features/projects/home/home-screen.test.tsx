@@ -43,18 +43,17 @@ test('the week starts on Monday, and its figure opens the expenses behind it', a
 });
 
 test.each([
-  [1500, '₺3.500,00', []],
-  [8000, '₺0,00', ['₺3.000,00']],
-])('a member who spent %i of an advance of 5.000 holds %s and is owed %j', async (spent, held, owed) => {
+  [1500, 'cash-held', '₺3.500,00'],
+  [8000, 'cash-owed', '₺3.000,00'],
+])('a member who spent %i of an advance of 5.000 sees only %s: %s', async (spent, figure, amount) => {
   const production = memoryProduction();
   const { owner, member } = production;
   const advanceId = newId();
   owner.does({ type: 'advance.give', advanceId, toMembershipId: member.id, amount: lira(5000), reason: '' });
   member.spends({ amount: lira(spent), paidFrom: 'advance', advanceId });
   await openHome(production, member);
-  expect(screen.getByTestId('cash-held')).toHaveTextContent(held);
-  expect(screen.queryAllByTestId('cash-owed')).toHaveLength(owed.length);
-  for (const amount of owed) expect(screen.getByTestId('cash-owed')).toHaveTextContent(amount);
+  expect(screen.getByTestId(figure)).toHaveTextContent(amount);
+  expect(screen.getAllByTestId(/^cash-/)).toHaveLength(1);
   expect(screen.getByText('1 avansı aldığınızı onaylayın')).toBeVisible();
   expect(screen.queryByText(/harcama onay bekliyor/)).toBeNull();
 });

@@ -17,6 +17,12 @@ export default function HomeScreen() {
   const wide = useWide();
   const { project, me, progress } = useOpenProject();
   const owner = isOwner(me);
+  const waiting = (
+    <>
+      <WaitingForYou />
+      <Slot name="homeNotices" props={{ projectId: project.id }} />
+    </>
+  );
 
   return (
     <Screen title={project.name} actions={<SyncBadge />}>
@@ -26,7 +32,6 @@ export default function HomeScreen() {
           <ProgressBar label={t('downloading')} {...progress} />
         </Banner>
       )}
-      <Slot name="homeTop" props={{ projectId: project.id }} />
       <Panes>
         <Stack gap={24}>
           <Stack gap={16}>
@@ -37,11 +42,11 @@ export default function HomeScreen() {
               <QuickActions />
             </Stack>
           </Stack>
-          {!wide && <WaitingForYou />}
+          {!wide && waiting}
           {owner ? <TopCategories count={wide ? 5 : 3} /> : <ProjectSpending />}
         </Stack>
         <Stack gap={24}>
-          {wide && <WaitingForYou />}
+          {wide && waiting}
           <LatestExpenses count={wide ? 7 : 5} />
         </Stack>
       </Panes>

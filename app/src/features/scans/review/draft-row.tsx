@@ -30,6 +30,7 @@ export function DraftRow({ draft, number, standing }: { draft: Draft; number: nu
     <Stack testID="draft">
       <SwipeRow onDelete={wide ? undefined : () => discard(draft)}>
         <ListRow
+          strong
           leading={<DraftThumbnail draft={draft} />}
           title={merchant || name('numbered', { number })}
           detail={draft.state === 'failed' ? word(draft.problem) : facts.filter(Boolean).join(' · ')}
