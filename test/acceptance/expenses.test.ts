@@ -21,10 +21,10 @@ test("the server refuses a member's edit of an approved expense", { tag: '@check
   await expect(phone.getByText('Gönderilecek', { exact: true })).toBeVisible();
   await phone.context().setOffline(false);
 
-  await expect(phone.getByText('Buradaki değişikliğiniz kabul edilmedi.')).toBeVisible();
+  await expect(phone.getByText('Buradaki değişikliğiniz gönderilemedi.')).toBeVisible();
   await expect(button(phone, 'Düzenle')).toBeHidden();
   await button(phone, 'İncele').click();
-  await expect(title(phone)).toHaveText('İlgi bekleyenler');
+  await expect(title(phone)).toHaveText('Gönderilemeyenler');
   await expect(phone.getByText(/Onaylanan harcama değiştirilemez/)).toBeVisible();
   await expect(phone.getByText('₺1.900,00')).toBeVisible();
 
@@ -99,7 +99,7 @@ test('the owner sees a picture of the PDF invoice that a member attached, and ge
   await desk.getByRole('row', { name: /Efe Yalçın/ }).click();
   await expect(desk.getByAltText('Fişin görüntüsü')).not.toHaveJSProperty('naturalWidth', 0);
 
-  const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'PDF’i indir').click()]);
+  const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'PDF indir').click()]);
   expect(download.suggestedFilename()).toMatch(/480,00 TRY - Efe Yalçın - \w+\.pdf$/);
   expect((await readFile(await download.path())).equals(await readFile('samples/receipts/invoice.pdf'))).toBe(true);
 });

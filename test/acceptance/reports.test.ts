@@ -80,7 +80,7 @@ test('an empty scope is questioned before its credit is spent', async ({ newPers
   await owner.addExpense();
   await selin.grantCredits(1);
   const page = await selin.open(`/projects/${owner.projectId}/reports`);
-  await page.getByRole('checkbox', { name: 'Yalnız onaylılar' }).click();
+  await page.getByRole('checkbox', { name: 'Yalnızca onaylananlar' }).click();
   const question = page.getByRole('dialog', { name: 'Boş rapor oluşturulsun mu?' });
 
   await button(page, 'Rapor oluştur').click();

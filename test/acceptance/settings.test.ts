@@ -13,7 +13,7 @@ test('a new name reaches the crew, and the language follows the person to anothe
   await button(page, 'Adı değiştir').click();
   await field(page, 'Ad soyad').fill('Efe Yalçın');
   await button(page, 'Kaydet').click();
-  await expect(page.getByText('Adınız değişti.')).toBeVisible();
+  await expect(page.getByText('Adınız güncellendi.')).toBeVisible();
   expect((await owner.run()).memberships.get(membershipId).name).toBe('Efe Yalçın');
 
   await page.getByRole('radio', { name: 'English' }).click();
@@ -35,7 +35,7 @@ test('after changing the password and signing out, the new one signs in', async 
   await expect(field(page, 'Şu anki şifre')).toHaveAccessibleDescription(/Şifre yanlış/);
   await field(page, 'Şu anki şifre').fill(selin.password);
   await button(page, 'Kaydet').click();
-  await expect(page.getByText('Şifreniz değişti.')).toBeVisible();
+  await expect(page.getByText('Şifreniz güncellendi.')).toBeVisible();
 
   await button(page, 'Çıkış yap').click();
   await button(page.getByRole('dialog'), 'Çıkış yap').click();

@@ -119,7 +119,7 @@ test('an owner enters for crew added by name, who find those entries when they j
   await field(desk, 'Ad soyad').fill('Şoför Hasan');
   await button(desk, 'Ekibe ekle').click();
   await rowOf(desk, 'Şoför Hasan').click();
-  await button(desk, 'Harcama gir').click();
+  await button(desk, 'Harcama ekle').click();
   await field(desk, 'Tutar').fill('850');
   await desk.getByRole('radio', { name: 'Yemek' }).click();
   await button(desk, 'Kaydet').click();

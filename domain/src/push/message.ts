@@ -27,7 +27,7 @@ const SENTENCES: Record<NotificationEvent, Record<Language, (actor: string) => s
     en: (actor) => `${actor} rejected your advance request.`,
   },
   advance_sent: {
-    tr: (actor) => `${actor} size avans gönderdi. Elinize geçince onaylayın.`,
+    tr: (actor) => `${actor} size avans gönderdi. Elinize geçince teyit edin.`,
     en: (actor) => `${actor} sent you an advance. Confirm it once you have it.`,
   },
   advance_declined: {

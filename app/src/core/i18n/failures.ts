@@ -98,7 +98,7 @@ export const FAILURES: Codes<Code> = {
     en: 'The receipt was damaged on its way. Attach the photo again.',
   },
   not_a_receipt: {
-    tr: 'Bu resimde fiş bulunamadı. Yeniden çekin ya da elle girin.',
+    tr: 'Bu fotoğrafta fiş bulunamadı. Yeniden çekin ya da elle girin.',
     en: 'No receipt was found in this picture. Take it again or type it in.',
   },
   file_damaged: {

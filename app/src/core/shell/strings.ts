@@ -17,7 +17,7 @@ export const strings = defineStrings({
     reports: 'Raporlar',
     templates: 'Şablonlar',
     editProject: 'Projeyi düzenle',
-    attention: 'İlgi bekleyenler',
+    attention: 'Gönderilemeyenler',
     projects: 'Projeler',
     inbox: 'Bildirimler',
     settings: 'Ayarlar',

@@ -57,7 +57,7 @@ const strings = defineStrings({
     declineMessage: '{{amount}} will stay with the teammate who offered it.',
     declineDone: 'Hand-over declined.',
     cancel: 'Cancel advance',
-    cancelTitle: 'Why is it cancelled?',
+    cancelTitle: 'Why cancel this advance?',
     cancelMessage: 'The {{amount}} for {{name}} will no longer count. It stays in the history with your reason.',
     cancelDone: 'Advance cancelled.',
     usualMistakes: 'Wrong amount|Wrong person|Entered twice',

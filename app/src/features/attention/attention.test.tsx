@@ -36,7 +36,7 @@ test('an expense whose advance was cancelled is corrected and resent with its ph
   await press('Ödeme: Seçin');
   await choose(/Cepten/);
   await press('Kaydet');
-  expect(screen.getByText('İlgi bekleyen kayıt yok')).toBeVisible();
+  expect(screen.getByText('Gönderilemeyen kayıt yok')).toBeVisible();
   expect(saved(production)).toMatchObject([{ merchant: 'Kadıköy Büfe', paidFrom: 'pocket' }]);
   expect([...production.server.files.values()]).toEqual([PHOTO]);
 });

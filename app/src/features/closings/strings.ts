@@ -89,7 +89,7 @@ export const strings = defineStrings({
     isPaid: '{{name}} is paid {{amount}}.',
     noCash: 'No cash changes hands.',
     willLock: 'The entries that it covers will be locked.',
-    closed: 'The advance is closed.',
+    closed: 'Advance closed.',
     closeOffline: 'Closing an advance needs a connection.',
 
     closedAt: 'Date',
@@ -102,6 +102,6 @@ export const strings = defineStrings({
     undoTitle: 'Undo the closing?',
     undoMessage: 'Its entries open again and its cash no longer counts. A signed PDF of it becomes void.',
     undoAction: 'Undo it',
-    undoDone: 'The closing is undone.',
+    undoDone: 'Closing undone.',
   },
 });

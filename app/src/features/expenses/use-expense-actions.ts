@@ -10,7 +10,7 @@ import { useRejectionReason } from './use-rejection-reason';
 const strings = defineStrings({
   tr: {
     deleted: 'Harcama silindi.',
-    restored: 'Harcama geri geldi.',
+    restored: 'Harcama geri getirildi.',
     submitted: 'Onaya gönderildi.',
     drafted: 'Taslağa alındı.',
     approved: '{{count}} harcama onaylandı.',
@@ -20,7 +20,7 @@ const strings = defineStrings({
   },
   en: {
     deleted: 'Expense deleted.',
-    restored: 'The expense is back.',
+    restored: 'Expense restored.',
     submitted: 'Submitted for approval.',
     drafted: 'Taken back to draft.',
     approved: '{{count}} expenses approved.',

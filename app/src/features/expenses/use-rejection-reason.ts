@@ -13,8 +13,8 @@ const strings = defineStrings({
     notOurs: 'Yapım gideri değil',
   },
   en: {
-    title: 'Why is it rejected?',
-    message: 'The person who spent sees the reason, and can correct and resubmit.',
+    title: 'Why reject this expense?',
+    message: 'Whoever submitted it sees the reason, and can correct and resubmit.',
     reject: 'Reject',
     unreadable: 'Unreadable receipt',
     wrongAmount: 'Amount differs from the receipt',

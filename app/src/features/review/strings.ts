@@ -26,7 +26,7 @@ export const strings = defineStrings({
     emptyMessage: 'Ekibin gönderdiği harcamalar, fişleriyle birlikte burada sıraya girer.',
     doneTitle: 'Hepsi bitti',
     doneMessage: 'Onaylanan: {{approved}} ({{amount}}). Reddedilen: {{rejected}}.',
-    toReports: 'Rapor hazırla',
+    toReports: 'Raporlara git',
     toExpenses: 'Harcamalara git',
   },
   en: {
@@ -55,7 +55,7 @@ export const strings = defineStrings({
     emptyMessage: 'The expenses that the crew submits line up here, with their receipts.',
     doneTitle: 'All done',
     doneMessage: 'Approved: {{approved}} ({{amount}}). Rejected: {{rejected}}.',
-    toReports: 'Make a report',
+    toReports: 'Go to Reports',
     toExpenses: 'Go to Expenses',
   },
 });

@@ -81,7 +81,7 @@ test('one tap confirms the sure drafts, and leaves the unsure, the foreign and t
   const { reads, expenses, owner } = await openScan({ gallery });
   owner.spends({ merchant: 'Entered before', receipt: receiptOf("a teammate's") });
   await press('Galeri');
-  await screen.findByText('8 fişten 0 tanesi bitti');
+  await screen.findByText('8 fişten 0 tanesi işlendi');
   for (const merchant of ['sure', 'also sure', "a teammate's"]) await reads(merchant, { merchant });
   await reads('unsure', { merchant: 'unsure', confidence: { amount: 0.3 } });
   await reads('foreign', { merchant: 'foreign', currency: 'USD' });
@@ -89,7 +89,7 @@ test('one tap confirms the sure drafts, and leaves the unsure, the foreign and t
 
   await press('Hazır 2 fişi onayla');
   expect(expenses().map(({ merchant }) => merchant)).toEqual(['Entered before', 'sure', 'also sure']);
-  expect(screen.getByText('6 fişten 5 tanesi bitti')).toBeVisible();
+  expect(screen.getByText('6 fişten 5 tanesi işlendi')).toBeVisible();
 });
 
 test('in a batch, leaving a draft for later or confirming it opens the next', async () => {

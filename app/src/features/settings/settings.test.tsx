@@ -62,7 +62,7 @@ test.each([
   const notifications = { permission: async () => 'granted', watchTaps: never, watchPushAddress: never };
   await openSettings({ push: [service], ports: { notifications } });
   await screen.findByText(/Drive yedeği kurulu değil/);
-  expect(screen.queryByText(/yalnız uygulama açıkken/) !== null).toBe(told);
+  expect(screen.queryByText(/Yalnızca uygulama açıkken/) !== null).toBe(told);
 });
 
 test('a full Drive says that the receipts are safe', async () => {

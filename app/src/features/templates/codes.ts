@@ -7,7 +7,7 @@ export const CODES: Codes<TemplateFailure> = {
     en: 'The file is over 5 MB. In Excel, compress its pictures or delete the sheets that you do not need.',
   },
   template_unpacks_too_large: {
-    tr: 'Dosyada bir form için çok fazla veri var. Yalnız formun sayfasını yeni bir dosyaya kopyalayın.',
+    tr: 'Dosyada bir form için çok fazla veri var. Yalnızca formun sayfasını yeni bir dosyaya kopyalayın.',
     en: 'The file holds too much data for a form. Copy just the form’s sheet into a new file.',
   },
   template_old_format: {

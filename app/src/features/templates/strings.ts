@@ -11,7 +11,7 @@ export const strings = defineStrings({
     dropNow: 'Yüklemek için bırakın',
     reading: 'Form okunuyor ve sütunları eşleniyor',
     refused: '{{name}} yüklenemedi',
-    firstOnly: 'Formlar birer birer yüklenir. Yalnız ilki alındı.',
+    firstOnly: 'Formlar birer birer yüklenir. Yalnızca ilki alındı.',
     confirmed: 'Kullanıma hazır',
     unconfirmed: 'Onay bekliyor',
     rename: 'Adını değiştir',

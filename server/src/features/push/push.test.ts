@@ -35,7 +35,7 @@ test("a notification is pushed once, in its reader's language and without the am
 
   expect(pushesTo(android)).toMatchObject([
     {
-      notification: { title: 'Işıklar', body: 'Selin size avans gönderdi. Elinize geçince onaylayın.' },
+      notification: { title: 'Işıklar', body: 'Selin size avans gönderdi. Elinize geçince teyit edin.' },
       data: { notificationId: ayse.inbox[0].id, event: 'advance_sent', projectId: ayse.projectId },
     },
   ]);

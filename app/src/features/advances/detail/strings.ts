@@ -41,8 +41,8 @@ export const strings = defineStrings({
     rejected: 'Why it was rejected',
     cancelled: 'Why it was cancelled',
     approved: 'Approved. It counts once the money is sent.',
-    productionSent: 'Sent, and counted in the balance. Its receipt is not confirmed yet.',
-    handoverSent: 'It stays in the giver’s balance until its receipt is confirmed.',
+    productionSent: 'Sent, and counted in the balance. The recipient has yet to confirm it.',
+    handoverSent: 'It stays in the giver’s balance until the recipient confirms it.',
     closed: 'Settled by closing {{number}}.',
     openClosing: 'Open',
     toCancel:

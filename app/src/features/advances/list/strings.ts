@@ -9,7 +9,7 @@ export const strings = defineStrings({
     owedToYou: 'Size ödenecek',
     crewHolds: 'Ekibin elindeki avans',
     owedToCrew: 'Ekibe ödenecek',
-    handedOn: 'Bu dönem aktardığınız',
+    handedOn: 'Bu dönemde aktardığınız',
     memberHolds: 'Elindeki avans',
     owedToMember: 'Kendisine ödenecek',
     statement: 'Hesap özetim',

@@ -29,7 +29,7 @@ export const strings = defineStrings({
     restore: 'Restore',
     submit: 'Submit',
     backToDraft: 'Back to draft',
-    correct: 'Correct and resubmit',
+    correct: 'Correct and resend',
     approve: 'Approve',
     reject: 'Reject',
     reopen: 'Reopen',

@@ -47,7 +47,7 @@ test('keeping a draft is the second choice', async () => {
   const production = memoryProduction();
   await openForm(production);
   await enter('90');
-  await press('Taslak olarak tut');
+  await press('Taslak kaydet');
   expect(saved(production)).toMatchObject([{ status: 'draft' }]);
 });
 

@@ -5,7 +5,7 @@ export const strings = defineStrings({
     newTitle: 'Yeni harcama',
     editTitle: 'Harcamayı düzenle',
     save: 'Kaydet',
-    keepAsDraft: 'Taslak olarak tut',
+    keepAsDraft: 'Taslak kaydet',
     saved: 'Harcama kaydedildi.',
     savedOffline: 'Kaydedildi. Bağlantı gelince gönderilecek.',
     savedAsDraft: 'Taslak kaydedildi. Onaya gönderene kadar toplamlara girmez.',

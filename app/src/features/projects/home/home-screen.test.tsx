@@ -54,7 +54,7 @@ test.each([
   await openHome(production, member);
   expect(screen.getByTestId(figure)).toHaveTextContent(amount);
   expect(screen.getAllByTestId(/^cash-/)).toHaveLength(1);
-  expect(screen.getByText('1 avansı aldığınızı onaylayın')).toBeVisible();
+  expect(screen.getByText('1 avans teyidinizi bekliyor')).toBeVisible();
   expect(screen.queryByText(/harcama onay bekliyor/)).toBeNull();
 });
 

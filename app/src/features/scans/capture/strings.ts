@@ -37,7 +37,7 @@ export const strings = defineStrings({
     count: '{{count}}/{{most}}',
     review: 'Review',
     dropTitle: 'Drag receipts here',
-    letGo: 'Let go to scan',
+    letGo: 'Drop to scan',
     dropHint:
       'Photos or PDF invoices, up to {{most}} files at a time. The amount, VAT, merchant, category and date fill themselves in.',
     choosePhotos: 'Choose photos',

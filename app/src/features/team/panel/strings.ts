@@ -28,7 +28,7 @@ export const strings = defineStrings({
     offline: 'Ekipte değişiklik yapmak için bağlantı gerekiyor.',
     aloneTitle: 'Ekibinizi kurun',
     aloneMessage:
-      'Davet ettikleriniz fişlerini kendi telefonundan tarar. Uygulamayı kullanmayanları adıyla ekleyin, harcamalarını siz girin.',
+      'Davet ettikleriniz fişlerini kendi telefonlarından tarar. Uygulamayı kullanmayanları adıyla ekleyin, harcamalarını siz girin.',
     noMatchTitle: 'Kimse bulunamadı',
     noMatchMessage: 'Başka bir ad deneyin ya da aramayı temizleyin.',
     showEveryone: 'Herkesi göster',

@@ -5,7 +5,7 @@ export const strings = defineStrings({
     invitedAt: 'Son davet: {{when}}',
     expenses: 'Harcamaları',
     statement: 'Hesap özeti',
-    addExpense: 'Harcama gir',
+    addExpense: 'Harcama ekle',
     giveAdvance: 'Avans ver',
     inviteAddress: 'Uygulamaya davet et',
     inviteAgain: 'Yeniden davet et',
