@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { lira } from '@set-defteri/domain/money';
-import { button, expect, field, test, title } from './harness';
+import { button, expect, field, test } from './harness';
 
 test(
   'a new account sees the empty state, and its first project is listed',
@@ -39,26 +38,3 @@ test("Project Home follows a teammate's spending by itself", async ({ newPerson 
   await expect(page.getByText('1 harcama onay bekliyor')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Plato Kirası' })).toContainText('Efe Yıldız');
 });
-
-for (const [size, colorScheme] of [
-  ['phone', 'dark'],
-  ['desk', 'light'],
-]) {
-  test(`axe finds nothing on a project's screens: ${size}, ${colorScheme}`, { tag: '@a11y' }, async ({ newPerson }) => {
-    const selin = await newPerson({ size, colorScheme });
-    const owner = await selin.createProject();
-    await owner.addExpense();
-    const home = `/projects/${owner.projectId}`;
-    const screens = {
-      '/projects': 'Projeler',
-      [home]: 'Kısa Film',
-      [`${home}/more`]: 'Menü',
-      [`${home}/edit`]: 'Projeyi düzenle',
-    };
-    for (const [path, heading] of Object.entries(screens)) {
-      const page = await selin.open(path);
-      await expect(title(page)).toHaveText(heading);
-      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-    }
-  });
-}

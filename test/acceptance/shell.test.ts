@@ -29,12 +29,27 @@ test('a screen whose script did not arrive opens on another try', async ({ newPe
   await expect(title(page)).toHaveText('Yeni proje');
 });
 
-test('the first screen needs at most 350 kB of gzipped JavaScript', async ({ page }) => {
-  const scripts = [];
-  page.on('response', (reply) => reply.url().endsWith('.js') && scripts.push(reply.body()));
-  await page.goto('/app/');
-  await expect(field(page, 'E-posta')).toBeVisible();
+/** The gzipped size of the scripts that a page asks for before `selector` shows. */
+async function weightBefore(page, path, selector) {
+  await page.addInitScript((wanted) => {
+    new MutationObserver(() => document.querySelector(wanted) && (window.shownAt ??= performance.now())).observe(
+      document,
+      { childList: true, subtree: true },
+    );
+  }, selector);
+  await page.goto(path);
+  await expect(page.locator(selector)).toBeVisible();
+  const fetched = await page.evaluate(() =>
+    performance.getEntriesByType('resource').flatMap(({ name, startTime }) => (startTime < window.shownAt ? name : [])),
+  );
+  const scripts = fetched.filter((url) => url.endsWith('.js')).map(async (url) => (await page.request.get(url)).body());
+  return (await Promise.all(scripts)).map((script) => gzipSync(script).length).reduce((sum, size) => sum + size);
+}
 
-  const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script).length);
-  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(350_000);
+test('the first screen needs at most 350 kB of gzipped JavaScript, signed in or not', async ({ page, newPerson }) => {
+  expect(await weightBefore(page, '/app/', '[autocomplete=username]')).toBeLessThanOrEqual(350_000);
+
+  const selin = await newPerson();
+  const home = `/app/projects/${(await selin.createProject()).projectId}`;
+  expect(await weightBefore(await selin.open(), home, '[data-testid=project-spent]')).toBeLessThanOrEqual(350_000);
 });

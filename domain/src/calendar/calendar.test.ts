@@ -1,5 +1,14 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { addDays, dayOf, daysBetween, formatDayBriefly, formatInstant, formatNumericDay, parseDay, startOfWeek } from '.';
+import {
+  addDays,
+  dayOf,
+  daysBetween,
+  formatDayBriefly,
+  formatInstant,
+  formatNumericDay,
+  parseDay,
+  startOfWeek,
+} from '.';
 
 afterEach(() => vi.unstubAllEnvs());
 
