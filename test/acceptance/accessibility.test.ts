@@ -117,7 +117,8 @@ function textsOnPage() {
 
 async function axeIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
-  const isCamera = await page.locator('video').isVisible();
+  // The viewfinder is dark in both.
+  const isCamera = await button(page, 'Fotoğraf çek').isVisible();
   const ground = Buffer.from(COLORS[isCamera ? 'dark' : colorScheme].ground.slice(1), 'hex').join(', ');
   await expect(page.locator('main')).toHaveCSS('background-color', `rgb(${ground})`);
   // Otherwise axe opens a tab for each run, which only pages with frames need.

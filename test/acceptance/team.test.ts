@@ -150,7 +150,7 @@ test("an open app follows a teammate's changes, and removal ends access at once"
   await rowOf(desk, 'Efe').click();
   for (const [change, tile] of [
     ['Proje sahibi yap', 'Rapor'],
-    ['Ekip üyesi yap', 'Hesabım'],
+    ['Ekip üyesi yap', 'Hesap özetim'],
   ]) {
     await button(desk, change).click();
     await button(desk.getByRole('dialog', { name: /olsun mu/ }), change).click();
