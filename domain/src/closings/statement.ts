@@ -36,7 +36,8 @@ export interface Statement {
 
 const emptyLedger = (): Ledger => ({ received: [], handedOn: [], expenses: [], closings: [] });
 
-function ledgersOf({ expenses, advances, closings }: MoneyRows): Map<string, Ledger> {
+/** Given a person, it skips everyone else's expenses, which are nearly all of a season. */
+function ledgersOf({ expenses, advances, closings }: MoneyRows, onlyId?: string): Map<string, Ledger> {
   const ledgers = new Map<string, Ledger>();
   const of = (membershipId: string) => {
     let ledger = ledgers.get(membershipId);
@@ -48,12 +49,16 @@ function ledgersOf({ expenses, advances, closings }: MoneyRows): Map<string, Led
     of(advance.toMembershipId).received.push(advance);
     if (advance.kind === 'handover' && advance.fromMembershipId) of(advance.fromMembershipId).handedOn.push(advance);
   }
-  for (const expense of expenses.values()) if (countsAsSpent(expense)) of(expense.membershipId).expenses.push(expense);
+  for (const expense of expenses.values()) {
+    const isWanted = !onlyId || expense.membershipId === onlyId;
+    if (isWanted && countsAsSpent(expense)) of(expense.membershipId).expenses.push(expense);
+  }
   for (const closing of closings.values()) if (!closing.undone) of(closing.membershipId).closings.push(closing);
   return ledgers;
 }
 
-const ledgerOf = (rows: MoneyRows, membershipId: string): Ledger => ledgersOf(rows).get(membershipId) ?? emptyLedger();
+const ledgerOf = (rows: MoneyRows, membershipId: string): Ledger =>
+  ledgersOf(rows, membershipId).get(membershipId) ?? emptyLedger();
 
 const coveredBy = (ledger: Ledger, closingIds: (string | null)[]): Entries => ({
   received: ledger.received.filter((advance) => closingIds.includes(advance.closingId)),
