@@ -41,7 +41,7 @@ const whereCommandIsAtFault =
     isFaultOfCommand(error) ? recover(error) : Promise.reject(error);
 
 /** Batches that wait for one project share a transaction. More than this would hold up other requests for too long. */
-const COMMANDS_TOGETHER = 250;
+const COMMANDS_TOGETHER = 150;
 
 /** The one way to change a project's books. */
 export function createBookkeeper({ db, now, monitor }: Pick<Services, 'db' | 'now' | 'monitor'>) {
