@@ -20,13 +20,14 @@ export interface Page {
 
 export type Pages = [Page, ...Page[]];
 
-const fitted = (image: Sharp, { longSide, grey }: Rendering) =>
-  toPixels(
-    image
-      .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .toColourspace(grey ? 'b-w' : 'srgb'),
-  );
+function fitted(image: Sharp, { longSide, grey }: Rendering): Promise<Pixels> {
+  const coloured = image
+    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb');
+  // Green is most of a colour's lightness, and a true grey takes three times as long.
+  return toPixels(grey ? coloured.extractChannel('green') : coloured);
+}
 
 function checkPixelCount({ width, height }: { width: number; height: number }) {
   if (width * height > RECEIPT_LIMITS.pixels) throw new UnreadableFile('too_many_pixels');
@@ -34,7 +35,7 @@ function checkPixelCount({ width, height }: { width: number; height: number }) {
 
 async function drawPhoto(bytes: Uint8Array, rendering: Rendering): Promise<Pixels> {
   // Some phones write JPEGs that draw a harmless warning from the decoder.
-  const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false, ignoreIcc: rendering.grey });
   checkPixelCount(await decoding(() => image.metadata()));
   return decoding(() => fitted(image, rendering));
 }

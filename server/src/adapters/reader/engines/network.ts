@@ -1,6 +1,6 @@
 import type { Pixels } from '../../../core/pictures';
 
-/** Takes a grey picture, and gives its odds in rows of `width`. */
+/** Takes one grey picture at a time, and gives its odds in rows of `width`. */
 export type Network = (picture: Pixels) => Promise<{ odds: Float32Array; width: number }>;
 
 /** One of PP-OCR's networks, on one thread. Shades from 0 to 1 reach it less the mean, divided by the deviation. */
@@ -18,8 +18,12 @@ export async function loadNetwork(
     logSeverityLevel: 3,
   });
 
+  // One buffer serves every call. Fresh ones would pile up faster than they are collected.
+  let buffer = new Float32Array();
+
   return async ({ data, width, height }) => {
-    const planes = new Float32Array(3 * data.length);
+    if (buffer.length < 3 * data.length) buffer = new Float32Array(3 * data.length);
+    const planes = buffer.subarray(0, 3 * data.length);
     for (let at = 0; at < data.length; at++) planes[at] = ((data[at] ?? 0) / 255 - mean) / deviation;
     for (const channel of [1, 2]) planes.copyWithin(channel * data.length, 0, data.length);
     const [output] = Object.values(await session.run({ x: new Tensor(planes, [1, 3, height, width]) }));

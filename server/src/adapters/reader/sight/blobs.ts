@@ -1,5 +1,5 @@
 import type { TextMap } from '../engines';
-import { turn, type Frame, type Point } from './frame';
+import { turn, type Frame } from './frame';
 
 const PIXEL_THRESHOLD = 0.3;
 const BLOB_THRESHOLD = 0.5;
@@ -7,70 +7,91 @@ const BLOB_THRESHOLD = 0.5;
 const UNCLIP = 1.6;
 const FEWEST_PIXELS = 10;
 
-const mean = (points: Point[], value: (point: Point) => number) =>
-  points.reduce((sum, point) => sum + value(point), 0) / points.length;
+/** Marked pixels that touch, by their places in the map, and the sum of their odds. */
+interface Blob {
+  pixels: number[];
+  odds: number;
+}
 
-/** The marked pixels that touch `start`, which it adds to those `seen`. */
-function blobAt(start: number, { odds, width }: TextMap, seen: Uint8Array): Point[] {
-  const blob: Point[] = [];
-  const pending = [start];
-  for (const at of pending) {
-    if (at < 0 || at >= odds.length || seen[at] || (odds[at] ?? 0) <= PIXEL_THRESHOLD) continue;
-    seen[at] = 1;
-    const x = at % width;
-    blob.push({ x, y: (at - x) / width });
-    pending.push(x > 0 ? at - 1 : at, x < width - 1 ? at + 1 : at, at - width, at + width);
+/** Takes a blob off the map. */
+function lift(start: number, map: Float32Array, width: number): Blob {
+  const blob: Blob = { pixels: [], odds: 0 };
+  function take(at: number) {
+    const odds = map[at] ?? 0;
+    if (odds <= PIXEL_THRESHOLD) return;
+    map[at] = 0;
+    blob.pixels.push(at);
+    blob.odds += odds;
+  }
+  take(start);
+  for (const at of blob.pixels) {
+    if (at % width > 0) take(at - 1);
+    if (at % width < width - 1) take(at + 1);
+    if (at >= width) take(at - width);
+    if (at + width < map.length) take(at + width);
   }
   return blob;
 }
 
-function blobsOf(map: TextMap): Point[][] {
-  const { odds, width } = map;
-  const seen = new Uint8Array(odds.length);
-  const blobs: Point[][] = [];
-  for (let at = 0; at < odds.length; at++) {
-    if ((odds[at] ?? 0) > PIXEL_THRESHOLD && !seen[at]) blobs.push(blobAt(at, map, seen));
+/** A blob's centre, and the angle of its long axis. */
+function axisOf(pixels: number[], width: number) {
+  let [sumX, sumY, sumXY, sumSquares] = [0, 0, 0, 0];
+  for (const at of pixels) {
+    const x = at % width;
+    const y = (at - x) / width;
+    sumX += x;
+    sumY += y;
+    sumXY += x * y;
+    sumSquares += x * x - y * y;
   }
-  return blobs.filter(
-    (blob) => blob.length >= FEWEST_PIXELS && mean(blob, ({ x, y }) => odds[y * width + x] ?? 0) > BLOB_THRESHOLD,
-  );
+  const [x, y] = [sumX / pixels.length, sumY / pixels.length];
+  return { x, y, angle: Math.atan2(2 * (sumXY - x * sumY), sumSquares - x * sumX + y * sumY) / 2 };
 }
 
 /** Lays a line along the blob's long axis, and bends it by a least-squares parabola. */
-function frameAround(blob: Point[]): Frame {
-  const [cx, cy] = [mean(blob, ({ x }) => x), mean(blob, ({ y }) => y)];
-  const covariance = mean(blob, ({ x, y }) => (x - cx) * (y - cy));
-  const angle =
-    Math.atan2(
-      2 * covariance,
-      mean(blob, ({ x, y }) => (x - cx) ** 2 - (y - cy) ** 2),
-    ) / 2;
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const level = blob.map(({ x, y }) => ({ x: (x - cx) * cos + (y - cy) * sin, y: (y - cy) * cos - (x - cx) * sin }));
+function frameAround(pixels: number[], mapWidth: number): Frame {
+  const axis = axisOf(pixels, mapWidth);
+  const [cos, sin] = [Math.cos(axis.angle), Math.sin(axis.angle)];
+  // The means of powers of x, along the axis, and y, across it.
+  let [left, right, xx, xxxx, xxy, yy] = [0, 0, 0, 0, 0, 0];
+  for (const at of pixels) {
+    const column = (at % mapWidth) - axis.x;
+    const row = Math.floor(at / mapWidth) - axis.y;
+    const x = column * cos + row * sin;
+    const y = row * cos - column * sin;
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+    xx += (x * x) / pixels.length;
+    xxxx += (x * x * x * x) / pixels.length;
+    xxy += (x * x * y) / pixels.length;
+    yy += (y * y) / pixels.length;
+  }
 
-  const left = level.reduce((least, { x }) => Math.min(least, x), 0);
-  const right = level.reduce((most, { x }) => Math.max(most, x), 0);
   const length = right - left + 1;
-  const spread = mean(level, ({ x }) => x * x);
-  const isLong = length * length > 12 * blob.length;
-  const bend = isLong
-    ? mean(level, ({ x, y }) => (x * x - spread) * y) / mean(level, ({ x }) => (x * x - spread) ** 2)
-    : 0;
+  const isLong = length * length > 12 * pixels.length;
+  const bend = isLong ? xxy / (xxxx - xx * xx) : 0;
   // A band of even thickness t has a variance of t² / 12 across it.
-  const thickness = Math.sqrt(1 + 12 * mean(level, ({ x, y }) => (y - bend * (x * x - spread)) ** 2));
+  const thickness = Math.sqrt(1 + 12 * (yy - bend * xxy));
 
   const growth = (UNCLIP * length * thickness) / (length + thickness);
-  const middle = turn({ x: (left + right) / 2, y: -bend * spread }, angle);
+  const middle = turn({ x: (left + right) / 2, y: -bend * xx }, axis.angle);
   const width = length + growth;
   return {
-    x: cx + middle.x + 0.5,
-    y: cy + middle.y + 0.5,
+    x: axis.x + middle.x + 0.5,
+    y: axis.y + middle.y + 0.5,
     width,
     height: thickness + growth,
-    angle,
+    angle: axis.angle,
     sag: (bend * width ** 2) / 4,
   };
 }
 
 /** A frame for each run of text that the detector marked, in the map's own pixels. */
-export const framesOn = (map: TextMap): Frame[] => blobsOf(map).map(frameAround);
+export function framesOn({ odds, width }: TextMap): Frame[] {
+  const map = odds.slice();
+  const blobs: Blob[] = [];
+  for (let at = 0; at < map.length; at++) if ((map[at] ?? 0) > PIXEL_THRESHOLD) blobs.push(lift(at, map, width));
+  return blobs
+    .filter((blob) => blob.pixels.length >= FEWEST_PIXELS && blob.odds > BLOB_THRESHOLD * blob.pixels.length)
+    .map(({ pixels }) => frameAround(pixels, width));
+}
