@@ -1,10 +1,11 @@
 import type { Engines } from '../engines';
 import { framesOn } from './blobs';
 import { turn, type Frame, type Point } from './frame';
-import { withFullContrast, type Photo } from './photo';
+import type { Photo } from './photo';
+import { evenlyLit, withFullContrast } from './contrast';
 
 /** The detector's memory grows with the pixels that it takes at once. */
-const MOST_PIXELS = 640_000;
+const MOST_PIXELS = 520_000;
 const STRIDE = 32;
 /** Enough for a line on the border to lie whole in the band that owns it. */
 const OVERLAP = 2 * STRIDE;
@@ -19,13 +20,15 @@ function onPicture(view: Frame, fromCentre: Point): Point {
 async function framesInBand(engines: Engines, photo: Photo, band: Frame, scale: number): Promise<Frame[]> {
   const [columns, rows] = [inStrides(band.width * scale), inStrides(band.height * scale)];
   const cutting = photo.cut({ ...band, width: columns / scale, height: rows / scale }, columns, rows);
-  return framesOn(await engines.detect(withFullContrast(cutting))).map(({ x, y, width, height, angle, sag }) => ({
-    ...onPicture(band, { x: (x - columns / 2) / scale, y: (y - rows / 2) / scale }),
-    width: width / scale,
-    height: height / scale,
-    angle: band.angle + angle,
-    sag: sag / scale,
-  }));
+  return framesOn(await engines.detect(withFullContrast(evenlyLit(cutting)))).map(
+    ({ x, y, width, height, angle, sag }) => ({
+      ...onPicture(band, { x: (x - columns / 2) / scale, y: (y - rows / 2) / scale }),
+      width: width / scale,
+      height: height / scale,
+      angle: band.angle + angle,
+      sag: sag / scale,
+    }),
+  );
 }
 
 /** The runs of text that the detector finds in a view at this scale. A large view is taken in overlapping bands. */

@@ -1,7 +1,8 @@
 import type { Engines } from '../engines';
 import { framesIn } from './bands';
 import { boundsOf, facing, frameOf, weightedQuantile, type Bounds, type Frame } from './frame';
-import { inkStrength, type Photo } from './photo';
+import type { Photo } from './photo';
+import { inkStrength } from './contrast';
 
 /** The runs of text on a picture, and the direction in which they read. */
 export interface Layout {

@@ -1,6 +1,7 @@
 import { fromPixels, toPixels, type Pixels } from '../../../core/pictures';
 import type { Frame } from './frame';
-import { withFullContrast, type Photo } from './photo';
+import type { Photo } from './photo';
+import { withFullContrast } from './contrast';
 
 /** One way to show a line to an engine. A misreading seldom survives a change of lens. */
 export interface Lens {

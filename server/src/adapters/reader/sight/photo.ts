@@ -78,33 +78,3 @@ export class Photo {
     return this.#half.cut(frame, columns, rows);
   }
 }
-
-function shadesOf({ data }: Pixels): { ink: number; paper: number } {
-  const counts = new Int32Array(256);
-  for (let at = 0; at < data.length; at++) {
-    const shade = data[at] ?? 0;
-    counts[shade] = (counts[shade] ?? 0) + 1;
-  }
-  const percentile = (share: number) => {
-    let rest = data.length * share;
-    return counts.findIndex((count) => (rest -= count) <= 0);
-  };
-  return { ink: percentile(0.01), paper: percentile(0.995) };
-}
-
-/** How much of the light the ink takes, which is the same in shadow as under a lamp. */
-export function inkStrength(pixels: Pixels): number {
-  const { ink, paper } = shadesOf(pixels);
-  return (paper - ink) / (paper + 1);
-}
-
-/** Makes the darkest ink black and the paper white, for faded print and dim rooms. */
-export function withFullContrast(pixels: Pixels): Pixels {
-  const { ink, paper } = shadesOf(pixels);
-  // The floor keeps the grain of blank paper from turning into ink.
-  const gain = 255 / Math.max(40, paper - ink);
-  const stretched = new Uint8ClampedArray(256).map((_, shade) => 255 - (paper - shade) * gain);
-  const data = new Uint8ClampedArray(pixels.data);
-  for (let at = 0; at < data.length; at++) data[at] = stretched[data[at] ?? 0] ?? 0;
-  return { ...pixels, data };
-}

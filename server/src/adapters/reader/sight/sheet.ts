@@ -13,6 +13,7 @@ const LINE_PIXELS = { first: 22, closer: 28 };
 const FEWEST_LINES: Record<Effort, number> = { glance: 5, stare: 1 };
 /** Narrow type loses letters when it is squeezed below this. */
 const FEWEST_PIXELS_A_LETTER = 13;
+const CLEAR_WORDS = 0.8;
 
 export type Recogniser = 'recognise' | 'recogniseTurkish';
 
@@ -34,13 +35,13 @@ export class Sheet {
     const layout = await lookAt(rough);
     if (layout.frames.filter(isLine).length < FEWEST_LINES[effort]) return null;
     const across = () => lookAt({ ...rough, direction: layout.direction + Math.PI / 2 });
-    return new Sheet(engines, photo, await upright(engines, photo, layout, across));
+    return new Sheet(engines, photo, await upright(engines, photo, layout, across, effort));
   }
 
   async *rows(lens: Lens, layout = this.layout): AsyncGenerator<Row> {
     for (const runs of rowsOf(layout)) {
-      const row = await this.#read(runs, lens);
-      if (row.cells.length > 0) yield row;
+      const cells = await this.#read(runs, lens);
+      if (cells.length > 0) yield rowOf(cells);
     }
   }
 
@@ -58,11 +59,14 @@ export class Sheet {
     yield* this.rows(lens, withoutGhosts(photo, layout, 0.2));
   }
 
-  reread(row: Row, lens: Lens): Promise<Row> {
-    return this.#read(
-      row.cells.map((cell) => ({ frame: this.#frameOf(cell), place: cell.place })),
-      lens,
-    );
+  /** Words that were clear are kept as they are. */
+  async reread(row: Row, lens: Lens): Promise<Row> {
+    const cells: Cell[] = [];
+    for (const cell of row.cells) {
+      const isKept = !/\d/.test(cell.text) && clarity(cell) > CLEAR_WORDS;
+      cells.push(...(isKept ? [cell] : await this.#read([{ frame: this.#frameOf(cell), place: cell.place }], lens)));
+    }
+    return rowOf(cells);
   }
 
   async spell(cell: Cell, recogniser: Recogniser, lens: Lens): Promise<Print> {
@@ -83,17 +87,17 @@ export class Sheet {
     const line = await lineThrough(lens, this.photo, frame);
     const print = await this.engines.recognise(line);
     const isCramped =
-      lens === LENSES.quick && line.width < FEWEST_PIXELS_A_LETTER * print.text.length && clarity(print) < 0.8;
+      lens === LENSES.quick && line.width < FEWEST_PIXELS_A_LETTER * print.text.length && clarity(print) < CLEAR_WORDS;
     return isCramped ? this.#recognise(frame, LENSES.plain) : print;
   }
 
-  async #read(runs: Run[], lens: Lens): Promise<Row> {
+  async #read(runs: Run[], lens: Lens): Promise<Cell[]> {
     const cells: Cell[] = [];
     for (const { frame, place } of runs) {
       const cell = { ...(await this.#recognise(frame, lens)), place };
       this.#frames.set(cell, frame);
       if (cell.text.trim() !== '') cells.push(cell);
     }
-    return rowOf(cells);
+    return cells;
   }
 }

@@ -1,11 +1,13 @@
 import type { Engines } from '../engines';
-import type { Layout } from './find-text';
+import type { Effort, Layout } from './find-text';
 import { facing, type Frame } from './frame';
 import { LENSES, lineThrough } from './lenses';
-import { withFullContrast, type Photo } from './photo';
+import type { Photo } from './photo';
+import { withFullContrast } from './contrast';
 
 const VOTERS = 12;
 const CLEAR_MAJORITY = 0.22;
+const TRIAL_LINES: Record<Effort, number> = { glance: 4, stare: 10 };
 const LEGIBLE_LETTERS = 16;
 
 const middleOf = (frame: Frame, heights: number): Frame => ({
@@ -28,9 +30,9 @@ async function upsideDownShare(engines: Engines, photo: Photo, layout: Layout): 
 }
 
 /** How many letters of a few lines are read clearly. */
-async function legibility(engines: Engines, photo: Photo, layout: Layout): Promise<number> {
+async function legibility(engines: Engines, photo: Photo, layout: Layout, lines: number): Promise<number> {
   let clearLetters = 0;
-  for (const frame of longest(layout, 4)) {
+  for (const frame of longest(layout, lines)) {
     const { text, odds } = await engines.recognise(await lineThrough(LENSES.quick, photo, middleOf(frame, 5)));
     clearLetters += odds.filter((each, at) => each > 0.9 && /\w/.test(text.charAt(at))).length;
   }
@@ -50,14 +52,16 @@ export async function upright(
   photo: Photo,
   layout: Layout,
   across: () => Promise<Layout>,
+  effort: Effort,
 ): Promise<Layout> {
-  const share = await upsideDownShare(engines, photo, layout);
+  // A stare follows a glance that failed, perhaps because of the vote.
+  const share = effort === 'glance' ? await upsideDownShare(engines, photo, layout) : 0.5;
   if (Math.abs(share - 0.5) > CLEAR_MAJORITY) return share > 0.5 ? turnedOver(layout) : layout;
 
   let best = { layout, letters: 0 };
   async function tryBothWays(lines: Layout) {
     for (const way of [lines, turnedOver(lines)]) {
-      const letters = await legibility(engines, photo, way);
+      const letters = await legibility(engines, photo, way, TRIAL_LINES[effort]);
       if (letters > best.letters) best = { layout: way, letters };
     }
   }
