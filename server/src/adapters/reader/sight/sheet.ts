@@ -2,7 +2,7 @@ import type { Engines } from '../engines';
 import { clarity, rowOf, type Cell, type Print, type Row } from '../parsing/transcript';
 import { closeUp, isLine, survey, withoutGhosts, type Effort, type Layout } from './find-text';
 import { facing, type Frame } from './frame';
-import { LENSES, lineThrough, type Lens } from './lenses';
+import { lineThrough, type Lens } from './lenses';
 import type { Photo } from './photo';
 import { rowsOf, type Run } from './rows';
 import { upright } from './upright';
@@ -14,6 +14,11 @@ const FEWEST_LINES: Record<Effort, number> = { glance: 5, stare: 1 };
 /** Narrow type loses letters when it is squeezed below this. */
 const FEWEST_PIXELS_A_LETTER = 13;
 const CLEAR_WORDS = 0.8;
+const TALL_LINE = 1.25;
+const WIDENING = 1.5;
+
+const lettersMadeOut = ({ text, odds }: Print) =>
+  odds.reduce((sum, each, at) => sum + (text[at] === ' ' ? 0 : each), 0);
 
 export type Recogniser = 'recognise' | 'recogniseTurkish';
 
@@ -83,18 +88,23 @@ export class Sheet {
     return frame;
   }
 
-  async #recognise(frame: Frame, lens: Lens): Promise<Print> {
+  async #recognise({ frame, place }: Run, lens: Lens): Promise<Print> {
     const line = await lineThrough(lens, this.photo, frame);
     const print = await this.engines.recognise(line);
-    const isCramped =
-      lens === LENSES.quick && line.width < FEWEST_PIXELS_A_LETTER * print.text.length && clarity(print) < CLEAR_WORDS;
-    return isCramped ? this.#recognise(frame, LENSES.plain) : print;
+    const isCramped = line.width < FEWEST_PIXELS_A_LETTER * print.text.length;
+    // A sum is often printed twice as high, and no wider.
+    const isDrawnOut = place.height > TALL_LINE && /\d/.test(print.text);
+    if (clarity(print) >= CLEAR_WORDS || !(isCramped || isDrawnOut)) return print;
+
+    const wider = { ...lens, stretch: WIDENING * lens.stretch };
+    const retry = await this.engines.recognise(await lineThrough(wider, this.photo, frame));
+    return lettersMadeOut(retry) > lettersMadeOut(print) ? retry : print;
   }
 
   async #read(runs: Run[], lens: Lens): Promise<Cell[]> {
     const cells: Cell[] = [];
     for (const { frame, place } of runs) {
-      const cell = { ...(await this.#recognise(frame, lens)), place };
+      const cell = { ...(await this.#recognise({ frame, place }, lens)), place };
       this.#frames.set(cell, frame);
       if (cell.text.trim() !== '') cells.push(cell);
     }
