@@ -1,5 +1,5 @@
 import type { Day } from '@set-defteri/domain/calendar';
-import { isSure, type Finding } from './parsing/finding';
+import { CONFIDENCE, isSure, type Finding } from './parsing/finding';
 import type { Evidence } from './parsing/interpret';
 import { invoiceCodeAmong } from './parsing/invoice-code';
 import {
@@ -7,6 +7,7 @@ import {
   doubtsOf,
   isSettled,
   isSomethingElse,
+  lacksSeller,
   passHeader,
   reachPayment,
   showDate,
@@ -61,7 +62,8 @@ export async function examine(sheet: Sheet, evidence: Evidence, today: Day): Pro
   await rereadDoubtful(first, LENSES.tall);
   // A card slip under the receipt repeats the amount, the date and the name.
   await readOn(source, first, () => isSure(name()) && figuresAreSure({ wantingVat: true }));
-  offerName(name());
+  // An invoice always prints its seller's address. Where none was seen, the name may have been missed with it.
+  offerName(lacksSeller(first) ? { ...name(), confidence: CONFIDENCE.guessed } : name());
   if (!figuresAreSure()) await scanCode();
   await rereadDoubtful(first, LENSES.soft);
   if (isSettled(evidence, today)) return;

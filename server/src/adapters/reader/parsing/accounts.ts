@@ -23,7 +23,10 @@ function workingsOf(entries: Entry[]) {
   return {
     items: itemsOf(entries),
     printed: [vatTableOf(entries), vatRowsOf(entries)],
-    nets: figuresOf(entries, 'net', 'subtotal').map(({ amount }) => amount),
+    nets: figuresOf(entries, 'net', 'subtotal', 'total').map(({ amount }) => amount),
+    showsVat: entries.some(
+      ({ role, rate, figures }) => role === 'vat' || role === 'other_tax' || rate || figures.at(-1)?.mark === 'star',
+    ),
     // Accommodation tax and the tax on phone bills carry no VAT.
     untaxed: amountOf(figuresOf(entries, 'other_tax')),
   };
@@ -84,8 +87,9 @@ function accountsFor(amount: Backing, vats: Backing[], looks: Workings[]): Accou
 
 /** Every pairing of an amount with a VAT that the looks allow, the best supported first. */
 export function accountsOf(looks: Entry[][]): Account[] {
-  const vats = backingsOf(looks.flatMap(vatWitnesses));
   const workings = looks.map(workingsOf);
+  // On a ticket or a bill, one price may be a sixth of another by chance.
+  const vats = workings.some(({ showsVat }) => showsVat) ? backingsOf(looks.flatMap(vatWitnesses)) : [];
   return backingsOf(looks.flatMap(amountWitnesses))
     .filter(({ amount }) => amount > 0)
     .flatMap((amount) => accountsFor(amount, vats, workings))

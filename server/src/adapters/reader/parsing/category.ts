@@ -18,22 +18,26 @@ const KEYWORDS = DefaultCategory.options.map((category) => ({
   goods: anyOf([...GOODS[category], ...TRADES[category].filter((word) => !word.startsWith('market'))]),
 }));
 
-/** A driver's card slip names no trade, but the letters on a taxi's plate begin with T. */
-const TAXI_PLATE = /\b\d\d ?T(?!L\b)[A-Z]{0,2} ?\d{2,4}\b/;
+/** What gives a trade away where no word does: a taxi's plate, whose letters begin with T, and a pump's litres. */
+const SIGNS: Partial<Record<DefaultCategory, RegExp>> = {
+  taxi: /\b\d\d ?T(?!L\b)[A-Z]{0,2} ?\d{2,4}\b/,
+  transport: /\d[.,]\d{2,3} ?LT\.? ?X|^\d\d ?[A-SU-Z][A-Z]{0,2} ?\d{2,4}$/,
+};
 
 /** These hold another category's keyword. */
 const withoutFalseFriends = (text: string) =>
   text.replace(/TAKSI[TM](?!ETRE)|E-? ?POSTA|ILETISIM ?MERKEZ|.*POSET.*/g, '');
 
 /** The rows between the address and the total. */
-function bodyOf(entries: Entry[]): string[] {
+function bodyOf(entries: Entry[]): Entry[] {
   const end = entries.findIndex((entry) => isTotal(entry) && entry.figures.length > 0);
   const start = entries.findIndex(({ row }) => isAddress(row.text)) + 1;
   const body = entries.slice(start < end || end < 0 ? start : 0, end < 0 ? undefined : end);
-  return body
-    .filter(({ role, row }) => role === 'item' || !isAddress(row.text))
-    .map(({ row }) => withoutFalseFriends(row.text));
+  return body.filter(({ role, row }) => role === 'item' || !isAddress(row.text));
 }
+
+/** A priced item says more than a heading or the small print. */
+const weightOf = (entries: Entry[]) => entries.reduce((sum, { role }) => sum + (role === 'item' ? 2 : 1), 0);
 
 /** What was bought says most, then the shop's name. Food is the only thing that a crew buys at the lowest rate. */
 export function findCategory(
@@ -43,7 +47,9 @@ export function findCategory(
 ): { value: DefaultCategory; confidence: number } {
   const name = withoutFalseFriends(plain(names)).replace(/(?<=YAPI) (?=MARKET)/, '');
   const body = looks.flatMap(bodyOf);
-  const counts = KEYWORDS.map(({ goods }) => body.filter((text) => goods.test(text)).length);
+  const counts = KEYWORDS.map(({ goods }) =>
+    weightOf(body.filter(({ row }) => goods.test(withoutFalseFriends(row.text)))),
+  );
   const hits = counts.reduce((sum, count) => sum + count, 0);
   const shareAt = (...rates: number[]) =>
     amountOf(vatLines.filter(({ rate }) => rates.includes(rate))) / (amountOf(vatLines) || 1);
@@ -53,10 +59,10 @@ export function findCategory(
       ? 4.5
       : trades.test(name)
         ? 4
-        : Number([name, ...body].some((text) => sectors.test(text))) * 1.5;
+        : Number(sectors.test(name) || body.some(({ row }) => sectors.test(row.text))) * 1.5;
     const forRates = category === 'meals' ? 3 * shareAt(1) + shareAt(8, 10) : 0;
-    const forPlate = category === 'taxi' && looks.flat().some(({ row }) => TAXI_PLATE.test(row.text)) ? 2 : 0;
-    return { category, score: forName + forRates + forPlate + (5 * (counts[index] ?? 0)) / (hits || 1) };
+    const forSign = looks.flat().some(({ row }) => SIGNS[category]?.test(row.text)) ? 2 : 0;
+    return { category, score: forName + forRates + forSign + (5 * (counts[index] ?? 0)) / (hits || 1) };
   }).toSorted((a, b) => b.score - a.score);
 
   if (!best || !second || best.score < 0.5) return { value: 'other', confidence: CONFIDENCE.guessed };

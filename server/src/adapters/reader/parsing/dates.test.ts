@@ -48,6 +48,10 @@ test('a day still to come is highlighted', () => {
   expect([dateOf('03.04.2028').value, isSure(dateOf('03.04.2028'))]).toEqual(['2028-04-03', false]);
 });
 
+test('a year with a digit too many is highlighted, however often it is read', () => {
+  expect(isSure(dateOf(...Array(5).fill('01/11/20215 - 04:56')))).toBe(false);
+});
+
 test('readings that disagree are highlighted until one has a clear majority', () => {
   expect(isSure(dateOf('03.04.2026', '08.04.2026'))).toBe(false);
   expect(dateOf('08.04.2026', '03.04.2026', '03.04.2026\n03/04/26')).toEqual({ value: '2026-04-03', confidence: 0.95 });

@@ -1,7 +1,7 @@
 import { addDays, makeDay, type Day } from '@set-defteri/domain/calendar';
 import { taxLawOn, type VatLine } from '@set-defteri/domain/tax';
 import { CONFIDENCE, NOT_FOUND, type Finding } from './finding';
-import { clarity, lettersOf, withDigitsMended, type Row, type Transcript } from './transcript';
+import { clarityOfDigits, lettersOf, withDigitsMended, type Row, type Transcript } from './transcript';
 
 const MONTHS = 'OCA|JAN SUB|FEB MAR NIS|APR MAY HAZ|JUN TEM|JUL AGU|AUG EYL|SEP EKI|OCT KAS|NOV ARA|DEC'.split(' ');
 const MONTH = `(?<month>${MONTHS.join('|')})[A-Z]{0,6}`;
@@ -23,16 +23,18 @@ const SPELLINGS: readonly [RegExp, number][] = (
     [String.raw`(?<!\d)(?<day>\d\d?)[\s./-]*${MONTH}[\s.,/-]*(?<year>20\d\d)${END}`, 1],
     [String.raw`\b${MONTH}\.? (?<day>\d\d?), ?(?<year>20\d\d)`, 1],
     [String.raw`(?<!\d)(?<day>\d ?\d)${WORN_MARK}(?<month>\d ?\d)${WORN_MARK}(?<year>2 ?[08] ?\d ?\d)${END}`, 0.7],
-    [String.raw`(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}(?<year>20\d\d)`, 0.7],
+    [String.raw`(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}(?<year>20\d\d)(?!\d\b)`, 0.7],
+    // A year with a digit too many.
+    [String.raw`(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}(?<year>20\d\d)`, 0.5],
     [String.raw`(?<![\d./-])(?<day>\d\d)[.,/-](?<month>\d\d)[.,/-](?<year>\d\d)(?=\s+\d\d:\d\d)`, 0.7],
     // A year that has lost one of its first two digits.
     [String.raw`(?<![\d./-])(?<day>\d\d)${MARK}(?<month>\d\d)${MARK}[\s.]?[20] ?(?<year>\d\d)${END}`, 0.5],
   ] as const
 ).map(([source, trust]) => [new RegExp(source, 'g'), trust]);
 
-const OWN_DATE = /(FATURA|DUZENLE[NM]+E|BELGE|FIS|ISLEM)TARIH/;
+const OWN_DATE = /(FATURA|ZEN.E[NM]+E|BELGE|FIS|ISLEM)TARIH/;
 const OTHER_DATE =
-  /SON(ODEME|IADE)|DEGISIM|TAKSIT$|HAREKET|VADE|GIRIS|GELIS|SIPARIS|IRSALIYE|SEVK|GECERLI|KADAR|TESLIM|DONEM|SONRAKI|SKT|SEFER|KALKIS|CHECKIN|ARRIVAL|DUE/;
+  /SON(ODEME|IADE)|DEGISIM|TAKSIT$|HAREKET|VADE|GIRIS|GELIS|SIPAR.S|IRSALIYE|SEVK|GONDERI|GECERLI|KADAR|TESLIM|DONEM|SONRAKI|SKT|SEFER|KALKIS|CHECKIN|ARRIVAL|DUE/;
 const EARLIEST = '2010';
 
 export interface DateMention {
@@ -60,8 +62,8 @@ export function datesIn(row: Row): DateMention[] {
       if (!day || day < EARLIEST || (/^\d+$/.test(written) && !text.includes('TARI'))) continue;
       const label = lettersOf(row.text.slice(Math.max(0, index - 28), index));
       const isOther = OTHER_DATE.test(label) || /KADAR|GECERLI/.test(row.text);
-      const standing = isOther ? 0.15 : OWN_DATE.test(label) ? 3 : /CIKIS|AYRILIS|ODEME/.test(label) ? 0.5 : 1;
-      mentions.push({ day, clarity: trust * clarity(row, index, written.length), standing });
+      const standing = isOther ? 0.05 : OWN_DATE.test(label) ? 3 : /CIKIS|AYRILIS|ODEME/.test(label) ? 0.3 : 1;
+      mentions.push({ day, clarity: trust * clarityOfDigits(row, index, written.length), standing });
       text = text.slice(0, index) + '_'.repeat(written.length) + text.slice(index + written.length);
     }
   }
@@ -96,7 +98,7 @@ export function findDate(looks: Transcript[], today: Day, vatLines: VatLine[] = 
     .toSorted((a, b) => b.votes - a.votes);
   if (!best) return NOT_FOUND;
 
-  const readings = best.own.filter(({ standing }) => standing >= 0.5).map((mention) => mention.clarity);
+  const readings = best.own.filter(({ standing }) => standing >= 0.3).map((mention) => mention.clarity);
   const isUnrivalled = isPossible(best.day) && best.votes >= 2.5 * (rival?.votes ?? 0);
   if (!isUnrivalled) return { value: best.day, confidence: CONFIDENCE.guessed };
   if (readings.reduce((sum, next) => sum + next ** 2, 0) >= 1.5)

@@ -35,10 +35,16 @@ function splitRate(text: string): { rate: number | null; rest: string } {
   return { rate: VAT_RATES.includes(rate) ? rate : null, rest };
 }
 
+/** `KDV %20 (Matrah 500,00) 100,00`: the base, and then the VAT on it. */
+function isVatOnBase([base, vat, ...more]: Figure[], rate: number | null): boolean {
+  return Boolean(rate && base && vat && more.length === 0 && Math.abs(base.amount * rate - vat.amount * 100) <= 200);
+}
+
 function roleOf({ row, letters, rate, figures }: Omit<Entry, 'role'>): Role {
   const label = labelOf(row);
   const isStarred = figures.at(-1)?.mark === 'star';
   const isQuantity = rate === null && QUANTITY.test(row.text.replace(/\tX\d[\d., ]*$/, ''));
+  if (letters.includes('KDV') && isVatOnBase(figures, rate)) return 'vat';
   if (figures.length > 1 && !isQuantity && (label === 'vat' ? rate !== null : letters.length < 3)) return 'vat_table';
   if (rate !== null && isStarred && !['vat', 'net', 'total', 'discount'].includes(label ?? '')) return 'item';
   if (label) return label;

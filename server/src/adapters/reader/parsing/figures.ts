@@ -1,5 +1,5 @@
 import { kurus, parseMoney, type Kurus } from '@set-defteri/domain/money';
-import { clarity, withDigitsMended, type Print } from './transcript';
+import { clarityOfDigits, withDigitsMended, type Print } from './transcript';
 
 /** A sum of money on a row. */
 export interface Figure {
@@ -53,11 +53,12 @@ export function figuresIn(row: Print): Figure[] {
     const wasMended = withoutComma || /[^\dO., ]/.test(row.text.slice(index, index + number.length));
     // `1 250,00 TL` may be a count and a price, or one sum that has lost its dot.
     const isAmbiguous = !starred && /^\d{1,3} \d{3}[.,]/.test(number);
+    const isHeadless = /(^|[^A-Z])\.$/.test(before) && /^\d{3}[.,]/.test(number);
     return [
       {
         amount,
         alternatives,
-        clarity: clarity(row, index, number.length) * (wasMended || isAmbiguous ? 0.6 : 1),
+        clarity: clarityOfDigits(row, index, number.length) * (wasMended || isAmbiguous || isHeadless ? 0.6 : 1),
         negative: /(^|[\s*X])- ?\*?$/.test(before) || /^ ?-D?\s*$/.test(after),
         mark: starred ? 'star' : priced ? 'currency' : null,
       },

@@ -1,5 +1,6 @@
 import { CHAINS } from '../words/chains';
 import { LEGAL_WORDS, SECTORS, TRADES } from '../words/trades';
+import { withoutBackground } from './background';
 import { addressesBuyer, TAX_ID, withoutBuyer } from './buyer';
 import { datesIn } from './dates';
 import { figuresIn } from './figures';
@@ -7,9 +8,9 @@ import { joined, lettersOf, plain, rowOf, type Cell, type Row, type Transcript }
 import { anyOf, GENERIC_TERMS, isAmong, keyOf } from './vocabulary';
 
 export const ADDRESS_WORD =
-  /(?<![A-Z])(MAH?|MH|MAHALLESI|CAD|CD|CADDE|SOK(?! ?MARKET)|SK|SOKAK|SOKAGI|BUL[VY]?|BLV|BULVARI|MEVKII?|YOLU|APT|BLOK|OSB|ISHANI)(?![A-Z])|MAH[.,]|MH[.,]|CADDESI|CAD[.,]|CD[.,]/;
+  /(?<![A-Z])(MAH?|MH|MAHALLESI|CAD|CD|CADDE|SOK(?! ?MARKET)|SK|SOKAK|SOKAGI|BUL[VY]?|BLV|BULVARI|MEVKII?|YOLU|APT|BLOK|OSB|ISHANI)(?![A-Z])|MAH[.,]|MH[.,]|CADDESI|CAD[.,]|CD[.,]|KARAYOLU|ASFALTI|\d\. ?KM/;
 const CONTACT =
-  /(?<![A-Z])(N[O0] ?[:.]? ?\d{1,3}(?!\d)|TEL(?![A-Z])|V[. ]{0,2}D(?![A-Z])|VKN|VERGI ?(DAI|NO))|\/ ?(ISTANBUL|ANKARA|IZMIR)/;
+  /(?<![A-Z])(N[O0] ?[:.]? ?\d{1,3}(?!\d)|TEL(?![A-Z])|V[. ]{0,2}D(?![A-Z])|VKN|VERGI ?(DAI|NO))|\/ ?(IST\b|ISTANBUL|ANKARA|IZMIR)/;
 
 export const isAddress = (text: string): boolean =>
   ADDRESS_WORD.test(text) || (CONTACT.test(text) && !/(FIS|Z|EKU) ?N[O0]/.test(text));
@@ -17,17 +18,18 @@ export const isAddress = (text: string): boolean =>
 /** Greetings, titles and the like, which share the top of a document with the name. */
 const NOT_A_NAME = new RegExp(
   [
-    'TESEK|EKKUR|EDERIZ|HOSGELD|BEKLERIZ|IYIGUNLER|AFIYETOLS|YOLCULUKLAR|THANKYOU|WELCOME',
-    'ARS.VFAT|^.?ARSIV|^.?FATURA|FATURA$|BILGIFISI|^(SATIS|IADE|ADISYON|MAKBUZ|INVOICE|RECEIPT)(FISI)?$',
-    '(PARK|HIZMET|GECIS|SIPARIS|HESAP)FISI$|MAKBUZU$|OZETI$|DETAYI$|^(E|YOLCU.*)BILETI?$|NUSHA|MALIDEGER|GELIRIDARESI|^BASKANLIGI$|^SAYFA',
-    '^WWW|^HTTP|COMTR$|^EPOSTA|^WEB|MERSIS|SICIL|^TARIH$|^SAAT$|LTE$|PDF$|^FISNO|^ETTN|^SENARYO|^OZELLESTIRME|^ISYERINO|^TERMINAL|^.?ZNO|^EKUNO',
+    'TESEK+UR|EKKUR(?![UY])|EDERIZ|HOSGELD|BEKLERIZ|IYIGUNLER|AFIYETOLS|YOLCULUKLAR|THANKYOU|WELCOME',
+    'ARS.VFAT|^E?ARSIV|^.?FATURA|FATURA$|BILGIFISI|^(SATIS|IADE|ADISYON|MAKBUZ|INVOICE|RECEIPT)(FISI)?$',
+    '(PARK|HIZMET|GECIS|SIPARIS|HESAP)FISI$|MAKBUZU$|OZETI$|DETAYI$|^(E|YOLCU.*)BILETI?$|NUSHA(SI|$)|MALIDEGER|GELIRIDARESI|^BASKANLIGI$|^SAYFA(NO)?$',
+    '^WWW|^HTTP|COMTR$|^EPOSTA|^WEB(SIT|$)|MERSIS|SICIL(?!IK)|^TARIH$|^SAAT$|LTE$|PDF$|^FISNO|^ETTN|^SENARYO|^OZELLESTIRME|^ISYERINO|^TERMINAL(NO|ID|$)|^.?ZNO$|EKUNO',
+    'KDV|TUTAR|TOPLAM|BIRIMFIYAT|VERGILER|^PLAKA|^(GIRIS|CIKIS|MASA|GARSON|KASIYER|YOLCU|NEREDEN|NEREYE)$',
   ].join('|'),
 );
 /** Such a line may name the branch after its street. */
 const BRANCH_CODE = /^MAGAZAADI|KODU$|(M|MAGAZA|SUBE|BAYI|ISTASYON)KODU/;
 /** A card slip may open with the bank's name. */
 const BANK =
-  /BANKAS[IL]|BANK$|^GARANTI(BBVA)?$|^YAPI(VE)?KREDI|^(QNB|TEB|ING|WORLD|BONUS|AXESS|MAXIMUM|PARAF|VISA|PLUXEE|SODEXO|MULTINET|EDENRED|SETCARD|ODEAL|PARAM|IYZICO)$|KUVEYTTURK|KATILIM$/;
+  /BANKAS[IL].{0,4}$|BANK$|^GARANTI(BBVA)?$|^YAPI(VE)?KREDI|^(QNB|TEB|ING|WORLD|BONUS|AXESS|MAXIMUM|PARAF|VISA|PLUXEE|SODEXO|MULTINET|EDENRED|SETCARD|ODEAL|PARAM|IYZICO)$|KUVEYTTURK|KATILIM$/;
 
 const SLOGAN = /\.\.\.|!| [a-z]{4}/;
 
@@ -35,17 +37,22 @@ const CHAIN = anyOf(Object.values(CHAINS).flat());
 const TRADE_WORD = anyOf([CHAINS, TRADES, SECTORS].flatMap((words) => Object.values(words).flat()));
 const LEGAL_WORD = anyOf([...LEGAL_WORDS, 'a.ş', 'tic.ltd.şti']);
 
-const namesBusiness = ({ text }: Cell) => TRADE_WORD.test(plain(text)) || LEGAL_WORD.test(plain(text));
+/** Streets are named after trades too, as in SANAYİ CAD. */
+const STREET = new RegExp(`[A-Z]+[ .]*(?:${ADDRESS_WORD.source}).*`);
+
+function namesBusiness({ text }: Cell): boolean {
+  const name = plain(text).replace(STREET, '');
+  return TRADE_WORD.test(name) || LEGAL_WORD.test(name);
+}
+
 const hasDate = (cell: Cell) => datesIn(rowOf([cell])).length > 0;
 const meanOdds = ({ odds }: Cell) => odds.reduce((sum, each) => sum + each, 0) / odds.length;
 
 function couldBeName(cell: Cell): boolean {
   const [text, letters] = [plain(cell.text), lettersOf(cell.text)];
   if (NOT_A_NAME.test(letters) || BANK.test(letters) || /\d{6}/.test(text) || hasDate(cell)) return false;
-  return (
-    namesBusiness(cell) ||
-    (letters.length >= 3 && letters.length > text.replace(/\D/g, '').length && meanOdds(cell) > 0.7)
-  );
+  const digits = text.replace(/\D/g, '').length;
+  return namesBusiness(cell) || (letters.length >= 3 && digits < Math.min(7, letters.length) && meanOdds(cell) > 0.7);
 }
 
 const overlap = ({ place: a }: Cell, { place: b }: Cell) => Math.min(a.right, b.right) > Math.max(a.left, b.left);
@@ -92,7 +99,10 @@ const gapBetween = ({ place: above }: Cell, { place: below }: Cell) =>
 const isLegible = (line: Line) => lettersOf(line.text).length > (meanOdds(line) > 0.9 ? 4 : 9);
 
 function blockAboveAddress(lines: Line[]): Line[] {
-  const isName = (line: Line) => couldBeName(line) && (namesBusiness(line) || !isAddress(plain(line.text)));
+  // Bare words at the very top are a name even if they sound like a street, as İPEK YOLU does.
+  const isTitle = (line: Line) => line === lines[0] && !/[\d.]|MAH/.test(plain(line.text));
+  const isName = (line: Line) =>
+    couldBeName(line) && (namesBusiness(line) || isTitle(line) || !isAddress(plain(line.text)));
   const street = lines.findIndex(
     (line) => (ADDRESS_WORD.test(plain(line.text)) || TAX_ID.test(line.text)) && !namesBusiness(line),
   );
@@ -104,10 +114,11 @@ function blockAboveAddress(lines: Line[]): Line[] {
   const date = firstAfterName(hasDate);
   // A date above the address ends the block only if the address is far off, and so likely a footer's.
   const end = address < 0 || (date >= 0 && address > date + 7) ? date : address;
-  const below = end < 0 ? lines : lines.slice(end, end + 3).filter((line, _, [top = line]) => overlap(line, top));
+  const below =
+    end < 0 || end === date ? lines : lines.slice(end, end + 3).filter((line, _, [top = line]) => overlap(line, top));
   const names = lines
     .slice(0, end < 0 ? first + 3 : end)
-    .filter((line) => couldBeName(line) && below.some((other) => overlap(line, other)));
+    .filter((line) => isName(line) && below.some((other) => overlap(line, other)));
 
   // Above a gap lie logos, adverts and whatever else was on the table.
   const start = names.findLastIndex((line, index) => {
@@ -121,7 +132,7 @@ function blockAboveAddress(lines: Line[]): Line[] {
 
 /** The lines that name the seller. Below an invoice's buyer, only a business's name can be told from a heading. */
 export function nameBlockOf(transcript: Transcript): Line[] {
-  const block = blockAboveAddress(headerOf(withoutBuyer(transcript)));
+  const block = blockAboveAddress(headerOf(withoutBuyer(withoutBackground(transcript))));
   const buyer = transcript.flatMap(({ cells }) => cells).find(addressesBuyer);
   return buyer && !block.some(namesBusiness) ? block.filter(({ place }) => place.level < buyer.place.level + 2) : block;
 }
@@ -133,7 +144,7 @@ export function nameLinesOf(block: Line[]): { main: Line[]; spare: Line[] } {
     (line, index) =>
       namesBusiness(line) ||
       (isLegible(line) && !SLOGAN.test(line.text)) ||
-      (index === business - 1 && meanOdds(line) > 0.95),
+      ((index === business - 1 || /^[A-Z]+$/.test(line.text)) && meanOdds(line) > 0.95),
   );
   const [first, ...rest] = worthy.length > 0 ? worthy : block;
   if (!first) return { main: [], spare: [] };

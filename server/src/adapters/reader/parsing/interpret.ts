@@ -2,6 +2,7 @@ import type { Day } from '@set-defteri/domain/calendar';
 import { ZERO } from '@set-defteri/domain/money';
 import type { Reading } from '@set-defteri/domain/scans';
 import { vatLine } from '@set-defteri/domain/tax';
+import { withoutBackground } from './background';
 import { withoutBuyer } from './buyer';
 import { findCategory } from './category';
 import { findCurrency } from './currency';
@@ -54,7 +55,7 @@ export function interpret({ looks, merchant, code }: Evidence, today: Day): Read
   const { amount, vat, vatLines } = code ? better(code.totals, printed) : printed;
   const date = code?.date ? { value: code.date, confidence: CONFIDENCE.confirmed } : findDate(looks, today, vatLines);
   const names = [merchant.value, ...looks.flatMap(nameBlockOf).map(({ text }) => text)].join('\n');
-  const category = findCategory(names, looks.map(withoutBuyer).map(entriesOf), vatLines);
+  const category = findCategory(names, looks.map(withoutBackground).map(withoutBuyer).map(entriesOf), vatLines);
   const particulars = findParticulars(looks, entries.flat());
   const currency = code?.currency ?? findCurrency(looks.flat(), printed.rows);
   // A sum in an unknown currency is never sure.

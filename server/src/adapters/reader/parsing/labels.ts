@@ -27,6 +27,7 @@ const WORDINGS: readonly [string, Label][] = [
   ['ARATOPLAM', 'subtotal'],
   ['GENELTOPLAM', 'payable'],
   ['ODENECEKTUTAR', 'payable'],
+  ['FATURATUTARI', 'payable'],
   ['TOPLAMTUTAR', 'total'],
   ['HESAPLANANKDV', 'vat'],
   ['MALHIZMETTOPLAMTUTARI', 'net'],
@@ -44,7 +45,7 @@ const PATTERNS: readonly [RegExp, Label][] = [
     /PUAN|BONUS|BAKIYE|CHIPPARA|PARAFPARA|KARTLIRA|KAZAN[CDI]|LIMIT|KALAN|TASARRUF|TEVKIFAT|DOVIZKURU|ONCEKI/,
     'irrelevant',
   ],
-  [/TOPLAM(ADET|MIKTAR|URUN|LITRE|KM|SURE|MESAFE)|BIRIMFIYAT|TAKSIT(TUTAR|$)|GECMISBORC/, 'irrelevant'],
+  [/TOPLAM(ADET|MIKTAR|URUN|LITRE|KM|SURE|MESAFE)|BIRIMFIYAT|TAKSIT(TUTAR|$)|GECMISBORC|KAY.?PB/, 'irrelevant'],
   // A table's heading, or a remark that VAT is included.
   [/K[DO][VY].*K[DO][VY]|KDVORAN|DAHILDIR$/, 'irrelevant'],
   [/PARAUST|^CHANGE/, 'change'],
@@ -56,7 +57,7 @@ const PATTERNS: readonly [RegExp, Label][] = [
   [/KONAKLAMAVER|ILETISIMVER|^(HESAPLANAN)?(OIV|OTV)|TELSIZ|DAMGAVER|VERGILERTOP|TOPLAMVERGI/, 'other_tax'],
   [/KDV|KATMADEGER|GERCEKUSUL|^(TOP(LAM)?)?K[DO][VUY]$|^(TOTAL|SALES)?(VAT|TAX)$|MWST/, 'vat'],
   [/TOPLAM|^T[OC][PF]$|^TOTAL(AMOUNT|EUR|USD|GBP)?$|^SUMME|^GESAMT/, 'total'],
-  [/NAKIT|^CASH|^ALINAN/, 'cash'],
+  [/NAKIT|^CASH|^ALINAN|^VERILEN/, 'cash'],
   [/KREDI|KARTI?$|POS$|BANK|^VISA|MASTERCARD|^GARANTI|MULTINET|SODEXO|PLUXEE|EDENRED|^TICKET|CARD$|METROPOL/, 'card'],
   [/TUTAR|UCRETI?$|BEDELI?$|ODENEN|TAHSIL|^FIYAT|^AMOUNT/, 'charge'],
 ];

@@ -13,6 +13,7 @@ test.each([
   ['loses an address on its line', 'LIMAN BUFE MODA CAD. NO:4', 'LİMAN BÜFE MODA CAD. NO:4', 'Liman Büfe'],
   ['gets back the accents that a till left out', 'OZTURK KIRTASIYE', 'OZTURK KIRTASIYE', 'Öztürk Kırtasiye'],
   ['has no digits for letters', 'K0RFEZ 0TOPARK', 'KÖRFEZ OTOPARK', 'Körfez Otopark'],
+  ['opens with I where l was read', 'llgaz Pansiyon', 'llgaz Pansiyon', 'Ilgaz Pansiyon'],
   ["is a chain's own", 'M1GR0S TICARET A.S.', 'MİGROS TİCARET A.Ş.', 'Migros'],
 ])('a name %s', (_, paddle, tesseract, value) => {
   const name = nameFrom(paddle, tesseract);

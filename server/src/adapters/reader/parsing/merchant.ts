@@ -31,7 +31,7 @@ function inTitleCase(word: string): string {
     const neighbour = /[AEİOÖUÜ](?=[^AEİOÖUÜ]*$)/.exec(word.slice(0, at)) ?? /[AEİOÖUÜ]/.exec(word);
     return neighbour?.[0] === 'A' || (!neighbour && /I.*I/.test(word)) ? 'I' : 'İ';
   });
-  return dotted.replace(/[^-]+/g, (part) => capitalised(lowerCase(part, 'tr')));
+  return dotted.replace(/[^-&]+/g, (part) => capitalised(lowerCase(part, 'tr')));
 }
 
 type Likeness = (known: string, read: string) => boolean;
@@ -86,7 +86,7 @@ const isGeneric = ({ key }: Word) => isAmong(GENERIC_TERMS, key);
 /** The name as a person would write it, from the one or two lines that print it, as `spellingOf` gives them. */
 export function merchantFrom(lines: Print[]): Finding<string> {
   const [first = [], second = []] = lines.map(wordsOf);
-  const runsOn = second.slice(0, 1).some(isGeneric);
+  const runsOn = withChain(second).slice(0, 1).some(isGeneric);
   const [upper = [], lower = []] = (runsOn ? [[...first, ...second]] : [first, second]).map(withChain).map(spoken);
 
   const [upperKey, lowerKey] = [keyOfAll(upper), keyOfAll(lower)];

@@ -1,7 +1,8 @@
 import type { Day } from '@set-defteri/domain/calendar';
 import { datesIn, findDate } from './dates';
-import { entriesOf, isTotal } from './entries';
+import { entriesOf, isTotal, type Role } from './entries';
 import { isSure } from './finding';
+import { isAddress } from './header';
 import type { Evidence } from './interpret';
 import { findTotals } from './totals';
 import type { Row, Transcript } from './transcript';
@@ -11,12 +12,16 @@ const VAT_SIGN = /K[DO][VUY](?! ?DAH)\b|%/;
 const DATE_SIGN = /(?<![A-Z])TAR[I1]|SAAT|[./-]20\d|\d[/-]\d\d[/-]/;
 /** A page that shows no sign of a receipt in this many rows is something else. */
 const PATIENCE_ROWS = 30;
+const WORKINGS: Role[] = ['discount', 'net', 'vat', 'other_tax'];
 
 export const looksLikeReceipt = (rows: Transcript): boolean => rows.some(({ text }) => RECEIPT_WORD.test(text));
 
 export const isSomethingElse = (rows: Transcript): boolean => rows.length >= PATIENCE_ROWS && !looksLikeReceipt(rows);
 
 export const suggestsInvoice = ({ text }: Row): boolean => /FATURA|ETTN|ARSIV|SAYIN/.test(text);
+
+export const lacksSeller = (rows: Transcript): boolean =>
+  rows.some(suggestsInvoice) && !rows.some(({ text }) => isAddress(text));
 
 export const showDate = (rows: Transcript): boolean => rows.some((row) => datesIn(row).length > 0);
 
@@ -26,7 +31,8 @@ export const passHeader = (rows: Transcript): boolean => rows.length > 15 || sho
 export function reachPayment(rows: Transcript): boolean {
   const entries = entriesOf(rows);
   const total = entries.findLastIndex((entry) => isTotal(entry) && entry.figures.length > 0);
-  const after = total < 0 ? [] : entries.slice(total + 1);
+  // On an invoice, taxes and discounts lead on to another total.
+  const after = total < 0 ? [] : entries.slice(total + 1).filter(({ role }) => !WORKINGS.includes(role));
   return after.length > 2 || after.some(({ role }) => role === 'cash' || role === 'card');
 }
 
@@ -58,7 +64,7 @@ export function doubtfulRows(rows: Transcript, { totals, date }: Doubts): Set<Ro
   const sums = entriesOf(rows).filter(({ role, rate, figures, row }) => {
     if (role === 'irrelevant' || !/\d/.test(row.text)) return false;
     if (role !== 'item' && role !== 'unlabelled') return true;
-    return figures.some(({ clarity }) => clarity < 0.9) || (role === 'item' && rate === null);
+    return figures.some(({ clarity }) => clarity < 0.9) || (role === 'item' && !rate);
   });
   const dates = rows.filter((row) => datesIn(row).length > 0 || DATE_SIGN.test(row.text));
   return new Set([...(totals ? sums.map(({ row }) => row) : []), ...(date ? dates : [])]);

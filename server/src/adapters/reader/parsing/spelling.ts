@@ -12,7 +12,11 @@ interface Letter {
 
 const DIGIT_IN_WORD = /(?<=\p{L}{2})[0158$](?!\d)|(?<!\d)[0158$](?=\p{L}{2})|(?<=\p{L})[0158$](?=\p{L})/gu;
 
-function lettersIn({ text, odds }: Print): Letter[] {
+/** In many typefaces I and l are one shape, and no word opens with l and a consonant. */
+const I_READ_AS_L = /(?<!\p{L})l(?=[b-df-hj-np-tvzçğş])/gu;
+
+function lettersIn(print: Print): Letter[] {
+  const text = print.text.replace(I_READ_AS_L, 'I');
   // Among capitals, PP-OCR writes İ as a small i. Among small letters it writes ı as i too.
   const capitals = /[a-hj-z]{2}/.test(text) && !/[^ -~]/.test(text) ? text.toUpperCase() : upperCase(text, 'tr');
   const matches = capitals.replace(DIGIT_IN_WORD, digitsAsLetters).matchAll(/([^\p{L}\d]*)([\p{L}\d])/gu);
@@ -20,7 +24,7 @@ function lettersIn({ text, odds }: Print): Letter[] {
     // Any other mark is the wreck of a letter.
     before: before.replace(/[^ .,:/&'-]/g, ''),
     text: letter,
-    odds: odds[index + before.length] ?? 0,
+    odds: print.odds[index + before.length] ?? 0,
   }));
 }
 

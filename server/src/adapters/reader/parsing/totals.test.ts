@@ -92,6 +92,29 @@ test("a card slip's sum with a gap where its dot was is highlighted", () => {
   expect(isSure(totalsOf(['TUTAR 1 250,00 TL']).amount)).toBe(false);
 });
 
+test("a card slip's sum that has lost its thousands is highlighted", () => {
+  expect(isSure(totalsOf(['TUTAR .992,18 TL']).amount)).toBe(false);
+});
+
+test("an item's unread rate is the one that the printed VAT calls for", () => {
+  const items = ['SU %1 *10,10', 'EKMEK %1 *10,10', 'VIDA %20 *12,00', 'TUTKAL *120,00'];
+  expect(totalsOf([...items, 'TOPKDV *22,20', 'TOPLAM *152,20']).vatLines).toEqual([
+    { rate: 1, amount: 2020, vat: 20 },
+    { rate: 20, amount: 13_200, vat: 2200 },
+  ]);
+});
+
+test('an invoice that is cut off under its net total is highlighted', () => {
+  const top = ['Oda %10 4.000,00 TL', 'Oda %10 6.000,00 TL', 'Toplam 10.000,00 TL'];
+  expect(isSure(totalsOf(top).amount)).toBe(false);
+  expect(isSure(totalsOf([...top, 'KDV %10 1.000,00 TL']).amount)).toBe(false);
+});
+
+test('a total of all taxes is offered as the VAT, and highlighted', () => {
+  const { vat } = totalsOf(['Vergi Hariç Tutar 416,67', 'Vergiler Toplamı 83,33', 'Vergi Dahil Tutar 500,00']);
+  expect([vat.value, isSure(vat)]).toEqual([8333, false]);
+});
+
 test('a price under words that are not known is offered and highlighted', () => {
   const { amount } = totalsOf(['OTOMOBIL 150,00 TL']);
   expect([amount.value, isSure(amount)]).toEqual([15_000, false]);

@@ -31,6 +31,14 @@ function readings({ witnesses }: Backing, least: number): number {
   return new Set(labelled.map(({ row }) => row)).size;
 }
 
+/** An invoice's plain `Toplam` may come before its VAT, and the rows under it may be cut off or missed. */
+function mayBeNet({ amount, fit }: Account, entries: Entry[]): boolean {
+  const isPaid = amount.witnesses.some(({ source }) => ['payable', 'payment', 'charge'].includes(source));
+  const isTills = entries.some(({ figures }) => figures.at(-1)?.mark === 'star');
+  const isTaxed = entries.some(({ role, rate }) => role === 'vat' || rate);
+  return isTaxed && !isPaid && !isTills && (fit === 'none' || fit === 'derived');
+}
+
 function amountConfidence({ amount, vat, fit }: Account, standsAlone: boolean): number {
   const fits = Boolean(vat?.amount) && (fit === 'exact' || fit === 'rounding');
   const agreeing = sourcesOf(amount).size + Number(fits);
@@ -64,7 +72,7 @@ export function findTotals(looks: Entry[][]): Totals {
 
   // With withholding or an earlier balance, what is paid is not what the VAT belongs to. A person must look.
   const payable = others.find(({ amount }) =>
-    amount.witnesses.some(({ source, clarity }) => source === 'payable' && clarity >= PRISTINE),
+    amount.witnesses.some(({ source, clarity }) => source === 'payable' && clarity >= LEGIBLE),
   );
   if (payable && best.vat && !sourcesOf(best.amount).has('payable') && !sourcesOf(best.amount).has('payment')) {
     const doubtful = ({ amount }: Backing) => ({ value: amount, confidence: CONFIDENCE.likely });
@@ -86,7 +94,8 @@ export function findTotals(looks: Entry[][]): Totals {
         vat?.amount &&
         vat.witnesses.some(({ source }) => source === 'vat'),
     );
-  const forAmount = leads('amount') && !isContradicted ? amountConfidence(best, standsAlone) : CONFIDENCE.guessed;
+  const isDoubtful = isContradicted || mayBeNet(best, looks.flat());
+  const forAmount = leads('amount') && !isDoubtful ? amountConfidence(best, standsAlone) : CONFIDENCE.guessed;
   const forVat = best.vat && leads('vat') ? vatConfidence(best.vat, best) : CONFIDENCE.guessed;
   return {
     amount: { value: best.amount.amount, confidence: forAmount },

@@ -66,6 +66,10 @@ export function rowOf(cells: Cell[]): Row {
 export const clarity = ({ odds }: Print, start = 0, length = odds.length): number =>
   Math.min(1, ...odds.slice(start, start + length));
 
+/** The same for a sum or a date, where doubt about a mark between the digits changes nothing. */
+export const clarityOfDigits = ({ text, odds }: Print, start: number, length: number): number =>
+  clarity({ text, odds: odds.map((each, at) => (/[.,/-]/.test(text.charAt(at)) ? 1 : each)) }, start, length);
+
 const LONGEST_ROW = 300;
 const MOST_ROWS = 2000;
 

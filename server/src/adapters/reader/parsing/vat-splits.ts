@@ -64,17 +64,12 @@ export function stretchedTo(total: Kurus, lines: VatLine[]): VatLine[] | null {
   return taker ? lines.map((line) => (line === taker ? { ...line, amount: add(line.amount, rest) } : line)) : null;
 }
 
-/**
- * Splits a total by its items' rates. What was missed or misread goes to the commonest rate.
- * Gives two splits, since some tills round VAT once for a rate and some for every item.
- */
-export function splitsByItems(total: Kurus, items: Item[]): VatLine[][] {
-  const rates = [...new Set(items.flatMap(({ rate }) => rate ?? []))].toSorted((a, b) => a - b);
-  const count = (rate: number) => items.filter((item) => item.rate === rate).length;
-  const commonest = rates.toSorted((a, b) => count(b) - count(a))[0];
-  const all = [...items, { amount: subtract(total, amountOf(items)), rate: null }];
-  const groups = rates.map((rate) => ({ rate, members: all.filter((item) => (item.rate ?? commonest) === rate) }));
-  if (groups.length === 0 || groups.some(({ members }) => amountOf(members) <= 0)) return [];
+const ratesOf = (items: Item[]) => [...new Set(items.flatMap(({ rate }) => rate ?? []))].toSorted((a, b) => a - b);
+
+/** Gives two splits, since some tills round VAT once for a rate and some for every item. */
+function splitsOf(items: Item[]): VatLine[][] {
+  const groups = ratesOf(items).map((rate) => ({ rate, members: items.filter((item) => item.rate === rate) }));
+  if (groups.some(({ members }) => amountOf(members) <= 0)) return [];
 
   const signedVat = (amount: Kurus, rate: number) =>
     kurus(Math.sign(amount) * vatWithin(kurus(Math.abs(amount)), rate));
@@ -86,4 +81,13 @@ export function splitsByItems(total: Kurus, items: Item[]): VatLine[][] {
       vat: sumOf(members, ({ amount }) => signedVat(amount, rate)),
     })),
   ];
+}
+
+/** Splits a total by its items' rates. What was missed or misread is tried at each rate, the commonest first. */
+export function splitsByItems(total: Kurus, items: Item[]): VatLine[][] {
+  const count = (rate: number) => items.filter((item) => item.rate === rate).length;
+  const all = [...items, { amount: subtract(total, amountOf(items)), rate: null }];
+  return ratesOf(items)
+    .toSorted((a, b) => count(b) - count(a))
+    .flatMap((guess) => splitsOf(all.map(({ amount, rate }) => ({ amount, rate: rate ?? guess }))));
 }

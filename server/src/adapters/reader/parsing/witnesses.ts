@@ -33,10 +33,10 @@ export interface Witness {
 function readOff(source: Source, { figures, row }: Entry): Witness[] {
   const figure = figures.at(-1);
   if (!figure) return [];
-  const others = [...figure.alternatives, ...figures.slice(0, -1).map(({ amount }) => amount)];
   return [
     { source, amount: figure.amount, clarity: figure.clarity, row },
-    ...others.map((amount) => ({ source, amount, clarity: 0, row })),
+    ...figure.alternatives.map((amount) => ({ source, amount, clarity: 0, row })),
+    ...figures.slice(0, -1).map(({ amount }): Witness => ({ source: 'elsewhere', amount, clarity: 0, row })),
   ];
 }
 
@@ -50,17 +50,19 @@ function amountSource(entry: Entry, index: number, entries: Entry[]): Source | n
   const isSlipTotal =
     entry.figures.at(-1)?.mark === 'currency' &&
     entries.slice(0, index).some((e) => isTotal(e) && e.figures.at(-1)?.mark === 'star');
+  const gaveChange = amountOf(figuresOf(entries, 'change')) > 0;
   switch (entry.role) {
     case 'total':
       return isSlipTotal ? 'charge' : 'total';
     case 'payable':
     case 'subtotal':
-    case 'charge':
       return entry.role;
+    case 'charge':
+      return entry.letters.includes('ODENEN') && gaveChange ? null : 'charge';
     case 'card':
       return 'payment';
     case 'cash':
-      return amountOf(figuresOf(entries, 'change')) > 0 ? null : 'payment';
+      return gaveChange ? null : 'payment';
     case 'unlabelled':
       // Whatever follows the total names how it was paid.
       if (entries.slice(Math.max(0, index - 1), index).some(isTotal)) return 'payment';
@@ -101,6 +103,8 @@ export function vatWitnesses(entries: Entry[]): Witness[] {
     ...entries.flatMap((entry, index) => {
       if (entry.role === 'vat') return entry.rate === null || byRate.length < 2 ? readOff('vat', entry) : [];
       if (entry.role === 'irrelevant' || entry.role === 'vat_table' || entry.rate !== null) return [];
+      // `Toplam Vergi` may hold more than VAT, so it is only ever offered.
+      if (entry.role === 'other_tax') return readOff('elsewhere', entry);
       const isNearby =
         neighbours(entries, index).some(({ role }) => role === 'vat') ||
         entries.slice(index + 1, index + 2).some(isTotal);
