@@ -78,10 +78,10 @@ export const attributesXml = (attributes: Attributes): string =>
     .map(([name, value]) => ` ${name}="${escapeXml(value)}"`)
     .join('');
 
-// Inside a cell's text, Excel reads _x000D_ as a character's code.
+// Inside a cell's text, Excel reads _x000D_ as a character's code, and XML turns a bare carriage return into a new line.
 
 export const escapeText = (text: string): string =>
-  escapeXml(storable(text).replace(/_(?=x[0-9a-fA-F]{4}_)/g, '_x005F_'));
+  escapeXml(storable(text).replace(/_(?=x[0-9a-fA-F]{4}_)/g, '_x005F_')).replaceAll('\r', '&#13;');
 
 export const unescapeText = (text: string): string =>
   text.replace(/_x([0-9a-fA-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));

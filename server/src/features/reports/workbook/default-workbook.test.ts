@@ -106,13 +106,16 @@ test('three of 10,05 at 20% have 5,04 of VAT', () => {
   expect(book.sheet('KDV').rowWith('Toplam')).toEqual(['Toplam', 25.11, 5.04, 30.15]);
 });
 
-test('a category whose name looks like a pattern counts only its own lines', () => {
-  const star = { id: newId(), name: '*', retired: false };
-  const books = booksWith([{ amount: lira(12), category: star.id }, { amount: lira(60) }], {
-    customCategories: [star],
-  });
-  expect(readXlsx(reportOf(books)).sheet().rowWith('*')).toEqual(['*', 1, 10, 2, 12]);
-});
+test.each(['*', '>0', '007', '_x000D_', 'Set\r\nyemeği'])(
+  'a category named %j counts its own lines, and only those',
+  (name) => {
+    const own = { id: newId(), name, retired: false };
+    const books = booksWith([{ amount: lira(12), category: own.id }, { amount: lira(60) }], {
+      customCategories: [own],
+    });
+    expect(readXlsx(reportOf(books)).sheet().row(7).slice(1)).toEqual([1, 10, 2, 12]);
+  },
+);
 
 test('a report with no lines is a sound file with a total of 0', () => {
   const book = readXlsx(reportOf(booksWith([])));
