@@ -56,6 +56,7 @@ test.each([
 test("a file's bytes pass untouched whatever type they claim, and its name stays a name", async () => {
   const reply = await send('/file', '{ "a"');
   expect(reply.body).toBe('{ "a"');
+  expect(reply.headers['content-disposition']).toContain(String.raw`filename="Isik \"fisi\".pdf"`);
   expect(reply.headers['content-disposition']).toContain(
     `filename*=UTF-8''${encodeURIComponent('Işık "fişi"\r\n.pdf')}`,
   );

@@ -55,8 +55,15 @@ const schemaOf = ({ summary, params, query, body, reply, public: isPublic }: End
   response: { ...(reply ? { 200: isFile(reply) ? asBytes : reply } : { 204: z.undefined() }), '4xx': Failure },
 });
 
+/** For programs that read no UTF-8 name. The library would give them question marks, which Windows forbids in one. */
+const inAscii = (name: string) =>
+  name
+    .normalize('NFD')
+    .replaceAll('ı', 'i')
+    .replace(/[^ -~]/g, '');
+
 function sendFile(reply: FastifyReply, { content, mediaType, name }: ServedFile): FastifyReply {
-  if (name) reply.header('content-disposition', attachmentNamed(name));
+  if (name) reply.header('content-disposition', attachmentNamed(name, { fallback: inAscii(name) }));
   return reply.type(mediaType).send(content);
 }
 
