@@ -1,5 +1,6 @@
-import { statementsOf } from '@set-defteri/domain/closings';
+import { statementsOf, SUM_NAMES } from '@set-defteri/domain/closings';
 import { span } from '@set-defteri/domain/templates';
+import { alphabetically } from '@set-defteri/domain/text';
 import type { SheetPlan } from '../../../core/workbook';
 import {
   columnSum,
@@ -17,29 +18,19 @@ import {
   type Report,
 } from './layout';
 
-const TITLES = [
-  'person',
-  'carriedForward',
-  'received',
-  'handedOn',
-  'fromAdvance',
-  'advanceBalance',
-  'fromPocket',
-  'toReturn',
-  'owed',
-] as const;
+const SUMS = ['carriedForward', 'received', 'handedOn', 'advance', 'advanceBalance', 'pocket'] as const;
 
 /** Each person's open statement, as the Team panel shows it. */
 export function advancesSheet(report: Report): SheetPlan {
   const { books, language, words } = report;
+  const titles = [words.person, ...SUMS.map((sum) => SUM_NAMES[sum][language]), words.toReturn, words.owed];
   const statementOf = statementsOf(books);
-  const people = [...books.memberships.values()]
+  const people = alphabetically(books.memberships.values(), ({ name }) => name)
     .map(({ id, name }) => ({ name, ...statementOf(id) }))
     .filter(
       ({ carriedForward, received, handedOn, spent }) =>
         carriedForward || received || handedOn || spent.advance || spent.pocket,
-    )
-    .sort((a, b) => a.name.localeCompare(b.name, language));
+    );
 
   const rows = people.map(({ name, carriedForward, received, handedOn, spent }, index) => {
     const row = FIRST_ROW + index;
@@ -52,18 +43,18 @@ export function advancesSheet(report: Report): SheetPlan {
       computed(`MAX(G${row}-F${row},0)`),
     ];
   });
-  if (rows.length === 0) rows.push(TITLES.map(() => ({ style: STYLES.text })));
+  if (rows.length === 0) rows.push(titles.map(() => ({ style: STYLES.text })));
 
   return {
     name: words.advances,
-    widths: TITLES.map((title) => (title === 'person' ? 28 : 14)),
+    widths: titles.map((title) => (title === words.person ? 28 : 14)),
     rows: [
       ...titleBlock(report, words.advancesTitle),
-      header(TITLES.map((title) => words[title])),
+      header(titles),
       ...rows,
       totalsRow([
         text(words.total),
-        ...span(2, TITLES.length).map((column) => columnSum(column, HEADER_ROW + rows.length)),
+        ...span(2, titles.length).map((column) => columnSum(column, HEADER_ROW + rows.length)),
       ]),
       [],
       note(words.advancesNote),
