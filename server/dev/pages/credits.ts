@@ -2,7 +2,7 @@ import { Email } from '@set-defteri/domain/text';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../../src/core/database';
-import { html } from '../../src/core/http/page';
+import { html } from '../../src/core/html';
 import { addCredits, creditBalance } from '../../src/features/credits';
 import { sendDevPage } from './page';
 

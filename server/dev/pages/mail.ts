@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { html } from '../../src/core/http/page';
+import { html } from '../../src/core/html';
 import type { Mail } from '../../src/ports/mail-sender';
 import type { MailOutbox } from '../stand-ins';
 import { sendDevPage } from './page';

@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
-import { sendPage, type Markup } from '../../src/core/http/page';
+import type { Markup } from '../../src/core/html';
+import { sendPage } from '../../src/core/http/page';
 
 const links = {
   '/app/': 'Set Defteri',

@@ -1,6 +1,7 @@
 import { Language } from '@set-defteri/domain/text';
 import type { FastifyInstance } from 'fastify';
-import { html, sendPage } from '../core/http/page';
+import { html } from '../core/html';
+import { sendPage } from '../core/http/page';
 
 const WORDS = {
   tr: {

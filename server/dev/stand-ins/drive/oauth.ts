@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
-import { html } from '../../../src/core/http/page';
+import { html } from '../../../src/core/html';
 import { sendDevPage } from '../../pages/page';
 import type { Holdings } from './holdings';
 

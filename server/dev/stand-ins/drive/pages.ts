@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { html } from '../../../src/core/http/page';
+import { html } from '../../../src/core/html';
 import { sendDevPage } from '../../pages/page';
 import type { Holdings, Item } from './holdings';
 

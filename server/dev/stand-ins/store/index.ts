@@ -1,7 +1,7 @@
 import type { JWSTransactionDecodedPayload as Transaction } from '@apple/app-store-server-library';
 import { receiveAppleNotification } from '@set-defteri/domain/purchases';
 import type { FastifyInstance } from 'fastify';
-import { html } from '../../../src/core/http/page';
+import { html } from '../../../src/core/html';
 import { sendDevPage } from '../../pages/page';
 import type { TestStore } from './test-store';
 

@@ -1,21 +1,6 @@
 import type { Language } from '@set-defteri/domain/text';
-import escape from 'escape-html';
 import type { FastifyReply } from 'fastify';
-
-export interface Markup {
-  readonly markup: string;
-}
-type Piece = string | Markup | Piece[];
-
-function markupOf(piece: Piece): string {
-  if (Array.isArray(piece)) return piece.map(markupOf).join('');
-  return typeof piece === 'string' ? escape(piece) : piece.markup;
-}
-
-/** Text put into it stays text. */
-export const html = (strings: TemplateStringsArray, ...pieces: Piece[]): Markup => ({
-  markup: String.raw({ raw: strings }, ...pieces.map(markupOf)),
-});
+import { html, type Markup } from '../html';
 
 const STYLE = `
   :root { color-scheme: light dark; --line: light-dark(#D5DCE1, #28323B); --accent: light-dark(#006A85, #3FD2F0) }

@@ -1,6 +1,6 @@
 import type { Language } from '@set-defteri/domain/text';
-import escape from 'escape-html';
 import type { Mail } from '../../ports/mail-sender';
+import { html } from '../html';
 
 /** What a mail says, all as plain text. */
 export interface Letter {
@@ -35,21 +35,28 @@ const STYLE = {
   address: 'margin:16px 0 0;color:#505E68;font-size:12px;line-height:16px',
 };
 
-const htmlOf = ({ language, subject, paragraphs, button, code, footnote }: Letter) => `<!doctype html>
-<html lang="${language}">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>
-<body style="${STYLE.page}"><div style="${STYLE.column}">
-<p style="${STYLE.product}">${PRODUCT}</p>
-<div style="${STYLE.sheet}">
-<h1 style="${STYLE.heading}">${escape(subject)}</h1>
-${paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`).join('\n')}
-${button ? `<p style="margin:24px 0"><a href="${escape(button.url)}" style="${STYLE.button}">${escape(button.label)}</a></p>` : ''}
-${code ? `<p style="${STYLE.code}">${escape(code)}</p>` : ''}
-<p style="${STYLE.footnote}">${escape(footnote)}</p>
-</div>
-${button ? `<p style="${STYLE.address}">${IF_BUTTON_FAILS[language]}<br>${escape(button.url)}</p>` : ''}
-</div></body>
-</html>`;
+const htmlOf = ({ language, subject, paragraphs, button, code, footnote }: Letter) =>
+  html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width" />
+        <title>${subject}</title>
+      </head>
+      <body style="${STYLE.page}">
+        <div style="${STYLE.column}">
+          <p style="${STYLE.product}">${PRODUCT}</p>
+          <div style="${STYLE.sheet}">
+            <h1 style="${STYLE.heading}">${subject}</h1>
+            ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
+            ${button && html`<p style="margin:24px 0"><a href="${button.url}" style="${STYLE.button}">${button.label}</a></p>`}
+            ${code && html`<p style="${STYLE.code}">${code}</p>`}
+            <p style="${STYLE.footnote}">${footnote}</p>
+          </div>
+          ${button && html`<p style="${STYLE.address}">${IF_BUTTON_FAILS[language]}<br />${button.url}</p>`}
+        </div>
+      </body>
+    </html>`;
 
 const textOf = ({ paragraphs, button, code, footnote }: Letter) =>
   [...paragraphs, button && `${button.label}:\n${button.url}`, code, footnote, PRODUCT].filter(Boolean).join('\n\n');
@@ -58,5 +65,5 @@ export const mailOf = (letter: Letter): Mail => ({
   to: letter.to,
   subject: letter.subject.replace(/\s+/g, ' '),
   text: textOf(letter),
-  html: htmlOf(letter),
+  html: htmlOf(letter).markup,
 });

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { DAY_MS, type Instant } from '@set-defteri/domain/calendar';
 import {
   receiveAppleNotification,
@@ -53,7 +53,7 @@ export function purchases({ db, stores = {}, rateLimit, monitor, log, now }: Ser
     const outcome = await settleClaim(claim);
     const age = now() - claim.madeAt;
     if (outcome.state === 'pending' && age < RECHECK_MS.giveUp) {
-      const key = createHash('sha256').update(claim.proof).digest('hex');
+      const key = hash('sha256', claim.proof);
       const runAt = now() + Math.min(RECHECK_MS.first + age, RECHECK_MS.longest);
       await recheckPurchase.enqueue(db, claim, { key, runAt });
     }

@@ -1,7 +1,7 @@
 import { CellError, UNKNOWN, type Scalar } from '../file/cell';
 
 export const WRONG_TYPE = new CellError('#VALUE!');
-export const DIVIDED_BY_ZERO = new CellError('#DIV/0!');
+const DIVIDED_BY_ZERO = new CellError('#DIV/0!');
 export const NOT_FOUND = new CellError('#N/A');
 
 /** Several cells' values, row by row. */
