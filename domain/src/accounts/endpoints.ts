@@ -58,7 +58,7 @@ export const refreshSession = endpoint({
 export const signOut = endpoint({
   method: 'POST',
   path: '/auth/logout',
-  summary: 'End this session',
+  summary: "End the refresh token's session, or with none, the Bearer token's",
   public: true,
   body: HeldToken,
 });

@@ -1,4 +1,4 @@
-import { signUp, updateAccount, refreshSession } from '@set-defteri/domain/accounts';
+import { signUp, updateAccount, refreshSession, signOut } from '@set-defteri/domain/accounts';
 import { Failure } from '@set-defteri/domain/api';
 import { checkDuplicates, Paper } from '@set-defteri/domain/duplicates';
 import { markNotificationsRead } from '@set-defteri/domain/notifications';
@@ -104,9 +104,11 @@ for (const name of served) {
     const parts = Object.entries({ params, query: sample.query, body: sample.body }).filter(([, part]) => part);
     return damageRequest(Object.fromEntries(parts.length > 0 ? parts : [['query', { unasked: '1' }]]), chance);
   }
+  // A sign-out that has lost its refresh token would end the caller's own session.
+  const caller = endpoint === signOut ? server : people[allowed.split(' ')[0]];
   const count = endpoint.body ? 20 : 8;
   trials(`${name} is answered`, count, damaged, (request) =>
-    expectAnswered(people[allowed.split(' ')[0]], { method: endpoint.method, path }, request),
+    expectAnswered(caller, { method: endpoint.method, path }, request),
   );
 }
 

@@ -16,6 +16,9 @@ export interface Caller {
 /** Null where the token is forged or expired, or its session has ended. */
 export type Authenticate = (sessionToken: string) => Promise<Caller | null>;
 
+export const sessionTokenOf = ({ headers }: FastifyRequest): string =>
+  /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+
 export interface ServedFile {
   content: Readable | Uint8Array;
   mediaType: string;
@@ -87,8 +90,7 @@ export function serve(scope: FastifyInstance, served: Route, authenticate: Authe
       reply.header('cache-control', 'no-store');
       await paceLargeBodies(request);
       if (endpoint.public) return;
-      const [, token] = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '') ?? [];
-      const caller = token && (await authenticate(token));
+      const caller = await authenticate(sessionTokenOf(request));
       if (!caller) throw new Refused(401, 'session_expired');
       callers.set(request, caller);
     },

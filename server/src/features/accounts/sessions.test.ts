@@ -67,6 +67,12 @@ describe('a session', () => {
     expect(await refresh(phone)).toMatchObject({ status: 401, body: { code: 'refresh_refused' } });
   });
 
+  test('ends too when the sign-out carries only its session token', async () => {
+    const program = await server.signUp();
+    await server.call(signOut, { body: {}, sessionToken: program.sessionToken });
+    expect(await opensDoors(program)).toBe(false);
+  });
+
   test('outlives any number of lost replies, and hours without signal', async () => {
     const held = await server.signUp();
     for (let lost = 0; lost < 20; lost++) await refresh(held);

@@ -2,7 +2,7 @@ import { SESSION_TOKEN_MS, type Session, type User } from '@set-defteri/domain/a
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Services } from '../../core/feature';
-import type { Authenticate } from '../../core/http';
+import { sessionTokenOf, type Authenticate } from '../../core/http';
 import { deriveKey } from '../../core/keys';
 import { closeSession, IDLE_LIMIT_MS, openSession, trade, type Grant } from './refresh-tokens';
 import { refusal } from './refusal';
@@ -77,7 +77,10 @@ export function createSessions({ db, settings, now }: Services) {
     },
 
     async end(exchange: Exchange): Promise<void> {
-      await closeSession(db, heldToken(exchange));
+      const token = heldToken(exchange);
+      const caller = token ? null : await authenticate(sessionTokenOf(exchange.request));
+      if (caller) await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+      else await closeSession(db, token);
       if (exchange.body.cookie) exchange.reply.clearCookie(COOKIE, cookieOptions);
     },
   };
