@@ -18,8 +18,9 @@ export const moveAdvance = endpoint({
   path: '/advances/:id',
   summary: 'Take an advance to its next state',
   params: z.object({ id: Id }),
+  // Strict, because passing over an `amount` would approve more than the caller meant.
   body: z
-    .object({
+    .strictObject({
       state: AdvanceState.exclude(['requested']),
       reason: optionalText(500).default(''),
       commandId: Id.optional(),

@@ -44,6 +44,7 @@ test('PATCH /advances/:id takes each step under the same rules as a sync', async
   const advance = await member.requests(lira(5000));
   expect(await move(await person('Mert'), advance, 'approved')).toMatchObject({ status: 404 });
   expect(await move(member, advance, 'approved')).toMatchObject({ status: 403 });
+  expect(await move(owner, advance, 'approved', { amount: lira(100) })).toMatchObject({ status: 400 });
   expect(await move(owner, advance, 'sent')).toMatchObject({ status: 409, body: { code: 'wrong_state' } });
 
   await move(owner, advance, 'approved');
