@@ -19,7 +19,7 @@ const FIXES: Record<string, string> = {
 };
 
 if (process.env.DATABASE_URL && !URL.parse(process.env.DATABASE_URL)?.protocol.startsWith('postgres')) {
-  console.error(`DATABASE_URL is not a PostgreSQL address. Set it like ${EXAMPLE}`);
+  console.error(`DATABASE_URL is not a PostgreSQL address. Set it like ${EXAMPLE}, with the password percent-encoded`);
   process.exit(1);
 }
 
@@ -36,10 +36,10 @@ export function fixFor(error: unknown): string | undefined {
 /** `DATABASE_URL`, or the local server's socket as the current user. With a name, that database on the same server. */
 export function databaseUrl(name?: string): string {
   const socketFolder = existsSync('/var/run/postgresql') ? '/var/run/postgresql' : '/tmp';
-  const url = new URL(process.env.DATABASE_URL || `postgres://${username}@localhost/set_defteri?host=${socketFolder}`);
+  const url = new URL(process.env.DATABASE_URL || `postgres://${username}@localhost?host=${socketFolder}`);
   // Unlike psql, pg takes the current user from $USER, which a container may lack.
   if (!url.username) url.searchParams.set('user', roleIn(url));
-  if (name) url.pathname = `/${name}`;
+  url.pathname = `/${name ?? (url.pathname.slice(1) || 'set_defteri')}`;
   return url.href;
 }
 
