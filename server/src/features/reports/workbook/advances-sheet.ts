@@ -47,7 +47,7 @@ export function advancesSheet(report: Report): SheetPlan {
 
   return {
     name: words.advances,
-    widths: titles.map((title) => (title === words.person ? 28 : 14)),
+    widths: titles.map((title) => (title === words.person ? 28 : 17)),
     rows: [
       ...titleBlock(report, words.advancesTitle),
       header(titles),
