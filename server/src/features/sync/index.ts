@@ -16,7 +16,7 @@ import { lastSyncRoute, noteSync } from './last-sync';
 import { overviewOf, type AccountFacts } from './overview';
 import { pagesSince } from './pages';
 
-/** About 250 kB on the wire, which a weak signal carries well within a request's 15 seconds. */
+/** About 300 kB on the wire, which a weak signal carries well within a request's 15 seconds. */
 const ROWS_PER_REPLY = 2000;
 
 interface FromOthers extends AccountFacts {
