@@ -2,6 +2,7 @@ import { isOwner, spentOn, type Books, type Expense } from '../books';
 import { formatNumericDay, type Day } from '../calendar';
 import { statementsOf, type Statement } from '../closings';
 import { add, subtract, sumOf, type Kurus } from '../money';
+import { inScope, type ReportScope } from '../reports/scope';
 import type { Language } from '../text';
 import type { CellField, FieldValue } from './fields';
 import { grossOf, netOf, vatOf } from './line-values';
@@ -45,17 +46,19 @@ const paidByPeople = (lines: ReportLine[]) =>
     grossOf,
   );
 
-/** The cash that a person has had since their last closing, less what they had spent of it before the period began. */
-function cashForPeriod({ advanceBalance, entries }: Statement, from: Day | undefined): Kurus {
-  const since = entries.expenses.filter(({ paidFrom, date }) => paidFrom === 'advance' && date >= (from ?? date));
+/** The cash that a person has had since their last closing, less what went on earlier days, or other episodes or departments. */
+function cashFor({ advanceBalance, entries }: Statement, { from, episodeId, departmentId }: ReportScope): Kurus {
+  const since = entries.expenses
+    .filter(({ paidFrom }) => paidFrom === 'advance')
+    .filter(inScope({ from, episodeId, departmentId }));
   return add(advanceBalance, sumOf(since, spentOn));
 }
 
 /** The cash that the report's people had to spend, and what paid for its closed lines. */
-function advanceBehind(books: Books, lines: ReportLine<Expense>[], from: Day | undefined): Kurus {
+function advanceBehind(books: Books, lines: ReportLine<Expense>[], scope: ReportScope): Kurus {
   const statements = [...new Set(lines.map((line) => line.expense.membershipId))].map(statementsOf(books));
   return add(
-    sumOf(statements, (statement) => cashForPeriod(statement, from)),
+    sumOf(statements, (statement) => cashFor(statement, scope)),
     paidByPeople(lines.filter((line) => line.expense.closingId !== null)),
   );
 }
@@ -67,15 +70,15 @@ function approverOf(books: Books, lines: ReportLine<Expense>[]): string | null {
   return owner && !another && allApproved ? owner.name : null;
 }
 
-/** What goes into a form's single cells. `from` is the first day of the report's period, where it has one. */
+/** What goes into a form's single cells. */
 export function cellValues(
   books: Books,
   lines: ReportLine<Expense>[],
   language: Language,
   today: Day,
-  from?: Day,
+  scope: ReportScope = {},
 ): CellValues {
-  const advance = advanceBehind(books, lines, from);
+  const advance = advanceBehind(books, lines, scope);
   return {
     ...cellValuesOfLines(lines, language, today),
     approver: approverOf(books, lines),

@@ -76,3 +76,17 @@ test('a form’s balance is what its people have to settle, with or without the 
     balance: lira(1_000),
   });
 });
+
+test('an episode’s form does not count cash that another episode has spent as left', () => {
+  const episode = { id: crypto.randomUUID(), name: '2. Bölüm', retired: false };
+  const { books, owner, member } = production({ episodes: [episode] });
+  const advance = owner.gives(member, lira(5_000));
+  member.spends(lira(3_000), from(advance));
+  const scope = { episodeId: episode.id };
+  const lines = reportLines(books, [member.spends(lira(400), { ...from(advance), ...scope })], 'tr');
+
+  expect(cellValues(books, lines, 'tr', '2026-05-15', scope)).toMatchObject({
+    advance: lira(2_000),
+    balance: lira(1_600),
+  });
+});

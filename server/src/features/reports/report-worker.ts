@@ -32,7 +32,7 @@ export default async function write(task: WritingTask): Promise<Written | Report
   const expenses = [...books.expenses.values()].filter(inScope(scope));
   try {
     return {
-      workbook: writeReport({ books, expenses, from: scope.from, language, today, template }),
+      workbook: writeReport({ books, expenses, scope, language, today, template }),
       receiptList: receiptListOf(reportLines(books, expenses, language), language),
       tally: tallyOf(expenses),
     };
