@@ -61,7 +61,7 @@ function CashInputs({ form, suggested, isSuggested, takeSuggestion }: CashForm) 
   const { language, money } = useFormat();
   const options = Direction.options.map((value) => ({ value, label: SUM_NAMES[value][language] }));
   return (
-    <Stack gap={8}>
+    <Stack gap={16}>
       <FormSegmented form={form} name="direction" label={t('cash')} labelHidden options={options} />
       <FormMoney form={form} name="amount" label={t('amount')} hint={isSuggested ? t('isSuggested') : undefined} />
       {!isSuggested && (

@@ -90,7 +90,7 @@ export function Select<Value extends string | number>({
         style={[styles.box, { paddingRight: 12 }, !!notes.warning && styles.warned, !!notes.error && styles.refused]}
       >
         {chosen?.icon && <Icon icon={chosen.icon} tone="muted" />}
-        <Text tone={chosen ? 'text' : 'muted'} lines={1} grow>
+        <Text tone={chosen ? 'text' : 'muted'} lines={2} grow>
           {shown}
         </Text>
         <Icon icon={ChevronDown} tone="muted" />

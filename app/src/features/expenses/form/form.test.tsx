@@ -174,6 +174,16 @@ test('an owner enters for a member, and the advance that the member holds pays',
   expect(saved(production)).toMatchObject([{ membershipId: production.member.id, amount: lira(1500), advanceId }]);
 });
 
+test('an advance whose cash came back at a closing is not said to have any left', async () => {
+  const production = memoryProduction();
+  const { owner, member } = production;
+  member.spends({ amount: lira(1500), paidFrom: 'advance', advanceId: gives(production) });
+  const cash = { cashReturned: lira(3500), cashPaidOut: 0, remainder: lira(1500) };
+  owner.does({ type: 'closing.close', closingId: newId(), membershipId: member.id, ...cash });
+  await openForm(production, { expense: saved(production)[0] });
+  expect(screen.getByRole('button', { name: /^Ödeme: .* avansı · kapatıldı$/ })).toBeVisible();
+});
+
 test('an episode is asked for only where the project has some, and the last one is remembered', async () => {
   const production = memoryProduction();
   const episodes = ['1. Bölüm', '2. Bölüm'].map((name) => ({ id: newId(), name, retired: false }));

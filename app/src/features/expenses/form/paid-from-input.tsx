@@ -34,10 +34,15 @@ function Sources({ form, membershipId }: { form: ExpenseForm; membershipId: stri
   const advances = [...open, ...(isCovered ? [chosen] : [])].sort((a, b) => a.createdAt - b.createdAt);
   const hasCarried = statement.carriedForward > 0 || choice === 'advance';
 
-  function optionFor(advance: Advance) {
+  function standingOf(advance: Advance) {
+    if (advance === chosen && isCovered) return t('closed');
     const left = remainderOf(advance);
-    const standing = t(left < 0 ? 'overdrawn' : 'left', { amount: format.money(left < 0 ? negate(left) : left) });
-    return { value: advance.id, icon: Banknote, label: `${nameOf(advance)} · ${standing}`, detail: advance.reason };
+    return t(left < 0 ? 'overdrawn' : 'left', { amount: format.money(left < 0 ? negate(left) : left) });
+  }
+
+  function optionFor(advance: Advance) {
+    const label = `${nameOf(advance)} · ${standingOf(advance)}`;
+    return { value: advance.id, icon: Banknote, label, detail: advance.reason };
   }
 
   return (

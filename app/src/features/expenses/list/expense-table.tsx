@@ -50,7 +50,7 @@ function useSortableColumns(): Column<Expense, SortKey>[] {
     { key: 'date', width: 100, cell: dateCell },
     { key: 'merchant', share: 3, cell: ({ merchant }) => merchant },
     { key: 'membershipId', share: 2, cell: ({ membershipId }) => books.memberships.get(membershipId)?.name },
-    { key: 'category', width: 140, cell: ({ category }) => categoryLabel(project, category, language) },
+    { key: 'category', width: 148, cell: ({ category }) => categoryLabel(project, category, language) },
     { key: 'status', width: 138, cell: statusCell },
     { key: 'vatAmount', width: 120, align: 'right', cell: vatCell },
     { key: 'amount', width: 132, align: 'right', cell: amountCell },

@@ -2,6 +2,7 @@ import { isOwner } from '@set-defteri/domain/books';
 import { useStrings } from '../../../core/i18n';
 import { Slot, SyncBadge, useOpenProject } from '../../../core/shell';
 import { Banner, Panes, ProgressBar, Screen, Stack, useWide } from '../../../ui';
+import { AttentionBanner } from '../../attention/attention-banner';
 import { ArchivedBanner } from '../archived-banner';
 import { CashFrame, CashRows } from './cash';
 import { LatestExpenses } from './latest-expenses';
@@ -19,6 +20,7 @@ export default function HomeScreen() {
   const owner = isOwner(me);
   const waiting = (
     <>
+      <AttentionBanner />
       <WaitingForYou />
       <Slot name="homeNotices" props={{ projectId: project.id }} />
     </>
