@@ -37,19 +37,24 @@ function NotLoaded({ retry }: { retry: () => Promise<boolean> }) {
   );
 }
 
-/** Loads and draws a route's screen. Once it is up the other screens follow, so that they open offline too. */
-export function RoutedScreen({ route }: { route: Route }) {
+/** Fetches the other screens once one is up, so that they open offline too. It draws nothing. */
+function Preload() {
   const { features, services } = useApp();
-  const { data, isError, refetch } = useQuery(screenQuery(features, route.name));
-  const settled = useUser() !== null && data !== undefined;
+  const signedIn = useUser() !== null;
 
   useEffect(() => {
-    if (!settled) return;
+    if (!signedIn) return;
     const timer = setTimeout(() => {
       for (const name of ROUTE_NAMES) void services.queries.prefetchQuery(screenQuery(features, name));
     }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [settled, features, services]);
+  }, [signedIn, features, services]);
+  return null;
+}
+
+/** Loads and draws a route's screen. */
+export function RoutedScreen({ route }: { route: Route }) {
+  const { data, isError, refetch } = useQuery(screenQuery(useApp().features, route.name));
 
   if (isError) return <NotLoaded retry={async () => (await refetch()).isSuccess} />;
   if (!data)
@@ -60,7 +65,12 @@ export function RoutedScreen({ route }: { route: Route }) {
     );
 
   const projectId = projectIdOf(route);
-  const screen = <data.Component {...route} />;
+  const screen = (
+    <>
+      <data.Component {...route} />
+      <Preload />
+    </>
+  );
   if (!projectId) return screen;
   return (
     <ProjectGate projectId={projectId} ownersOnly={ROUTES[route.name].access === 'owner'}>
