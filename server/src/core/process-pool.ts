@@ -30,6 +30,8 @@ export function createProcessPool<Task, Result>({ entry, beside, size }: PoolOpt
   const pool = new Tinypool({
     filename: new URL(entry + extension, beside).href,
     execArgv: [`--max-old-space-size=${HEAP_MB}`, ...loader],
+    // glibc gives each thread a heap of its own, and what is freed in one is of no use to the others.
+    env: { MALLOC_ARENA_MAX: '1' },
     runtime: 'child_process',
     serialization: 'advanced',
     minThreads: 0,
