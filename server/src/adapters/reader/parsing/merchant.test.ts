@@ -14,6 +14,7 @@ test.each([
   ['gets back the accents that a till left out', 'OZTURK KIRTASIYE', 'OZTURK KIRTASIYE', 'Öztürk Kırtasiye'],
   ['has no digits for letters', 'K0RFEZ 0TOPARK', 'KÖRFEZ OTOPARK', 'Körfez Otopark'],
   ['opens with I where l was read', 'llgaz Pansiyon', 'llgaz Pansiyon', 'Ilgaz Pansiyon'],
+  ["is a chain's though a letter was not printed", 'W TSONS A.S.', 'W TSONS A.Ş.', 'Watsons'],
   ["is a chain's own", 'M1GR0S TICARET A.S.', 'MİGROS TİCARET A.Ş.', 'Migros'],
 ])('a name %s', (_, paddle, tesseract, value) => {
   const name = nameFrom(paddle, tesseract);

@@ -41,6 +41,9 @@ const looksAlike: Likeness = (known, read) =>
   read.length > 3 && known.length === read.length && blurred(known) === blurred(read);
 const isNear: Likeness = (known, read) => distance(known, read) <= read.length / 6 && !read.includes(known);
 
+const lacksOneLetter: Likeness = (known, read) =>
+  read.length > 4 && known.length === read.length + 1 && distance(known, read) === 1;
+
 function lookUp(terms: Term[], key: string, ...likenesses: Likeness[]): Word | undefined {
   const match = likenesses.map((isLike) => terms.find((term) => isLike(term.key, key))).find(Boolean);
   return match && { ...match, agreed: true };
@@ -60,6 +63,8 @@ function withChain(words: Word[]): Word[] {
   for (const count of [3, 2, 1]) {
     const head = words.slice(0, count);
     const likenesses = head.every(({ agreed }) => agreed) ? [isSame] : [isSame, looksAlike, isNear];
+    // A dead dot in the print head wipes out a thin letter, and both engines see the same gap.
+    if (head.some(({ key }) => key.length === 1)) likenesses.push(lacksOneLetter);
     const chain = lookUp(CHAIN_TERMS, keyOfAll(head), ...likenesses);
     const rest = words.slice(count);
     if (chain)
